@@ -1,0 +1,18 @@
+export const crisis = {
+    getHelp: 'Get help now',
+    getHelpShort: 'Get help',
+    title: "You're not alone",
+    body: 'If you have thoughts of hurting yourself, or need someone to talk to now, a trained counselor will answer. It is free and confidential, day and night.',
+    lifeline: '988 Suicide & Crisis Lifeline',
+    lifelineHint: 'Call or text, as you prefer',
+    call: 'Call {{number}}',
+    textLifeline: 'Text 988',
+    lifelineKeyword: '',
+    textLine: 'Crisis Text Line',
+    textLineHint: 'A crisis counselor texts back',
+    textLineAction: 'Text HOME to 741741',
+    textLineKeyword: 'HOME',
+    danger: 'In danger right now?',
+    notForEmergencies: 'Leeward messages are not for emergencies.',
+    cannotOpen: "This device can't call or text. Please use any phone to reach {{number}}.",
+};

@@ -1,0 +1,3 @@
+export { common } from './common';
+export { crisis } from './crisis';
+export { validation } from './validation';

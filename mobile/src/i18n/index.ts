@@ -1,0 +1,31 @@
+import { getLocales } from 'expo-localization';
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+
+import * as en from './en';
+import * as es from './es';
+import type { TTranslation } from './types';
+
+const resources = {
+    en: { translation: { ...en } },
+    es: { translation: { ...es } satisfies TTranslation<typeof en> },
+};
+
+export type TLanguage = keyof typeof resources;
+
+/** The first of the phone's preferred languages that Leeward speaks. */
+export function phoneLanguage(): TLanguage {
+    const preferred = getLocales().map(({ languageCode }) => languageCode ?? '');
+    return preferred.find((code): code is TLanguage => code in resources) ?? 'en';
+}
+
+export const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+    resources,
+    lng: phoneLanguage(),
+    fallbackLng: 'en',
+    initAsync: false,
+    // React never reads text as markup.
+    interpolation: { escapeValue: false },
+});
