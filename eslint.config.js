@@ -1,6 +1,6 @@
+import { defineConfig, globalIgnores } from 'eslint/config';
 import expo from 'eslint-config-expo/flat.js';
 import imports from 'eslint-plugin-import';
-import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
 
 const APP = ['mobile/**', 'dev/app/**', 'test/app/**'];

@@ -1,0 +1,26 @@
+import { z } from 'zod';
+
+import { userSchema } from './schemas';
+import { timeZone } from '../api/fields';
+import { type TRouteTable } from '../api/route';
+import { LANGUAGES } from '../text/languages';
+
+export const accountRoutes = {
+    getMe: {
+        method: 'get',
+        path: '/me',
+        summary: 'Read the signed-in user',
+        roles: ['client', 'provider'],
+        audited: false,
+        reply: userSchema,
+    },
+    updateMe: {
+        method: 'patch',
+        path: '/me',
+        summary: 'Change the time zone or language of the signed-in user',
+        roles: ['client', 'provider'],
+        audited: true,
+        body: z.object({ timeZone: timeZone.optional(), language: z.enum(LANGUAGES).optional() }),
+        reply: userSchema,
+    },
+} as const satisfies TRouteTable;

@@ -1,0 +1,27 @@
+import { z } from 'zod';
+
+import { authRefusals } from '../auth/refusals';
+import { paymentRefusals } from '../payments/refusals';
+import { schedulingRefusals } from '../scheduling/refusals';
+import { systemRefusals } from '../system/refusals';
+
+/** Every stable error code, with its HTTP status. */
+export const refusalStatuses = {
+    ...systemRefusals,
+    ...authRefusals,
+    ...schedulingRefusals,
+    ...paymentRefusals,
+};
+
+export type TRefusalCode = keyof typeof refusalStatuses;
+
+export const refusalSchema = z
+    .object({
+        code: z.enum(Object.keys(refusalStatuses) as TRefusalCode[]),
+        message: z.string(),
+        /** With `invalid_request`: a sentence for each field at fault, by its dotted path. */
+        fields: z.record(z.string(), z.string()).optional(),
+    })
+    .meta({ id: 'Refusal' });
+
+export type TRefusal = z.infer<typeof refusalSchema>;

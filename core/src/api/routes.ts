@@ -1,0 +1,21 @@
+import { accountRoutes } from '../accounts/routes';
+import { authRoutes } from '../auth/routes';
+import { clinicRoutes } from '../clinic/routes';
+import { liveRoutes } from '../live/routes';
+import { paymentRoutes } from '../payments/routes';
+import { schedulingRoutes } from '../scheduling/routes';
+import { systemRoutes } from '../system/routes';
+
+/** The whole API. */
+export const routes = {
+    ...systemRoutes,
+    ...clinicRoutes,
+    ...authRoutes,
+    ...accountRoutes,
+    ...liveRoutes,
+    ...schedulingRoutes,
+    ...paymentRoutes,
+};
+
+export type TRoutes = typeof routes;
+export type TRouteName = keyof TRoutes;

@@ -1,0 +1,14 @@
+import { z } from 'zod';
+
+import { id } from '../api/fields';
+
+/** What changed. The app's query keys start with these, so an event names the queries to fetch again. */
+export const LIVE_TOPICS = ['me', 'appointments', 'slots', 'availability', 'billing'] as const;
+
+export const liveEventSchema = z.object({ topic: z.enum(LIVE_TOPICS), id: id.optional() });
+
+export type TLiveEvent = z.infer<typeof liveEventSchema>;
+export type TLiveTopic = TLiveEvent['topic'];
+
+/** A quiet stream carries a comment this often, so that silence means a dead connection. */
+export const HEARTBEAT_MS = 20_000;

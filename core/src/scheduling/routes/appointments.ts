@@ -1,0 +1,102 @@
+import { z } from 'zod';
+
+import { calendarDate, cents, id, idParams, instant } from '../../api/fields';
+import { MAX_PAGE_SIZE, pageOf, pageQuery } from '../../api/lists';
+import { type TRouteTable } from '../../api/route';
+import { activitySchema, appointmentSchema, appointmentType, note } from '../schemas';
+
+export const appointmentRoutes = {
+    listAppointments: {
+        method: 'get',
+        path: '/appointments',
+        summary: 'List the caller’s appointments by start; `from` and `to` are days in their zone, both included',
+        roles: ['client', 'provider'],
+        audited: true,
+        query: pageQuery.extend({
+            from: calendarDate.optional(),
+            to: calendarDate.optional(),
+            clientId: id.optional(),
+        }),
+        reply: pageOf(appointmentSchema),
+    },
+    getAppointment: {
+        method: 'get',
+        path: '/appointments/:id',
+        summary: 'Read one appointment',
+        roles: ['client', 'provider'],
+        audited: true,
+        params: idParams,
+        reply: appointmentSchema,
+    },
+    getAppointmentActivity: {
+        method: 'get',
+        path: '/appointments/:id/activity',
+        summary: 'Read an appointment’s history, payments and rating',
+        roles: ['client', 'provider'],
+        audited: true,
+        params: idParams,
+        reply: activitySchema,
+    },
+    getCalendarFile: {
+        method: 'get',
+        path: '/appointments/:id/calendar',
+        summary: 'Download an appointment as an iCalendar file with a neutral title',
+        roles: ['client', 'provider'],
+        audited: true,
+        params: idParams,
+        produces: 'text/calendar',
+    },
+    bookAppointment: {
+        method: 'post',
+        path: '/appointments',
+        summary: 'Book a slot and charge its price',
+        roles: ['client'],
+        audited: true,
+        idempotent: true,
+        body: z.object({ type: appointmentType, startAt: instant, shownChargeCents: cents.optional() }),
+        status: 201,
+        reply: appointmentSchema,
+    },
+    moveAppointment: {
+        method: 'post',
+        path: '/appointments/:id/reschedule',
+        summary: 'Move an appointment to another slot; a late move is charged again',
+        roles: ['client'],
+        audited: true,
+        idempotent: true,
+        params: idParams,
+        body: z.object({ startAt: instant, shownChargeCents: cents.optional() }),
+        reply: appointmentSchema,
+    },
+    cancelAppointment: {
+        method: 'post',
+        path: '/appointments/:id/cancel',
+        summary: 'Cancel an appointment; refunded unless a client cancels late',
+        roles: ['client', 'provider'],
+        audited: true,
+        idempotent: true,
+        params: idParams,
+        body: z.object({ shownRefundCents: cents.optional(), note: note.optional() }),
+        reply: appointmentSchema,
+    },
+    cancelAppointments: {
+        method: 'post',
+        path: '/cancellations',
+        summary: 'Cancel and refund several appointments with one note: all of them, or none',
+        roles: ['provider'],
+        audited: true,
+        idempotent: true,
+        body: z.object({ appointmentIds: z.array(id).min(1).max(MAX_PAGE_SIZE), note: note.optional() }),
+        status: 204,
+    },
+    setEarlierAlert: {
+        method: 'put',
+        path: '/appointments/:id/earlier-alert',
+        summary: 'Ask, or stop asking, to be told when an earlier time opens',
+        roles: ['client'],
+        audited: true,
+        params: idParams,
+        body: z.object({ enabled: z.boolean() }),
+        reply: appointmentSchema,
+    },
+} as const satisfies TRouteTable;

@@ -1,0 +1,42 @@
+import { type TSlots } from './schemas';
+import { findSlots, type ISlotRules } from './slots';
+import { dateToDay, DAY, dayToDate, MINUTE, MINUTES_PER_DAY, toIso } from '../time/units';
+import { zoneNamed } from '../time/zone';
+
+export interface IDateSpan {
+    /** The asking user's. */
+    timeZone: string;
+    date: string;
+    days: number;
+}
+
+const ISO_TIMES = Array.from({ length: MINUTES_PER_DAY }, (_, minute) => toIso(minute * MINUTE).slice(10));
+
+/** A Date for each slot would cost more than finding them all, so each day's date is written once. */
+function toIsoList(starts: readonly number[]): string[] {
+    let midnight = -Infinity;
+    let date = '';
+    return starts.map((start) => {
+        if (start >= midnight + DAY) {
+            midnight = start - (start % DAY);
+            date = dayToDate(midnight / DAY);
+        }
+        return date + (ISO_TIMES[(start - midnight) / MINUTE] ?? '');
+    });
+}
+
+/** The slots on some days of the asking user's calendar. A slot belongs to the day on which it starts. */
+export function slotCalendar(rules: ISlotRules, { timeZone, date, days }: IDateSpan): TSlots {
+    const zone = zoneNamed(timeZone);
+    const firstDay = dateToDay(date);
+    const starts = findSlots(rules, { start: zone.instantAt(firstDay, 0), end: zone.instantAt(firstDay + days, 0) });
+
+    let counted = 0;
+    const counts = Array.from({ length: days }, (_, index) => {
+        const dayEnd = zone.instantAt(firstDay + index + 1, 0);
+        const before = counted;
+        while ((starts[counted] ?? Infinity) < dayEnd) counted++;
+        return { date: dayToDate(firstDay + index), count: counted - before };
+    });
+    return { timeZone, slots: toIsoList(starts), days: counts };
+}

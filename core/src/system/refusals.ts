@@ -1,0 +1,10 @@
+export const systemRefusals = {
+    invalid_request: 400,
+    unreadable_request: 400,
+    unauthenticated: 401,
+    forbidden: 403,
+    not_found: 404,
+    too_large: 413,
+    idempotency_key_reused: 422,
+    internal_error: 500,
+} as const;

@@ -1,0 +1,47 @@
+/** A schema names its complaint by one of these keys, so that a form and the API say the same sentence. */
+
+const en = {
+    required: 'This can’t be left empty.',
+    email: 'Enter an email address, like name@example.com.',
+    code: 'Enter the 6 digits of your code.',
+    instant: 'Give a date and time like 2027-01-19T19:00:00Z.',
+    date: 'Give a date like 2027-01-19.',
+    timeZone: 'Give a time zone like America/New_York.',
+    cursor: 'That page of the list doesn’t exist. Start from the first page.',
+    tooLong: 'This is too long. Please shorten it.',
+    oneLine: 'Use one line of ordinary text.',
+    quarterHour: 'Hours start and end on a quarter hour.',
+    blockOrder: 'The end must be after the start.',
+    repeatedDate: 'Each date can be listed only once.',
+    otherHours: 'Give the hours for that date, or make it a day off.',
+    cardNumber: 'Check the card number.',
+    cardExpiry: 'Enter the expiry as MM/YY.',
+    cardCode: 'Enter the 3 or 4 digits of the security code.',
+};
+
+export type TValidationKey = keyof typeof en;
+
+const es: Record<TValidationKey, string> = {
+    required: 'Esto no puede quedar vacío.',
+    email: 'Escriba un correo electrónico, como nombre@example.com.',
+    code: 'Escriba los 6 dígitos de su código.',
+    instant: 'Indique una fecha y hora como 2027-01-19T19:00:00Z.',
+    date: 'Indique una fecha como 2027-01-19.',
+    timeZone: 'Indique una zona horaria como America/New_York.',
+    cursor: 'Esa página de la lista no existe. Empiece por la primera.',
+    tooLong: 'Es demasiado largo. Acórtelo, por favor.',
+    oneLine: 'Use una sola línea de texto normal.',
+    quarterHour: 'El horario empieza y termina en un cuarto de hora.',
+    blockOrder: 'El final debe ser posterior al inicio.',
+    repeatedDate: 'Cada fecha solo puede aparecer una vez.',
+    otherHours: 'Indique el horario de esa fecha o márquela como día libre.',
+    cardNumber: 'Revise el número de la tarjeta.',
+    cardExpiry: 'Escriba el vencimiento como MM/AA.',
+    cardCode: 'Escriba los 3 o 4 dígitos del código de seguridad.',
+};
+
+export const validationText = { en, es };
+
+export function isValidationKey(message: string): message is TValidationKey {
+    return Object.hasOwn(en, message);
+}
