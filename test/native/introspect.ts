@@ -1,0 +1,30 @@
+import { execFile } from 'node:child_process';
+import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
+
+/** An element of AndroidManifest.xml: its attributes, and its children by tag. */
+export type TManifestElement = { $: Record<string, string> } & { [tag: string]: TManifestElement[] };
+
+export interface INativeSettings {
+    infoPlist: Record<string, unknown>;
+    manifest: TManifestElement;
+}
+
+interface IIntrospection {
+    _internal: {
+        modResults: {
+            ios: Pick<INativeSettings, 'infoPlist'>;
+            android: { manifest: Pick<INativeSettings, 'manifest'> };
+        };
+    };
+}
+
+/** Info.plist and AndroidManifest.xml as a build would generate them, after every config plugin. Needs no SDK. */
+export async function introspect(settings: Record<string, string> = {}): Promise<INativeSettings> {
+    const { stdout } = await promisify(execFile)('npx', ['expo', 'config', '--type', 'introspect', '--json'], {
+        cwd: fileURLToPath(new URL('../../mobile', import.meta.url)),
+        env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...settings },
+    });
+    const { ios, android } = (JSON.parse(stdout) as IIntrospection)._internal.modResults;
+    return { infoPlist: ios.infoPlist, manifest: android.manifest.manifest };
+}
