@@ -13,6 +13,9 @@ const UNCOMPILED = [
     'uniwind',
 ];
 
+/** Metro handles `import()` itself; Jest needs it turned into `require`. */
+const DYNAMIC_IMPORT = '@babel/plugin-transform-dynamic-import';
+
 const project = (platform) => ({
     preset: `jest-expo/${platform}`,
     displayName: platform,
@@ -24,7 +27,12 @@ const project = (platform) => ({
         ...Object.fromEntries([...portModules].map(([name, file]) => [`^${name}$`, file])),
         '^@/(.*)$': '<rootDir>/src/$1',
     },
-    transform: { '\\.m?[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'jest', platform } }] },
+    transform: {
+        '\\.m?[jt]sx?$': [
+            'babel-jest',
+            { caller: { name: 'metro', bundler: 'jest', platform }, plugins: [DYNAMIC_IMPORT] },
+        ],
+    },
     transformIgnorePatterns: [
         `/node_modules/(?!${UNCOMPILED.join('|')})`,
         '/node_modules/(@react-native/babel-preset|react-native-(reanimated|worklets)/plugin)/',
