@@ -85,4 +85,16 @@
     --radius-card: 24px;
     --radius-sheet: 32px;
     --container-column: 560px;
+
+    /* For browsers only, and never downloaded. A phone uses its own typeface. */
+    --font-sans: Inter, system-ui, sans-serif;
+}
+
+@layer base {
+    :focus-visible {
+        @variant web {
+            outline: 2px solid var(--accent);
+            outline-offset: 2px;
+        }
+    }
 }

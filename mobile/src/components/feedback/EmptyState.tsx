@@ -1,0 +1,58 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Card, cn, Icon, Text, type TIcon } from '@/components/ui';
+
+import { Porthole } from './Porthole';
+
+interface IEmptyStateProps {
+    icon: TIcon;
+    title: string;
+    body?: string;
+    action?: ReactNode;
+    /** A card with the words beside the picture, for one part of a fuller screen. */
+    isCompact?: boolean;
+    className?: string;
+}
+
+export function EmptyState({ icon, title, body, action, isCompact, className }: IEmptyStateProps): ReactElement {
+    const content = (
+        <>
+            <Porthole size={isCompact ? 96 : 120}>
+                <Icon
+                    icon={icon}
+                    size={isCompact ? 36 : 44}
+                    strokeWidth={1.6}
+                    color="accent"
+                    className={isCompact ? 'mt-6' : 'mt-7.5'}
+                />
+            </Porthole>
+            <View className={cn('gap-1', isCompact ? 'flex-1' : 'w-full max-w-xs')}>
+                <Text variant="subheading" isHeading className={cn(!isCompact && 'text-center')}>
+                    {title}
+                </Text>
+                {!!body && (
+                    <Text
+                        variant={isCompact ? 'secondary' : 'body'}
+                        tone="muted"
+                        className={cn(!isCompact && 'text-center')}
+                    >
+                        {body}
+                    </Text>
+                )}
+            </View>
+        </>
+    );
+
+    return isCompact ? (
+        <Card className={cn('gap-4', className)}>
+            <View className="flex-row items-center gap-4">{content}</View>
+            {action}
+        </Card>
+    ) : (
+        <View className={cn('grow items-center justify-center gap-4 px-4 py-8', className)}>
+            {content}
+            {action}
+        </View>
+    );
+}

@@ -1,0 +1,75 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import { type ReactElement, useEffect, useId } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
+
+import { cn, Icon, Text, useAnnouncement } from '@/components/ui';
+import { type IToast, toast, useToastStore } from '@/stores/toastStore';
+
+const ICONS = { success: CircleCheck, error: CircleAlert, info: Info };
+
+// Below the header, so that a toast never hides Get help now.
+const TOP_OFFSET = 56;
+const SHORTEST_MS = 3000;
+const READING_MS_PER_CHARACTER = 60;
+
+/** Each open sheet or dialog has a viewport of its own. The last one mounted is on top, and shows the toast. */
+const useViewports = create<string[]>(() => []);
+
+function Toast({ shown }: { shown: IToast }): ReactElement {
+    const isError = shown.kind === 'error';
+    useAnnouncement(shown.text);
+    useEffect(() => {
+        const timer = setTimeout(toast.dismiss, SHORTEST_MS + shown.text.length * READING_MS_PER_CHARACTER);
+        return () => clearTimeout(timer);
+    }, [shown]);
+
+    return (
+        <View
+            role={isError ? 'alert' : 'status'}
+            className={cn(
+                'max-w-md shrink flex-row items-center gap-2.5 rounded-panel px-4 py-3 shadow-lg',
+                isError ? 'bg-danger' : 'bg-foreground',
+            )}
+        >
+            <Icon icon={ICONS[shown.kind]} color={isError ? 'danger-foreground' : 'background'} />
+            <Text
+                variant="secondary"
+                weight="semibold"
+                className={cn('shrink', isError ? 'text-danger-foreground' : 'text-background')}
+            >
+                {shown.text}
+            </Text>
+        </View>
+    );
+}
+
+export function ToastViewport(): ReactElement {
+    const id = useId();
+    const { top } = useSafeAreaInsets();
+    const shown = useToastStore((state) => state.shown);
+    const isOnTop = useViewports((ids) => ids.at(-1) === id);
+
+    useEffect(() => {
+        useViewports.setState((ids) => [...ids, id], true);
+        return () => useViewports.setState((ids) => ids.filter((other) => other !== id), true);
+    }, [id]);
+
+    return (
+        <View
+            aria-live="polite"
+            pointerEvents="none"
+            className="absolute inset-x-4 flex-row justify-center"
+            style={{ top: top + TOP_OFFSET }}
+        >
+            {isOnTop && shown && <Toast shown={shown} />}
+        </View>
+    );
+}
+
+export function useToast(): typeof toast {
+    return toast;
+}

@@ -1,0 +1,10 @@
+export { Skeleton } from '@/components/ui';
+
+export { Banner, OfflineBanner } from './Banner';
+export { EmptyState } from './EmptyState';
+export { ErrorState } from './ErrorState';
+export { OfflineContext } from './offlineContext';
+export { Porthole } from './Porthole';
+export { QueryView } from './QueryView';
+export { SkeletonList } from './SkeletonList';
+export { ToastViewport, useToast } from './ToastViewport';

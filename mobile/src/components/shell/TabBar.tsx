@@ -1,0 +1,89 @@
+import {
+    BottomTabBarHeightCallbackContext,
+    type BottomTabBarProps,
+    type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+import { type ReactElement, use } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Badge, cn, COLUMN, Text, type TIcon, Touchable, useColor } from '@/components/ui';
+
+const ICON_SIZE = 22;
+
+export function tabIcon(Glyph: TIcon): BottomTabNavigationOptions['tabBarIcon'] {
+    return function TabIcon({ focused, color, size }) {
+        return <Glyph color={color} size={size} strokeWidth={focused ? 2.25 : 1.9} />;
+    };
+}
+
+interface ITabProps {
+    label: string;
+    options?: BottomTabNavigationOptions;
+    isSelected: boolean;
+    onPress: () => void;
+}
+
+function Tab({ label, options, isSelected, onPress }: ITabProps): ReactElement {
+    const { t } = useTranslation();
+    const tone = isSelected ? 'accent' : 'muted';
+    const color = useColor(tone);
+    const count = Number(options?.tabBarBadge ?? 0);
+
+    return (
+        <Touchable
+            role="tab"
+            aria-selected={isSelected}
+            aria-label={count > 0 ? t('common.tabWithBadge', { label, count }) : label}
+            onPress={onPress}
+            className="flex-1 items-center pb-2 web:-outline-offset-2"
+        >
+            <View className={cn('h-1 w-8 rounded-full', isSelected && 'bg-accent')} />
+            <View aria-hidden className="mt-1.5 mb-1">
+                {options?.tabBarIcon?.({ focused: isSelected, color, size: ICON_SIZE })}
+                <Badge count={count} className="absolute -top-2 left-4 border-2 border-surface" />
+            </View>
+            <Text
+                variant="micro"
+                tone={tone}
+                weight={isSelected ? 'semibold' : 'medium'}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.2}
+            >
+                {label}
+            </Text>
+        </Touchable>
+    );
+}
+
+export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactElement {
+    const reportHeight = use(BottomTabBarHeightCallbackContext);
+    return (
+        <View
+            role="navigation"
+            onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}
+            className="border-t border-separator bg-surface"
+            style={{ paddingBottom: insets.bottom }}
+        >
+            <View role="tablist" className={cn(COLUMN, 'flex-row px-1')}>
+                {state.routes.map((route, index) => {
+                    const options = descriptors[route.key]?.options;
+                    const isSelected = index === state.index;
+                    const open = (): void => {
+                        const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+                        if (!isSelected && !event.defaultPrevented) navigation.navigate(route.name, route.params);
+                    };
+                    return (
+                        <Tab
+                            key={route.key}
+                            label={options?.title ?? route.name}
+                            options={options}
+                            isSelected={isSelected}
+                            onPress={open}
+                        />
+                    );
+                })}
+            </View>
+        </View>
+    );
+}

@@ -1,0 +1,14 @@
+export { GetHelpButton } from './GetHelpButton';
+export { Header } from './Header';
+export { Hero } from './Hero';
+export { Logo } from './Logo';
+export { MatchingScene } from './MatchingScene';
+export { Sailboat } from './Sailboat';
+export { Screen } from './Screen';
+export { ScreenTitle } from './ScreenTitle';
+export { ShellProvider } from './ShellProvider';
+export { TabBar, tabIcon } from './TabBar';
+export { UiProvider } from './UiProvider';
+export { useNavigationTheme } from './useNavigationTheme';
+export { Waves } from './Waves';
+export { WelcomeScene } from './WelcomeScene';

@@ -1,0 +1,77 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+import { type AccessibilityProps, View } from 'react-native';
+
+import { cn } from './cn';
+import type { TTextTone } from './colors';
+import { Icon, type TIcon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface IListRowProps extends Pick<AccessibilityProps, 'accessibilityLabel' | 'role' | 'aria-checked'> {
+    title: ReactNode;
+    subtitle?: ReactNode;
+    subtitleTone?: TTextTone;
+    icon?: TIcon;
+    leading?: ReactNode;
+    value?: string;
+    trailing?: ReactNode;
+    children?: ReactNode;
+    onPress?: () => void;
+    hasChevron?: boolean;
+    isDanger?: boolean;
+    isDisabled?: boolean;
+    className?: string;
+}
+
+export function ListRow({
+    title,
+    subtitle,
+    subtitleTone = 'muted',
+    icon,
+    leading,
+    value,
+    trailing,
+    children,
+    onPress,
+    hasChevron = onPress !== undefined,
+    isDanger,
+    isDisabled,
+    className,
+    ...accessibility
+}: IListRowProps): ReactElement {
+    const dangerTone = isDanger ? 'danger' : undefined;
+    const tone = isDisabled ? 'muted' : dangerTone;
+    const classes = cn('min-h-13 flex-row items-center gap-3 py-2.5', className);
+    const content = (
+        <>
+            {icon && <Icon icon={icon} color={tone ?? 'accent'} />}
+            {leading}
+            <View className="flex-1">
+                <Text tone={tone} weight={subtitle || leading ? 'semibold' : 'regular'}>
+                    {title}
+                </Text>
+                {!!subtitle && (
+                    <Text variant="secondary" tone={subtitleTone}>
+                        {subtitle}
+                    </Text>
+                )}
+                {!!children && <View className="mt-1.5 gap-1.5">{children}</View>}
+            </View>
+            {!!value && (
+                <Text tone="muted" className="max-w-[45%] text-right">
+                    {value}
+                </Text>
+            )}
+            {trailing}
+            {hasChevron && <Icon icon={ChevronRight} color="muted" />}
+        </>
+    );
+
+    if (!onPress) return <View className={classes}>{content}</View>;
+    return (
+        <Touchable disabled={isDisabled} onPress={() => onPress()} className={classes} {...accessibility}>
+            {content}
+        </Touchable>
+    );
+}

@@ -1,0 +1,97 @@
+import Search from 'lucide-react-native/icons/search';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ChoiceGroup, RadioRow } from './Choice';
+import { Hint } from './Hint';
+import { RowGroup } from './RowGroup';
+import { Sheet } from './Sheet';
+import { TextField } from './TextField';
+
+const MOST_WITHOUT_SEARCH = 12;
+
+export interface IOption<TValue = string> {
+    value: TValue;
+    label: string;
+    description?: string;
+}
+
+export interface IOptionsProps<TValue> {
+    options: readonly IOption<TValue>[];
+    value: TValue | null | undefined;
+    onChange: (value: NoInfer<TValue>) => void;
+}
+
+interface IOptionListProps<TValue> extends IOptionsProps<TValue> {
+    title: string;
+}
+
+/** Case and accents never decide a match: "mexico" finds "Nuevo México". */
+const fold = (text: string): string => text.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
+
+function OptionList<TValue extends string | number>({
+    title,
+    options,
+    value,
+    onChange,
+}: IOptionListProps<TValue>): ReactElement {
+    const { t } = useTranslation();
+    const [search, setSearch] = useState('');
+    const words = fold(search).split(/\s+/);
+    const matches = options.filter((option) => {
+        const code = typeof option.value === 'string' ? option.value : '';
+        const text = fold([option.label, option.description, code].join(' '));
+        return words.every((word) => text.includes(word));
+    });
+
+    return (
+        <>
+            {options.length > MOST_WITHOUT_SEARCH && (
+                <TextField
+                    label={t('common.search')}
+                    placeholder={t('common.search')}
+                    isLabelHidden
+                    icon={Search}
+                    autoCorrect={false}
+                    value={search}
+                    onChangeText={setSearch}
+                />
+            )}
+            {matches.length === 0 && (
+                <Hint isCentered className="py-6">
+                    {t('common.noMatches')}
+                </Hint>
+            )}
+            <ChoiceGroup label={title}>
+                <RowGroup variant="plain" className="px-1">
+                    {matches.map((option) => (
+                        <RadioRow
+                            key={option.value}
+                            title={option.label}
+                            subtitle={option.description}
+                            isSelected={option.value === value}
+                            onPress={() => onChange(option.value)}
+                        />
+                    ))}
+                </RowGroup>
+            </ChoiceGroup>
+        </>
+    );
+}
+
+export function OptionSheet<TValue extends string | number>({
+    isOpen,
+    onClose,
+    onChange,
+    ...list
+}: IOptionListProps<TValue> & { isOpen: boolean; onClose: () => void }): ReactElement {
+    const choose = (value: TValue): void => {
+        onChange(value);
+        onClose();
+    };
+    return (
+        <Sheet title={list.title} isOpen={isOpen} onClose={onClose} isTall={list.options.length > MOST_WITHOUT_SEARCH}>
+            <OptionList {...list} onChange={choose} />
+        </Sheet>
+    );
+}

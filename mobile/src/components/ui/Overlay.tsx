@@ -1,0 +1,30 @@
+import { createContext, type ReactElement, type ReactNode, use, useEffect } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { TopLayer } from './TopLayer';
+
+/** What must stay in sight above every sheet and dialog: the toasts. */
+export const AboveOverlaysContext = createContext<ReactNode>(null);
+
+interface IOverlayProps {
+    label: string;
+    onClose: () => void;
+    children: ReactNode;
+}
+
+/** What sheets and dialogs share. Their content stays in the React tree where it was written, and keeps its context. */
+export function Overlay({ label, onClose, children }: IOverlayProps): ReactElement {
+    useEffect(() => {
+        if (Keyboard.isVisible()) Keyboard.dismiss();
+    }, []);
+
+    return (
+        <TopLayer label={label} onClose={onClose}>
+            <GestureHandlerRootView style={StyleSheet.absoluteFill} onAccessibilityEscape={onClose}>
+                {children}
+                {use(AboveOverlaysContext)}
+            </GestureHandlerRootView>
+        </TopLayer>
+    );
+}
