@@ -1,0 +1,13 @@
+import type { TUser } from '@leeward/core/accounts/schemas';
+import { useQueryClient } from '@tanstack/react-query';
+
+import { updateProfile } from '@/services/accountService';
+import type { TBody } from '@/services/apiTypes';
+
+import { type IApiMutation, useApiMutation } from './useApiMutation';
+
+export function useUpdateProfile(): IApiMutation<TBody<'updateMe'>, TUser> {
+    const client = useQueryClient();
+    // The server counts days in the profile's zone and writes in its language, so any answer may now differ.
+    return useApiMutation({ mutationFn: updateProfile, onSuccess: () => void client.invalidateQueries() });
+}

@@ -1,0 +1,22 @@
+export const auth = {
+    welcome: 'Welcome',
+    headline: 'A calmer place\nfor your care',
+    promise: "Meet your therapist by video, keep a private journal and see how far you've come.",
+    email: 'Email',
+    emailExample: 'name@example.com',
+    sendCode: 'Send me a code',
+    noPassword: 'New or returning, no password needed.',
+    inCrisis: 'In crisis? Call or text <strong>988</strong> at any time.',
+    signIn: 'Sign in',
+    enterCode: 'Enter your code',
+    sentTo: 'We sent a 6-digit code to',
+    code: '6-digit code',
+    resendIn: 'Resend code in {{time}}',
+    resend: 'Resend code',
+    resent: 'We sent you a new code.',
+    changeEmail: 'Change email',
+    ended: {
+        expired: 'You were signed out. Sign in again to carry on.',
+        deleted: 'Your account was deleted, and its data was removed from this device.',
+    },
+};

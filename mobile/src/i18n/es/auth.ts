@@ -1,0 +1,25 @@
+import type { auth as english } from '@/i18n/en/auth';
+import type { TTranslation } from '@/i18n/types';
+
+export const auth: TTranslation<typeof english> = {
+    welcome: 'Bienvenida',
+    headline: 'Un lugar más tranquilo\npara cuidarse',
+    promise: 'Hable con su terapeuta por video, lleve un diario privado y vea cuánto ha avanzado.',
+    email: 'Correo electrónico',
+    emailExample: 'nombre@example.com',
+    sendCode: 'Enviarme un código',
+    noPassword: 'Sea o no su primera vez, no necesita contraseña.',
+    inCrisis: '¿Está en crisis? Llame o escriba al <strong>988</strong> a cualquier hora.',
+    signIn: 'Iniciar sesión',
+    enterCode: 'Escriba su código',
+    sentTo: 'Enviamos un código de 6 dígitos a',
+    code: 'Código de 6 dígitos',
+    resendIn: 'Reenviar en {{time}}',
+    resend: 'Reenviar código',
+    resent: 'Le enviamos un código nuevo.',
+    changeEmail: 'Cambiar correo',
+    ended: {
+        expired: 'Su sesión terminó. Iníciela de nuevo para continuar.',
+        deleted: 'Su cuenta se eliminó y sus datos se borraron de este dispositivo.',
+    },
+};

@@ -1,0 +1,113 @@
+import { localeOf, type TLanguage } from '@leeward/core/text/languages';
+import { dateToDay, dayToDate, MINUTE } from '@leeward/core/time/units';
+import type { TFunction } from 'i18next';
+
+import { formatCountdown, formatTimer } from './durations';
+import { formatDate, formatMoney, type TDateStyle, type TWhen } from './intl';
+
+type TLength = 'short' | 'long';
+type TDateFormat = (when: TWhen) => string;
+
+export interface IFormat {
+    timeZone: string;
+    /** "2:00 PM" */
+    time: TDateFormat;
+    /** "2:00 – 2:50 PM" */
+    timeRange: (start: TWhen, durationMin: number) => string;
+    /** A wall-clock time, from minutes after midnight. */
+    clockTime: (minuteOfDay: number) => string;
+    /** "Tue, Jan 19" */
+    shortDay: TDateFormat;
+    /** "Tuesday, January 19" */
+    longDay: TDateFormat;
+    /** "Jan 19" */
+    monthDay: TDateFormat;
+    /** "January 19, 2027" */
+    fullDate: TDateFormat;
+    /** "Tue, Jan 19 at 2:00 PM" */
+    dayAndTime: TDateFormat;
+    /** "Today", "Tomorrow", "Yesterday", or else the day. */
+    relativeDay: (when: TWhen, now: TWhen, length?: TLength) => string;
+    weekday: (when: TWhen, length?: TLength) => string;
+    /** 0 is Sunday. */
+    weekdayName: (weekday: number, length?: TLength) => string;
+    dayOfMonth: TDateFormat;
+    shortMonth: TDateFormat;
+    /** "January 2027" */
+    monthTitle: TDateFormat;
+    /** The calendar date on which an instant falls: '2027-01-19'. */
+    dateOf: TDateFormat;
+    /** 0 to 23. */
+    hourOf: (when: TWhen) => number;
+    /** "Eastern Time (EST)" */
+    zoneName: (when: TWhen, zone?: string) => string;
+    zoneAbbreviation: TDateFormat;
+    /** "$25", but "$25.50" */
+    money: (cents: number) => string;
+    /** "$25.00" */
+    exactMoney: (cents: number) => string;
+    countdown: (duration: number) => string;
+    timer: (duration: number) => string;
+}
+
+const A_SUNDAY = dateToDay('2023-01-01');
+const NEARBY_DAYS = ['common.yesterday', 'common.today', 'common.tomorrow'] as const;
+const SEASON = / (Standard|Daylight|Summer|estándar|de verano)/;
+
+const capitalized = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
+
+export function createFormat(language: TLanguage, timeZone: string, t: TFunction): IFormat {
+    const locale = localeOf(language);
+    const styled =
+        (style: TDateStyle): TDateFormat =>
+        (when) =>
+            formatDate(when, style, locale, timeZone);
+    const time = styled('time');
+    const weekday: IFormat['weekday'] = (when, length = 'long') => styled(`${length}Weekday`)(when);
+
+    const dateOf: TDateFormat = (when) =>
+        formatDate(when, 'digits', 'en-US', timeZone).replace(/(\d+)\/(\d+)\/(\d+)/, '$3-$1-$2');
+
+    // Intl names a zone only beside some part of the date, so the year is asked for and cut off.
+    const zoneText = (when: TWhen, length: TLength, zone: string): string =>
+        formatDate(when, `${length}Zone`, locale, zone).replace(/^\d{4},? /, '');
+
+    return {
+        timeZone,
+        time,
+        timeRange(start, durationMin) {
+            const from = time(start);
+            const to = time(new Date(start).getTime() + durationMin * MINUTE);
+            const period = to.replace(/^[\d:]+/, '');
+            return `${from.replace(period, '')} – ${to}`;
+        },
+        clockTime: (minuteOfDay) => formatDate(minuteOfDay * MINUTE, 'time', locale, 'UTC'),
+        shortDay: styled('shortDay'),
+        longDay: styled('longDay'),
+        monthDay: styled('monthDay'),
+        fullDate: styled('fullDate'),
+        dayAndTime(when) {
+            const parts = { day: styled('shortDay')(when), time: time(when) };
+            return t(parts.time.startsWith('1:') ? 'app.dayAtOne' : 'app.dayAtTime', parts);
+        },
+        relativeDay(when, now, length = 'short') {
+            const name = NEARBY_DAYS[dateToDay(dateOf(when)) - dateToDay(dateOf(now)) + 1];
+            return name ? t(name) : styled(`${length}Day`)(when);
+        },
+        weekday,
+        weekdayName: (index, length) => weekday(dayToDate(A_SUNDAY + index), length),
+        dayOfMonth: styled('dayOfMonth'),
+        shortMonth: styled('shortMonth'),
+        monthTitle: (when) => capitalized(styled('monthTitle')(when)),
+        dateOf,
+        // Some engines call midnight 24.
+        hourOf: (when) => parseInt(formatDate(when, 'hour', 'en-US', timeZone), 10) % 24,
+        zoneName: (when, zone = timeZone) =>
+            `${zoneText(when, 'long', zone).replace(SEASON, '')} (${zoneText(when, 'short', zone)})`,
+        zoneAbbreviation: (when) => zoneText(when, 'short', timeZone),
+        money: (cents) => formatMoney(cents, cents % 100 === 0 ? 0 : 2, locale),
+        exactMoney: (cents) => formatMoney(cents, 2, locale),
+        countdown: (duration) => formatCountdown(duration, t),
+        timer: formatTimer,
+    };
+}

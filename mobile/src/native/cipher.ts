@@ -1,0 +1,35 @@
+import { aesDecryptAsync, aesEncryptAsync, AESEncryptionKey, AESSealedData } from 'expo-crypto';
+
+/** AES-256-GCM. A text opens only under the label that it was sealed with. */
+export interface ICipher {
+    seal: (text: string, label: string) => Promise<string>;
+    open: (sealed: string, label: string) => Promise<string>;
+}
+
+const utf8 = (text: string): Uint8Array => new TextEncoder().encode(text);
+
+// Android's `fromCombined` takes bytes only.
+function fromBase64(encoded: string): Uint8Array {
+    const binary = atob(encoded);
+    const bytes = new Uint8Array(binary.length);
+    for (let index = 0; index < binary.length; index++) bytes[index] = binary.charCodeAt(index);
+    return bytes;
+}
+
+export async function generateKey(): Promise<string> {
+    return (await AESEncryptionKey.generate()).encoded('hex');
+}
+
+export async function cipherFor(hexKey: string): Promise<ICipher> {
+    const key = await AESEncryptionKey.import(hexKey, 'hex');
+    return {
+        async seal(text, label) {
+            const sealed = await aesEncryptAsync(utf8(text), key, { additionalData: utf8(label) });
+            return sealed.combined('base64');
+        },
+        async open(sealed, label) {
+            const data = AESSealedData.fromCombined(fromBase64(sealed));
+            return new TextDecoder().decode(await aesDecryptAsync(data, key, { additionalData: utf8(label) }));
+        },
+    };
+}

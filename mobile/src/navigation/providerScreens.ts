@@ -1,0 +1,6 @@
+import type { IScreenSet } from './screenSet';
+
+export const providerScreens: IScreenSet = {
+    tabs: {},
+    stack: {},
+};

@@ -1,0 +1,23 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+/** Parameters become part of the URL: ids and dates, never what someone wrote. */
+export interface IStackParams {
+    Tabs: NavigatorScreenParams<TTabParams> | undefined;
+    Welcome: undefined;
+    Code: undefined;
+    Matching: undefined;
+    Appointment: { id: string };
+}
+
+export interface ITabParams {
+    Home: undefined;
+}
+
+// React Navigation takes type aliases, not interfaces.
+export type TStackParams = Pick<IStackParams, keyof IStackParams>;
+export type TTabParams = Pick<ITabParams, keyof ITabParams>;
+
+export type TScreenProps<TName extends keyof IStackParams> = NativeStackScreenProps<TStackParams, TName>;
+export type TTabProps<TName extends keyof ITabParams> = BottomTabScreenProps<TTabParams, TName>;

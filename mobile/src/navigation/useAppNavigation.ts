@@ -1,0 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+
+import type { TStackParams } from './types';
+
+export type TAppNavigation = NativeStackNavigationProp<TStackParams>;
+
+export function useAppNavigation(): TAppNavigation {
+    return useNavigation<TAppNavigation>();
+}

@@ -1,0 +1,39 @@
+import type { TAddress, TTokens } from '@leeward/core/auth/schemas';
+
+import { phoneTimeZone } from '@/native/phoneTimeZone';
+
+import { asApiError } from './apiError';
+import { callApi } from './http/callApi';
+import { send } from './http/send';
+import { heldCredentials, storedCredentials } from './session/credentials';
+import { beginSession, endSession } from './session/session';
+
+export type TCodeEntry = TAddress & { code: string };
+
+export function requestCode(address: TAddress): Promise<undefined> {
+    return callApi('requestCode', { body: address });
+}
+
+export async function signIn(entry: TCodeEntry): Promise<undefined> {
+    const { user, ...tokens } = await callApi('verifyCode', { body: { ...entry, timeZone: phoneTimeZone() } });
+    await beginSession(user, tokens);
+}
+
+async function revoke({ accessToken, refreshToken }: TTokens): Promise<void> {
+    try {
+        await send('logOut', {}, { accessToken });
+    } catch (error) {
+        if (!asApiError(error).isUnauthorized) throw error;
+        const renewed = await send('refreshTokens', { body: { refreshToken } });
+        await send('logOut', {}, { accessToken: renewed.accessToken });
+    }
+}
+
+/** Wipes the phone without waiting for the server. Offline, the tokens are destroyed unrevoked, and lapse. */
+export async function logOut(): Promise<undefined> {
+    const held = heldCredentials();
+    if (!held) return;
+    const stored = await storedCredentials();
+    revoke(stored?.userId === held.userId ? stored : held).catch(() => undefined);
+    await endSession('loggedOut');
+}
