@@ -3,5 +3,6 @@ export { app } from './app';
 export { auth } from './auth';
 export { common } from './common';
 export { crisis } from './crisis';
+export { dictation } from './dictation';
 export { matching } from './matching';
 export { validation } from './validation';

@@ -1,0 +1,1 @@
+export { DictationField } from './DictationField';
