@@ -1,12 +1,27 @@
+import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text, View } from 'react-native';
+
+import { UiProvider } from '@/components/shell';
+import { hasSecureApi } from '@/config/settings';
+import { RootNavigator } from '@/navigation/RootNavigator';
+import { AppProviders } from '@/providers/AppProviders';
+import { StoppedScreen } from '@/screens/StoppedScreen';
+
+// The first screen to be drawn hides it.
+void preventAutoHideAsync();
 
 export function App(): ReactElement {
     const { t } = useTranslation();
     return (
-        <View className="flex-1 items-center justify-center bg-background">
-            <Text className="text-foreground">{t('common.appName')}</Text>
-        </View>
+        <UiProvider>
+            {hasSecureApi ? (
+                <AppProviders>
+                    <RootNavigator />
+                </AppProviders>
+            ) : (
+                <StoppedScreen title={t('app.insecureTitle')} body={t('app.insecureBody')} />
+            )}
+        </UiProvider>
     );
 }

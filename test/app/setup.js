@@ -7,6 +7,30 @@ jest.mock('@react-native-community/netinfo', () => require('@react-native-commun
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 
+// Real encryption, by the library's own WebCrypto half, and a keychain in memory.
+jest.mock('expo-crypto/build/aes/ExpoCryptoAES', () => jest.requireActual('expo-crypto/build/aes/ExpoCryptoAES.web'));
+jest.mock('expo-crypto', () => ({
+    ...jest.requireActual('expo-crypto'),
+    randomUUID: require('node:crypto').randomUUID,
+}));
+jest.mock('expo-secure-store', () => {
+    const keychain = new Map();
+    return {
+        keychain,
+        getItemAsync: async (name) => keychain.get(name) ?? null,
+        setItemAsync: async (name, value) => void keychain.set(name, value),
+        deleteItemAsync: async (name) => void keychain.delete(name),
+    };
+});
+
+// No test reaches a network: a call that `fakeApi` does not answer gets no reply.
+jest.mock('@/config/apiAddress', () => ({ apiAddress: 'https://leeward.invalid' }));
+jest.mock('@/services/http/client', () => {
+    const actual = jest.requireActual('@/services/http/client');
+    actual.httpClient.defaults.adapter = () => Promise.reject(new Error('No network in tests.'));
+    return actual;
+});
+
 // Only Metro compiles global.css, so every token is one grey here. Looks are judged in a browser.
 jest.mock('uniwind', () => ({
     ...jest.requireActual('uniwind'),

@@ -1,6 +1,7 @@
 import type { TAddress } from '@leeward/core/auth/schemas';
 
 import { logOut, requestCode, signIn, type TCodeEntry } from '@/services/authService';
+import { serverNow } from '@/stores/clockStore';
 import { useSentCodeStore } from '@/stores/sentCodeStore';
 
 import { type IApiMutation, useApiMutation } from './useApiMutation';
@@ -8,7 +9,7 @@ import { type IApiMutation, useApiMutation } from './useApiMutation';
 export function useRequestCode(): IApiMutation<TAddress, undefined> {
     return useApiMutation({
         mutationFn: requestCode,
-        onSuccess: (_, address) => useSentCodeStore.setState({ address, sentAt: Date.now() }),
+        onSuccess: (_, address) => useSentCodeStore.setState({ address, sentAt: serverNow() }),
     });
 }
 

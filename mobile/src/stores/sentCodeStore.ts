@@ -3,7 +3,6 @@ import { create } from 'zustand';
 
 interface ISentCode {
     address: TAddress | null;
-    /** By the phone's own clock. */
     sentAt: number;
 }
 

@@ -13,6 +13,5 @@ export const account = {
             "If you switch, your weekly hours follow: 9:00 AM will mean 9:00 AM in the new zone. Booked sessions don't move.",
         switch: 'Switch to {{zone}}',
         keep: 'Keep {{zone}}',
-        switched: 'Times are now in {{zone}}.',
     },
 };

@@ -16,6 +16,5 @@ export const account: TTranslation<typeof english> = {
             'Si cambia, su horario semanal también: las 9:00 a.m. serán las 9:00 a.m. de la nueva zona. Las sesiones reservadas no se mueven.',
         switch: 'Cambiar a {{zone}}',
         keep: 'Mantener {{zone}}',
-        switched: 'Ahora se muestra la {{zone}}.',
     },
 };

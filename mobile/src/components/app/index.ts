@@ -1,0 +1,2 @@
+export { AppScreen } from './AppScreen';
+export { TimeZoneOffer } from './TimeZoneOffer';

@@ -1,0 +1,67 @@
+import Globe from 'lucide-react-native/icons/globe';
+import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
+import Hospital from 'lucide-react-native/icons/hospital';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ListRow, RowGroup, Sheet, Text } from '@/components/ui';
+import { useClinic } from '@/hooks/useClinic';
+import { useFormat } from '@/hooks/useFormat';
+import { useNow } from '@/hooks/useNow';
+import { useUser } from '@/hooks/useUser';
+
+import { LogOutRow } from './LogOutRow';
+import { OwnAvatar } from './OwnAvatar';
+
+function Identity(): ReactElement {
+    const { displayName, email, phone } = useUser();
+    // A new client has given no name yet.
+    const [name, address] = [displayName, email ?? phone].filter(Boolean);
+    return (
+        <View className="flex-row items-center gap-3 py-1">
+            <OwnAvatar size="lg" />
+            <View className="flex-1">
+                <Text variant="subheading">{name}</Text>
+                {!!address && (
+                    <Text variant="secondary" tone="muted">
+                        {address}
+                    </Text>
+                )}
+            </View>
+        </View>
+    );
+}
+
+function Details(): ReactElement {
+    const { t } = useTranslation();
+    const { provider } = useUser();
+    const clinicName = useClinic().data?.name;
+    const zoneName = useFormat().zoneName(useNow());
+    return (
+        <RowGroup variant="panel">
+            {provider && (
+                <ListRow
+                    icon={HeartHandshake}
+                    title={t('account.provider')}
+                    subtitle={[provider.displayName, provider.credentials].filter(Boolean).join(', ')}
+                />
+            )}
+            {!!clinicName && <ListRow icon={Hospital} title={t('account.clinic')} subtitle={clinicName} />}
+            <ListRow icon={Globe} title={t('account.timeZone')} subtitle={zoneName} />
+        </RowGroup>
+    );
+}
+
+export function AccountSheet(sheet: { isOpen: boolean; onClose: () => void }): ReactElement {
+    const { t } = useTranslation();
+    return (
+        <Sheet title={t('account.title')} {...sheet}>
+            <Identity />
+            <Details />
+            <RowGroup variant="panel">
+                <LogOutRow />
+            </RowGroup>
+        </Sheet>
+    );
+}

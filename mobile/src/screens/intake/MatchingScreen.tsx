@@ -1,0 +1,53 @@
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Check from 'lucide-react-native/icons/check';
+import Compass from 'lucide-react-native/icons/compass';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppScreen } from '@/components/app';
+import { MatchingScene } from '@/components/shell';
+import { Chip, IconTile, ListRow, RowGroup, Text } from '@/components/ui';
+import { useFormat } from '@/hooks/useFormat';
+import { useNow } from '@/hooks/useNow';
+import { useUser } from '@/hooks/useUser';
+
+/** It gives way to Home by itself, when the server says that a provider was assigned. */
+export function MatchingScreen(): ReactElement {
+    const { t } = useTranslation();
+    const { createdAt } = useUser();
+    const format = useFormat();
+    const now = useNow();
+
+    return (
+        <AppScreen className="gap-5 pt-5">
+            <View className="items-center gap-2">
+                <MatchingScene />
+                <Text variant="title" className="mt-3 text-center">
+                    {t('matching.title')}
+                </Text>
+                <Text tone="muted" className="px-2 text-center">
+                    {t('matching.thanks')}
+                </Text>
+            </View>
+            <RowGroup>
+                <ListRow
+                    leading={<IconTile icon={Check} tone="success" isRound />}
+                    title={t('matching.signedUp')}
+                    subtitle={`${format.relativeDay(createdAt, now)}, ${format.time(createdAt)}`}
+                />
+                <ListRow
+                    leading={<IconTile icon={Compass} tone="accent-solid" isRound />}
+                    title={t('matching.name')}
+                    subtitle={t('matching.finding')}
+                    trailing={<Chip label={t('matching.now')} tone="accent" />}
+                />
+                <ListRow
+                    leading={<IconTile icon={CalendarPlus} tone="neutral" isRound />}
+                    title={t('matching.book')}
+                    subtitle={t('matching.bookDetail')}
+                />
+            </RowGroup>
+        </AppScreen>
+    );
+}
