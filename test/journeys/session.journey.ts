@@ -1,0 +1,120 @@
+import { capture, expect, storedText, test } from './support';
+
+const button = (scope, name) => scope.getByRole('button', { name, exact: true });
+const offlineBanner = (page) => page.getByText("You're offline").first();
+const answered = (page, path) => page.waitForResponse((reply) => reply.url().endsWith(path) && reply.ok());
+
+function requestsOf(source) {
+    const paths = [];
+    source.on('request', (request) => paths.push(request.url().replace(/^https:\/\/[^/]+/, '')));
+    return paths;
+}
+
+async function openAccount(page) {
+    await button(page, 'Account').click();
+    await expect(page.getByText('Clinic', { exact: true })).toBeVisible();
+}
+
+test('A reload keeps the session, and asks for nothing twice', async ({ page, clinic, signIn }) => {
+    await signIn(await clinic.addClient());
+    await page.goto('about:blank');
+
+    // With the page's timers stopped, reads wait for the stream however slow the machine is.
+    await page.clock.install({ time: 0 });
+    await page.clock.pauseAt('2027-01-07T14:00:00Z');
+    const requests = requestsOf(page);
+    await Promise.all([answered(page, '/events'), answered(page, '/me'), page.goto('/app/')]);
+    await page.clock.resume();
+    await openAccount(page);
+    expect(requests.filter((path, index) => !path.startsWith('/app/') && requests.indexOf(path) !== index)).toEqual([]);
+});
+
+test('An expired access token is refreshed once, even by two tabs', async ({ page, context, clinic, signIn }) => {
+    await signIn(await clinic.addClient());
+    const secondTab = await context.newPage();
+    await Promise.all([answered(secondTab, '/me'), secondTab.goto('/app/')]);
+
+    const requests = requestsOf(context);
+    await clinic.setClock('2027-01-07T14:16:00Z');
+    await Promise.all([openAccount(page), openAccount(secondTab)]);
+    expect(requests.filter((path) => path === '/auth/refresh')).toHaveLength(1);
+});
+
+test('An expired sign-in returns to Welcome, and says why', async ({ page, clinic, signIn }) => {
+    await signIn(await clinic.addClient());
+    await page.goto('about:blank');
+    await clinic.setClock('2027-02-08T14:00:00Z');
+    await page.goto('/app/');
+    await expect(page.getByText('You were signed out')).toBeVisible();
+    await capture(page, 'welcome-signed-out');
+});
+
+test('Nothing in the browser’s storage can be read', async ({ page, clinic, signIn }) => {
+    const client = await clinic.addClient();
+    const appointment = await clinic.addAppointment(client, '2027-01-19T19:00:00Z');
+    const [verified] = await Promise.all([answered(page, '/auth/verify'), signIn(client)]);
+    const { accessToken, refreshToken, user } = await verified.json();
+    await openAccount(page);
+    await expect.poll(() => storedText(page)).toContain(`${client.id}/queries`);
+
+    const stored = await storedText(page);
+    expect(stored).toContain('a locked key');
+    const secrets = [
+        accessToken,
+        refreshToken,
+        user.email,
+        user.displayName,
+        appointment.id,
+        'queryKey',
+        'readable key',
+    ];
+    expect(secrets.filter((secret) => stored.includes(secret))).toEqual([]);
+});
+
+for (const fault of [{ mode: 'drop' }, { mode: 'refuse' }, { mode: 'delay', ms: 8000 }]) {
+    test(`With the API set to ${fault.mode}, the app stays signed in and recovers`, async ({
+        page,
+        clinic,
+        signIn,
+    }) => {
+        await signIn(await clinic.addClient());
+
+        await clinic.setFaults({ api: fault });
+        await page.reload();
+        await expect(button(page, 'Account')).toBeVisible();
+        await expect(offlineBanner(page)).toBeVisible();
+
+        await Promise.all([answered(page, '/events'), clinic.setFaults({})]);
+        await expect(offlineBanner(page)).toBeHidden();
+    });
+}
+
+test('Log out wipes the phone without a connection too', async ({ page, context, clinic, signIn }) => {
+    const client = await clinic.addClient();
+    await signIn(client);
+    await context.setOffline(true);
+
+    await button(page, 'Account').click();
+    await button(page, 'Log out').click();
+    await button(page.getByRole('dialog', { name: 'Log out of Leeward?' }), 'Log out').click();
+    await expect(button(page, 'Send me a code')).toBeVisible();
+    expect(await storedText(page)).not.toMatch(new RegExp(`credentials|${client.id}`));
+});
+
+test('A traveller is offered the phone’s time zone, until they answer', async ({ clinic, openPhone }) => {
+    const client = await clinic.addClient();
+
+    const inDenver = await openPhone(client, { timezoneId: 'America/Denver' });
+    await expect(inDenver.getByText('This device is on Mountain Time (MST)')).toBeVisible();
+    await capture(inDenver, 'time-zone-offer');
+    await button(inDenver, 'Keep EST').click();
+    await expect.poll(() => storedText(inDenver)).toContain('preferences');
+    await inDenver.reload();
+    await openAccount(inDenver);
+    await expect(inDenver.getByText('In a different time zone?')).toBeHidden();
+
+    const inSeattle = await openPhone(client, { timezoneId: 'America/Los_Angeles' });
+    await button(inSeattle, 'Switch to PST').click();
+    await expect(inSeattle.getByText('In a different time zone?')).toBeHidden();
+    await expect(inDenver.getByRole('dialog').getByText('Pacific Time (PST)')).toBeVisible();
+});

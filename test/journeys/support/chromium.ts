@@ -1,0 +1,28 @@
+import { createHash, type X509Certificate } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+
+import { type LaunchOptions } from '@playwright/test';
+
+const PROGRAMS = ['chromium', 'chromium-browser', 'google-chrome'];
+
+function findChromium(): string {
+    const { CHROMIUM_PATH, PATH = '' } = process.env;
+    const onPath = PROGRAMS.flatMap((program) => PATH.split(delimiter).map((folder) => join(folder, program)));
+    const found = (CHROMIUM_PATH ? [CHROMIUM_PATH] : onPath).find((file) => existsSync(file));
+    if (found) return found;
+    throw new Error('No browser found. Install Chromium (apt install chromium), or set CHROMIUM_PATH to a Chrome.');
+}
+
+/** A Chromium that trusts the given certificate's key besides its usual authorities, and has a fake camera. */
+export function chromiumTrusting(certificate: X509Certificate): LaunchOptions {
+    const key = certificate.publicKey.export({ type: 'spki', format: 'der' });
+    return {
+        executablePath: findChromium(),
+        args: [
+            `--ignore-certificate-errors-spki-list=${createHash('sha256').update(key).digest('base64')}`,
+            '--use-fake-device-for-media-stream',
+            '--allow-loopback-in-peer-connection',
+        ],
+    };
+}

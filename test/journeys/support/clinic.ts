@@ -1,0 +1,97 @@
+import { Agent } from 'node:https';
+
+import { type IRoute, pathTo, type TReply, type TRequest } from '@leeward/core/api/route';
+import { routes, type TRouteName, type TRoutes } from '@leeward/core/api/routes';
+import { type TTokens } from '@leeward/core/auth/schemas';
+import { type TAppointment } from '@leeward/core/scheduling/schemas';
+import axios, { type AxiosInstance, type AxiosRequestConfig } from 'axios';
+
+const ZONE = 'America/New_York';
+
+export interface IPerson {
+    id: string;
+    email: string;
+}
+
+interface IMail {
+    subject: string;
+    text: string;
+    calendar: string | null;
+}
+
+interface IFault {
+    mode: 'delay' | 'drop' | 'drop-reply' | 'refuse' | 'decline';
+    path?: string;
+    ms?: number;
+    times?: number;
+}
+
+/** What a journey arranges and checks behind the screens: the stand-in's controls, and the API as any user. */
+export class Clinic {
+    private readonly http: AxiosInstance;
+
+    constructor({ url, ca }: { url: string; ca: string }) {
+        this.http = axios.create({ baseURL: url, httpsAgent: new Agent({ ca }), proxy: false, validateStatus: null });
+    }
+
+    setClock(now: string): Promise<void> {
+        return this.control('put', 'clock', { now });
+    }
+
+    /** `{}` clears them. */
+    setFaults(faults: { api?: IFault; gateway?: IFault }): Promise<void> {
+        return this.control('put', 'faults', faults);
+    }
+
+    /** With no hours yet. */
+    addProvider(timeZone = ZONE): Promise<IPerson> {
+        return this.control('post', 'users', { role: 'provider', timeZone });
+    }
+
+    /** Through intake, with a working card, and assigned to the given provider or a new one. */
+    async addClient(provider?: IPerson, timeZone = ZONE): Promise<IPerson> {
+        const { id: providerId } = provider ?? (await this.addProvider());
+        return this.control('post', 'users', { role: 'client', timeZone, providerId });
+    }
+
+    /** Past the slot rules, and free of charge. */
+    addAppointment(client: IPerson, startAt: string, type: TAppointment['type'] = 'therapy50'): Promise<TAppointment> {
+        return this.control('post', 'appointments', { clientId: client.id, type, startAt });
+    }
+
+    /** Oldest first. */
+    async mailTo(to: string): Promise<IMail[]> {
+        return (await this.control<{ items: IMail[] }>('get', 'mail', { to })).items;
+    }
+
+    gatewayTotals(client: IPerson): Promise<{ chargedCents: number; refundedCents: number }> {
+        return this.control('get', 'gateway', { clientId: client.id });
+    }
+
+    async callAs<TName extends TRouteName>(
+        user: IPerson,
+        name: TName,
+        request?: TRequest<TRoutes[TName]>,
+    ): Promise<TReply<TRoutes[TName]>> {
+        const route: IRoute = routes[name];
+        const { params, query, body } = { ...request } as Record<string, Record<string, unknown> | undefined>;
+        const { accessToken } = await this.control<TTokens>('post', 'tokens', { userId: user.id });
+        return this.send({
+            method: route.method,
+            url: pathTo(route, params),
+            params: query,
+            data: body,
+            headers: { Authorization: `Bearer ${accessToken}` },
+        });
+    }
+
+    control<TResult>(method: IRoute['method'], name: string, input: object): Promise<TResult> {
+        return this.send({ method, url: `/__test/${name}`, [method === 'get' ? 'params' : 'data']: input });
+    }
+
+    private async send<TResult>(request: AxiosRequestConfig & { url: string }): Promise<TResult> {
+        const { status, data } = await this.http.request<TResult>(request);
+        if (status >= 300) throw new Error(`${request.url} answered ${status}: ${JSON.stringify(data)}`);
+        return data;
+    }
+}
