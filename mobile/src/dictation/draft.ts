@@ -7,6 +7,8 @@ import type { IDictationLanguage } from './languages/language';
 import { phrase } from './phrasing';
 import { caretAt, findEdit, follow, type IRange } from './ranges';
 
+const TWO_LETTERS = /^[\p{L}\p{N}][\p{L}\p{N}'’-]$/u;
+
 interface IPassage {
     words: readonly string[];
     /** Null once the user has edited it: from then on their version stands. */
@@ -46,7 +48,13 @@ export function select(draft: IDraft, { start, end }: IRange): IDraft {
 
 export function applyTyping(draft: IDraft, text: string): IDraft {
     const edit = findEdit(draft.text, text, draft.selection);
-    const passages = draft.passages.map(({ words, range }) => ({ words, range: follow(range, edit) }));
+    const isInsideWord = (position: number): boolean =>
+        position > 0 && TWO_LETTERS.test(text.slice(position - 1, position + 1));
+    const passages = draft.passages.map(({ words, range }) => {
+        const moved = follow(range, edit);
+        // Letters typed onto a passage's first or last word edit it too.
+        return { words, range: moved && !isInsideWord(moved.start) && !isInsideWord(moved.end) ? moved : null };
+    });
     return { ...draft, text, passages, selection: caretAt(edit.start + edit.length) };
 }
 

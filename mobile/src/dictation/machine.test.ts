@@ -24,6 +24,7 @@ describe('spaces, capitals and marks', () => {
         ['', 'hello there', 'Hello there'],
         ['I slept.', 'then I ate', 'I slept. Then I ate'],
         ['I feel ', 'Better today', 'I feel better today'],
+        ['I am', 'Tired', 'I am tired'],
         ['Later', "I'm going out", "Later I'm going out"],
         ['I talked to', 'Maya about it', 'I talked to Maya about it'],
         ['I talked to', 'Kelly about it', 'I talked to Kelly about it'],
@@ -73,6 +74,11 @@ describe('while words are still being revised', () => {
             'a correction by hand stands',
             [heard('I met Mia'), typed('I met Maya'), cursor(10), heard('I met Mya today')],
             'I met Maya today',
+        ],
+        [
+            'an ending typed onto a word stays on it',
+            [heard('we walk'), typed('We walked'), heard('we walk, and talked')],
+            'We walked and talked',
         ],
         ['deleted words stay deleted', [heard('any one'), typed(''), heard('anyone came')], 'Came'],
         [

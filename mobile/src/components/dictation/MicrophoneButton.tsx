@@ -1,5 +1,5 @@
 import Mic from 'lucide-react-native/icons/mic';
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
@@ -10,6 +10,11 @@ import { usePreference } from '@/hooks/usePreference';
 
 import { FirstUseDialog } from './FirstUseDialog';
 
+const LOOKS = {
+    bare: { resting: { color: 'accent' }, active: { color: 'danger' } },
+    round: { resting: { tone: 'accent', className: 'm-1' }, active: { tone: 'accent-solid', className: 'm-1' } },
+} as const;
+
 interface IMicrophoneButtonProps {
     driver: IDictationDriver;
     onStart: () => void;
@@ -18,12 +23,16 @@ interface IMicrophoneButtonProps {
 }
 
 /** Stays in place while listening, as a second way to stop, so that a screen reader keeps its focus. */
-export function MicrophoneButton({ driver, onStart, isBare, isDisabled }: IMicrophoneButtonProps): ReactElement {
+export const MicrophoneButton = memo(function MicrophoneButton({
+    driver,
+    onStart,
+    isBare,
+    isDisabled,
+}: IMicrophoneButtonProps): ReactElement {
     const { t } = useTranslation();
     const isActive = useStore(driver.state, ({ activity }) => activity !== null);
     const [hasAgreed, setHasAgreed] = usePreference('hasAgreedToDictation');
     const [isExplaining, setIsExplaining] = useState(false);
-    const restingTone = isBare ? undefined : 'accent';
 
     const start = (): void => {
         Keyboard.dismiss();
@@ -45,13 +54,11 @@ export function MicrophoneButton({ driver, onStart, isBare, isDisabled }: IMicro
             <IconButton
                 icon={Mic}
                 label={t(isActive ? 'dictation.stop' : 'dictation.start')}
-                tone={isActive ? 'accent-solid' : restingTone}
-                color={isActive ? undefined : 'accent'}
                 isDisabled={isDisabled}
                 onPress={press}
-                className={isBare ? 'rounded-xl' : 'm-1'}
+                {...LOOKS[isBare ? 'bare' : 'round'][isActive ? 'active' : 'resting']}
             />
             {isExplaining && <FirstUseDialog onAgree={agree} onClose={() => setIsExplaining(false)} />}
         </>
     );
-}
+});

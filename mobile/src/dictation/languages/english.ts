@@ -95,7 +95,7 @@ export const english: IDictationLanguage = {
         { phrases: ['new paragraph'], marks: ['\n\n'], isOrdinary: isOrdinaryLine },
     ],
     isCommonWord: (word) =>
-        !/^(i|will|hope)('|$)/.test(word) &&
+        !/^(i|will|hope|bill)('|$)/.test(word) &&
         (/..(ing|[^mr]ed|ful|less|ness|tion|ment|ous|(al|ul|[ekstw])ly)$/.test(word) ||
             COMMON_WORDS.some((words) => words.has(word) || words.has(word.replace(/s$/, '')))),
 };

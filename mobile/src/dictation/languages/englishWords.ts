@@ -63,5 +63,5 @@ export const OTHER_COMMON_WORDS = wordSet(`
     think thought know knew want need try like love hate hope wish say tell ask see saw look hear heard make take give
     keep come leave start stop sleep slept wake woke eat ate sit sat stay find found lose lost work rest cry worry
     remember forget forgot thank time school lunch money pain panic stress fear therapy energy enough different
-    period colon
+    tired scared bored ignored period colon
 `);

@@ -31,7 +31,7 @@ export function useDictation({ value, onChangeText, maxLength }: IDictationOptio
     // Set only after spoken words: a selection that is controlled during typing fights the keyboard.
     const [caret, setCaret] = useState<IRange>();
     const spokenAt = useRef(-Infinity);
-    // The texts given to the owner that may yet come back as `value`, oldest first.
+    // The current `value`, then the texts given to the owner that may yet come back as it.
     const reported = useRef([value]);
 
     const report = (text: string): void => {
@@ -53,17 +53,18 @@ export function useDictation({ value, onChangeText, maxLength }: IDictationOptio
         if (index === -1) driver.send({ type: 'replaced', text: value });
     }, [driver, value]);
 
+    const language = i18n.language === 'es' ? spanish : english;
+    const start = useCallback(() => {
+        // An owner that turned a change down has kept its old value, and no effect has noticed.
+        const [shown = ''] = reported.current;
+        reported.current = [shown];
+        if (driver.state.getState().draft.text !== shown) driver.send({ type: 'replaced', text: shown });
+        driver.send({ type: 'started', rules: { language, maxLength } });
+    }, [driver, language, maxLength]);
+
     return {
         driver,
-        start() {
-            // An owner that turned a change down has kept its old value, and no effect has noticed.
-            reported.current = [value];
-            if (driver.state.getState().draft.text !== value) driver.send({ type: 'replaced', text: value });
-            driver.send({
-                type: 'started',
-                rules: { language: i18n.language === 'es' ? spanish : english, maxLength },
-            });
-        },
+        start,
         input: {
             selection: caret && caret.end <= value.length ? caret : undefined,
             onChangeText(text) {
