@@ -66,6 +66,8 @@
     --color-success-soft: var(--success-soft);
     --color-warning-soft: var(--warning-soft);
     --color-danger-soft: var(--danger-soft);
+    /* HeroUI's button parses this, and cannot read the mix that a browser leaves unresolved. */
+    --color-default-hover: var(--border);
     --color-hero: var(--hero);
     --color-hero-wave: var(--hero-wave);
 

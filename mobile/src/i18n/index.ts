@@ -4,6 +4,7 @@ import { initReactI18next } from 'react-i18next';
 
 import * as en from './en';
 import * as es from './es';
+import { setPageLanguage } from './pageLanguage';
 import type { TTranslation } from './types';
 
 const resources = {
@@ -20,6 +21,8 @@ export function phoneLanguage(): TLanguage {
 }
 
 export const i18n = createInstance();
+
+i18n.on('languageChanged', setPageLanguage);
 
 void i18n.use(initReactI18next).init({
     resources,

@@ -62,7 +62,7 @@ export function ToastViewport(): ReactElement {
         <View
             aria-live="polite"
             pointerEvents="none"
-            className="absolute inset-x-4 flex-row justify-center"
+            className="absolute inset-x-4 z-10 flex-row justify-center"
             style={{ top: top + TOP_OFFSET }}
         >
             {isOnTop && shown && <Toast shown={shown} />}

@@ -1,17 +1,14 @@
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
-import { Icon, Text, Touchable } from '@/components/ui';
+import { Icon, Text, Touchable, useIsCramped } from '@/components/ui';
 import { openCrisisSheet } from '@/stores/crisisStore';
-
-const NARROWEST_FOR_FULL_LABEL = 360;
 
 export function GetHelpButton(): ReactElement {
     const { t } = useTranslation();
-    const { width, fontScale } = useWindowDimensions();
-    const isNarrow = width / fontScale < NARROWEST_FOR_FULL_LABEL;
+    const isCramped = useIsCramped();
 
     return (
         <Touchable
@@ -22,7 +19,7 @@ export function GetHelpButton(): ReactElement {
             <View className="min-h-8.5 flex-row items-center gap-1.5 rounded-full border border-border bg-surface pr-3 pl-2.5">
                 <Icon icon={LifeBuoy} size={18} color="accent" />
                 <Text variant="caption" weight="semibold" tone="accent" maxFontSizeMultiplier={1.4}>
-                    {t(isNarrow ? 'crisis.getHelpShort' : 'crisis.getHelp')}
+                    {t(isCramped ? 'crisis.getHelpShort' : 'crisis.getHelp')}
                 </Text>
             </View>
         </Touchable>

@@ -26,7 +26,7 @@ export function Hero({ label, accessory, action, children, className }: IHeroPro
                     </Text>
                     {accessory}
                 </View>
-                <Sailboat width={62} className="absolute right-5 bottom-2.5" />
+                <Sailboat width={62} className="absolute right-5 bottom-2" />
                 <Waves height={22} className="-bottom-px" />
                 <View className="min-h-14 gap-0.5 pr-16">{children}</View>
             </View>

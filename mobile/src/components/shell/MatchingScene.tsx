@@ -9,7 +9,7 @@ export function MatchingScene(): ReactElement {
     return (
         <View className="items-center">
             <Porthole size={188}>
-                <Sailboat width={86} sail="accent" hull="brand" className="mt-10.5" />
+                <Sailboat width={86} sail="accent" hull="brand" className="mt-12" />
             </Porthole>
         </View>
     );

@@ -41,7 +41,6 @@ function Tab({ label, options, isSelected, onPress }: ITabProps): ReactElement {
             <View className={cn('h-1 w-8 rounded-full', isSelected && 'bg-accent')} />
             <View aria-hidden className="mt-1.5 mb-1">
                 {options?.tabBarIcon?.({ focused: isSelected, color, size: ICON_SIZE })}
-                <Badge count={count} className="absolute -top-2 left-4 border-2 border-surface" />
             </View>
             <Text
                 variant="micro"
@@ -52,6 +51,10 @@ function Tab({ label, options, isSelected, onPress }: ITabProps): ReactElement {
             >
                 {label}
             </Text>
+            <Badge
+                count={count}
+                className="absolute top-0.5 left-1/2 ml-1 min-h-5.5 min-w-5.5 border-2 border-surface"
+            />
         </Touchable>
     );
 }

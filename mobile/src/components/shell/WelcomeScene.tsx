@@ -19,16 +19,18 @@ export function WelcomeScene(): ReactElement {
     const isShort = useWindowDimensions().height < SHORTEST_FOR_FULL_SCENE;
 
     return (
-        <View className="overflow-hidden bg-hero" style={{ paddingTop: top }}>
+        <View className="mb-3 overflow-hidden bg-hero" style={{ paddingTop: top }}>
             {isFocused && <StatusBar style="light" />}
             <Header isOnHero />
             <View
-                className={cn('w-full max-w-sm items-center justify-end self-center pb-19', isShort ? 'h-44' : 'h-75')}
+                className={cn('mb-19 w-full max-w-sm items-center justify-end self-center', isShort ? 'h-28' : 'h-56')}
             >
-                <View className="absolute top-[24%] right-[17%] size-13 rounded-full bg-sun" />
-                <View className="absolute top-[28%] left-[10%] h-2 w-16 rounded-full bg-hero-muted/15" />
-                <View className="absolute top-[35%] left-[16%] h-2 w-15 rounded-full bg-hero-muted/15" />
-                <View className="absolute top-[52%] right-[12%] h-2 w-15 rounded-full bg-hero-muted/15" />
+                <View
+                    className={cn('absolute top-[26%] right-[17%] rounded-full bg-sun', isShort ? 'size-8' : 'size-13')}
+                />
+                <View className="absolute top-[37%] left-[10%] h-2 w-16 rounded-full bg-hero-muted/15" />
+                <View className="absolute top-[47%] left-[16%] h-2 w-15 rounded-full bg-hero-muted/15" />
+                <View className="absolute top-[72%] right-[12%] h-2 w-15 rounded-full bg-hero-muted/15" />
                 <Sailboat width={isShort ? 88 : 154} />
             </View>
             <Waves height={90} />

@@ -22,7 +22,7 @@ interface IAvatarProps {
 }
 
 /** The first and last initial, without the credentials after a comma: "Maya Okafor, LCSW" gives "MO". */
-function initialsOf(name: string): string {
+export function initialsOf(name: string): string {
     const words = name.normalize().replace(/,.*/, '').split(/\s+/);
     const [first = '', ...others] = words.flatMap((word) => /\p{L}/u.exec(word)?.[0] ?? []);
     return (first + (others.at(-1) ?? '')).toUpperCase();

@@ -6,6 +6,7 @@ import { cn } from './cn';
 import { ListRow } from './ListRow';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsCramped } from './useIsCramped';
 
 const SideBySideContext = createContext(false);
 
@@ -24,13 +25,14 @@ export function ChoiceGroup({
     isMultiple,
     className,
 }: IChoiceGroupProps): ReactElement {
+    const isSideBySide = !useIsCramped() && isRow;
     return (
         <View
             role={isMultiple ? 'group' : 'radiogroup'}
             aria-label={label}
-            className={cn('gap-3', isRow && 'flex-row', className)}
+            className={cn('gap-3', isSideBySide && 'flex-row', className)}
         >
-            <SideBySideContext value={isRow}>{children}</SideBySideContext>
+            <SideBySideContext value={isSideBySide}>{children}</SideBySideContext>
         </View>
     );
 }

@@ -14,8 +14,8 @@ interface IKitProviderProps {
 export function KitProvider({ topmost, children }: IKitProviderProps): ReactElement {
     return (
         <HeroUINativeProviderRaw config={CONFIG}>
-            <AboveOverlaysContext value={topmost}>{children}</AboveOverlaysContext>
             {topmost}
+            <AboveOverlaysContext value={topmost}>{children}</AboveOverlaysContext>
         </HeroUINativeProviderRaw>
     );
 }

@@ -90,7 +90,8 @@ export function Sheet({
     return (
         <Overlay label={title} onClose={requestClose}>
             <Backdrop isShown={isOpen} onPress={requestClose} />
-            <View className={cn(COLUMN, 'flex-1')} pointerEvents={isOpen ? 'box-none' : 'none'}>
+            {/* Without the clip, a browser scrolls the frame to reach a control that is still sliding in. */}
+            <View className={cn(COLUMN, 'flex-1 web:*:overflow-clip!')} pointerEvents={isOpen ? 'box-none' : 'none'}>
                 <BottomSheet
                     ref={sheetRef}
                     accessible={false}

@@ -61,7 +61,7 @@ export function TextField({
                     }}
                     className={cn(
                         'relative min-h-12 min-w-0 flex-1 px-3.5 py-3 text-[16px] text-foreground web:font-sans web:outline-none',
-                        input.multiline && 'min-h-24 leading-[24px]',
+                        input.multiline && 'min-h-24 leading-[24px] web:resize-none',
                         icon && 'pl-11',
                         !!trailing && 'pr-1',
                         inputClassName,
@@ -72,7 +72,7 @@ export function TextField({
                     <View
                         className={cn(
                             'min-w-12 items-center p-0.5',
-                            input.multiline ? 'justify-end' : 'justify-center',
+                            input.multiline ? 'justify-end p-1.5' : 'justify-center',
                         )}
                     >
                         {trailing}

@@ -1,4 +1,4 @@
-export { Avatar } from './Avatar';
+export { Avatar, initialsOf } from './Avatar';
 export { Badge } from './Badge';
 export { Button, type IButtonProps } from './Button';
 export type { IDayDescription } from './CalendarDay';
@@ -37,5 +37,6 @@ export { type ITextProps, Strong, Text } from './Text';
 export { type ITextFieldProps, TextField } from './TextField';
 export { Touchable } from './Touchable';
 export { useAnnouncement } from './useAnnouncement';
+export { useIsCramped } from './useIsCramped';
 export { useValidationMessage } from './useValidationMessage';
 export { ValueRow } from './ValueRow';
