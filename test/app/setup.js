@@ -7,12 +7,8 @@ jest.mock('@react-native-community/netinfo', () => require('@react-native-commun
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 
-// Real encryption, by the library's own WebCrypto half, and a keychain in memory.
-jest.mock('expo-crypto/build/aes/ExpoCryptoAES', () => jest.requireActual('expo-crypto/build/aes/ExpoCryptoAES.web'));
-jest.mock('expo-crypto', () => ({
-    ...jest.requireActual('expo-crypto'),
-    randomUUID: require('node:crypto').randomUUID,
-}));
+// Real encryption, and a keychain in memory.
+jest.mock('expo-crypto', () => require('./expoCrypto'));
 jest.mock('expo-secure-store', () => {
     const keychain = new Map();
     return {

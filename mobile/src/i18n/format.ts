@@ -3,7 +3,7 @@ import { dateToDay, dayToDate, MINUTE } from '@leeward/core/time/units';
 import type { TFunction } from 'i18next';
 
 import { formatCountdown, formatTimer } from './durations';
-import { formatDate, formatMoney, type TDateStyle, type TWhen } from './intl';
+import { formatDate, formatMoney, isCalendarDate, type TDateStyle, type TWhen } from './intl';
 
 type TLength = 'short' | 'long';
 type TDateFormat = (when: TWhen) => string;
@@ -56,6 +56,9 @@ const SEASON = / (Standard|Daylight|Summer|estándar|de verano)/;
 
 const capitalized = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
 
+/** A calendar date stands for an instant after any clock change of that night. */
+const duringDay = (when: TWhen): TWhen => (isCalendarDate(when) ? `${when}T14:00:00Z` : when);
+
 export function createFormat(language: TLanguage, timeZone: string, t: TFunction): IFormat {
     const locale = localeOf(language);
     const styled =
@@ -70,7 +73,7 @@ export function createFormat(language: TLanguage, timeZone: string, t: TFunction
 
     // Intl names a zone only beside some part of the date, so the year is asked for and cut off.
     const zoneText = (when: TWhen, length: TLength, zone: string): string =>
-        formatDate(when, `${length}Zone`, locale, zone).replace(/^\d{4},? /, '');
+        formatDate(duringDay(when), `${length}Zone`, locale, zone).replace(/^\d{4},? /, '');
 
     return {
         timeZone,

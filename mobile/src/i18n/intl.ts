@@ -31,9 +31,13 @@ function cached<TFormat>(cache: Map<string, TFormat>, key: string, make: () => T
     return format;
 }
 
+export function isCalendarDate(when: TWhen): boolean {
+    return typeof when === 'string' && !when.includes('T');
+}
+
 export function formatDate(when: TWhen, style: TDateStyle, locale: string, zone: string): string {
     // A calendar date is read as midnight UTC, and is the same day everywhere.
-    const timeZone = typeof when === 'string' && !when.includes('T') ? 'UTC' : zone;
+    const timeZone = isCalendarDate(when) ? 'UTC' : zone;
     const make = (): Intl.DateTimeFormat => new Intl.DateTimeFormat(locale, { ...STYLES[style], timeZone });
     // Engines differ in which kind of space they put before "PM".
     return cached(dateFormats, `${locale} ${timeZone} ${style}`, make).format(new Date(when)).replace(/\s/g, ' ');
