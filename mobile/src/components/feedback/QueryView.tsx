@@ -1,8 +1,8 @@
 import { type ReactNode, use } from 'react';
 
 import { ErrorState } from './ErrorState';
-import { OfflineContext } from './offlineContext';
 import { SkeletonList } from './SkeletonList';
+import { OfflineContext } from './offlineContext';
 
 /** The part of a TanStack query's result that decides what to show. */
 interface IQueryState<TData> {

@@ -2,10 +2,10 @@ import User from 'lucide-react-native/icons/user';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { cn } from './cn';
-import { TONES, type TTone } from './colors';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { cn } from './cn';
+import { TONES, type TTone } from './colors';
 
 const SIZES = {
     sm: { box: 'size-8.5', text: 'caption' },

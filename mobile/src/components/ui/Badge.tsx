@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { cn } from './cn';
 import { Text } from './Text';
+import { cn } from './cn';
 
 const MOST_SHOWN = 99;
 

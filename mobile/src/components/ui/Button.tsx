@@ -2,11 +2,11 @@ import { Button as HeroButton } from 'heroui-native/button';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { cn } from './cn';
-import { type ILook, TONES } from './colors';
 import { Icon, type TIcon } from './Icon';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
+import { cn } from './cn';
+import { type ILook, TONES } from './colors';
 
 const VARIANTS = {
     primary: TONES['accent-solid'],

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { DateData } from 'react-native-calendars';
 
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 import { cn } from './cn';
 import { type TColor, type TTextTone, useColor } from './colors';
 import { selectedState } from './selectedState';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
 
 const MOST_DOTS = 3;
 

@@ -2,9 +2,9 @@ import { Surface } from 'heroui-native/surface';
 import type { ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
 
+import { Touchable } from './Touchable';
 import { cn } from './cn';
 import { TONES, type TTone } from './colors';
-import { Touchable } from './Touchable';
 
 interface IPanelProps extends ViewProps {
     tone?: TTone;

@@ -2,8 +2,8 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { cn } from './cn';
 import { Icon } from './Icon';
+import { cn } from './cn';
 
 /** Round where one answer is chosen, square where several can be. */
 export function CheckMark({ isChecked, isSquare }: { isChecked: boolean; isSquare?: boolean }): ReactElement {

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { cn } from './cn';
-import { TONES, type TTone } from './colors';
 import { Icon, type TIcon } from './Icon';
 import { Text } from './Text';
+import { cn } from './cn';
+import { TONES, type TTone } from './colors';
 
 interface IChipProps {
     label: string;

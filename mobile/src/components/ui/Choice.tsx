@@ -2,10 +2,10 @@ import { createContext, type ReactElement, type ReactNode, use } from 'react';
 import { View } from 'react-native';
 
 import { CheckMark } from './CheckMark';
-import { cn } from './cn';
 import { ListRow } from './ListRow';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { cn } from './cn';
 import { useIsCramped } from './useIsCramped';
 
 const SideBySideContext = createContext(false);

@@ -5,12 +5,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Backdrop } from './Backdrop';
 import { Card } from './Card';
-import type { TTone } from './colors';
 import type { TIcon } from './Icon';
 import { IconTile } from './IconTile';
 import { Overlay } from './Overlay';
 import { InSheetContext } from './Sheet';
 import { Text } from './Text';
+import type { TTone } from './colors';
 
 const styles = StyleSheet.create({
     stage: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: 24 },

@@ -3,9 +3,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { cn } from './cn';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { cn } from './cn';
 import { useAnnouncement } from './useAnnouncement';
 
 export interface IFieldProps {

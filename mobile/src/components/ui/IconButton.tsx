@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { cn } from './cn';
-import { type TColor, TONES, type TTone } from './colors';
 import { Icon, type TIcon } from './Icon';
 import { Touchable } from './Touchable';
+import { cn } from './cn';
+import { type TColor, TONES, type TTone } from './colors';
 
 interface IIconButtonProps {
     icon: TIcon;

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { Icon, type TIcon } from './Icon';
 import { cn } from './cn';
 import { TONES, type TTone } from './colors';
-import { Icon, type TIcon } from './Icon';
 
 interface IIconTileProps {
     icon: TIcon;

@@ -2,11 +2,11 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { type AccessibilityProps, View } from 'react-native';
 
-import { cn } from './cn';
-import type { TTextTone } from './colors';
 import { Icon, type TIcon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { cn } from './cn';
+import type { TTextTone } from './colors';
 
 export interface IListRowProps extends Pick<AccessibilityProps, 'accessibilityLabel' | 'role' | 'aria-checked'> {
     title: ReactNode;

@@ -5,10 +5,10 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { cn } from './cn';
-import { TONES } from './colors';
 import { Icon, type TIcon } from './Icon';
 import { Text } from './Text';
+import { cn } from './cn';
+import { TONES } from './colors';
 import { useAnnouncement } from './useAnnouncement';
 
 const NOTES = {

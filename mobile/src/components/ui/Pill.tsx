@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { cn } from './cn';
-import type { ILook } from './colors';
 import { Icon, type TIcon } from './Icon';
-import { selectedState } from './selectedState';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { cn } from './cn';
+import type { ILook } from './colors';
+import { selectedState } from './selectedState';
 
 const VARIANTS = {
     outline: { ground: 'border-field-border bg-surface', ink: 'foreground' },

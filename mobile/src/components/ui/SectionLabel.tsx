@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { cn } from './cn';
 import { Icon, type TIcon } from './Icon';
 import { Text } from './Text';
+import { cn } from './cn';
 
 interface ISectionLabelProps {
     children: ReactNode;

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { cn } from './cn';
 import type { IOption } from './OptionSheet';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { cn } from './cn';
 
 interface ISegmentedProps<TValue> {
     label: string;

@@ -6,10 +6,10 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Backdrop } from './Backdrop';
-import { cn, COLUMN } from './cn';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
+import { cn, COLUMN } from './cn';
 import { SLIDE, useSheetPresence } from './useSheetPresence';
 
 const MARGIN = 16;

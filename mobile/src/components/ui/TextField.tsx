@@ -1,12 +1,12 @@
 import { type ReactElement, type ReactNode, type Ref, use, useId, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
-import { cn } from './cn';
-import { useColor } from './colors';
 import { Field, FieldEdge, type IFieldProps } from './Field';
 import { Icon, type TIcon } from './Icon';
 import { InSheetContext } from './Sheet';
 import { SheetInput } from './SheetInput';
+import { cn } from './cn';
+import { useColor } from './colors';
 
 export interface ITextFieldProps extends IFieldProps, TextInputProps {
     label: string;
