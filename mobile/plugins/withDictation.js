@@ -8,6 +8,18 @@ const USAGE_TEXTS = {
         'Leeward turns what you dictate into text. Apple may process the audio; Leeward stores none of it.',
 };
 
+const SPANISH_USAGE_TEXTS = {
+    NSMicrophoneUsageDescription: 'Leeward usa el micrófono cuando usted dicta y durante sus sesiones por video.',
+    NSSpeechRecognitionUsageDescription:
+        'Leeward convierte en texto lo que usted dicta. Apple puede procesar el audio; Leeward no lo guarda.',
+};
+
+function withSpanishUsageTexts(config) {
+    const spanish = config.locales?.es;
+    const es = { ...spanish, ios: { ...spanish?.ios, ...SPANISH_USAGE_TEXTS } };
+    return { ...config, locales: { ...config.locales, es } };
+}
+
 const withUsageTexts = (config) =>
     withInfoPlist(config, (plist) => ({ ...plist, modResults: { ...plist.modResults, ...USAGE_TEXTS } }));
 
@@ -25,6 +37,7 @@ const withSpeechServiceQuery = (config) =>
 module.exports = (config) =>
     withPlugins(config, [
         withUsageTexts,
+        withSpanishUsageTexts,
         withSpeechServiceQuery,
         [AndroidConfig.Permissions.withPermissions, ['android.permission.RECORD_AUDIO']],
     ]);

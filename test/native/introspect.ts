@@ -8,9 +8,11 @@ export type TManifestElement = { $: Record<string, string> } & { [tag: string]: 
 export interface INativeSettings {
     infoPlist: Record<string, unknown>;
     manifest: TManifestElement;
+    /** Translations of Info.plist, by language. */
+    locales: Record<string, { ios: Record<string, string> }>;
 }
 
-interface IIntrospection {
+interface IIntrospection extends Pick<INativeSettings, 'locales'> {
     _internal: {
         modResults: {
             ios: Pick<INativeSettings, 'infoPlist'>;
@@ -25,6 +27,7 @@ export async function introspect(settings: Record<string, string> = {}): Promise
         cwd: fileURLToPath(new URL('../../mobile', import.meta.url)),
         env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...settings },
     });
-    const { ios, android } = (JSON.parse(stdout) as IIntrospection)._internal.modResults;
-    return { infoPlist: ios.infoPlist, manifest: android.manifest.manifest };
+    const { locales, _internal } = JSON.parse(stdout) as IIntrospection;
+    const { ios, android } = _internal.modResults;
+    return { infoPlist: ios.infoPlist, manifest: android.manifest.manifest, locales };
 }
