@@ -1,4 +1,4 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { type ReactElement, type ReactNode, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -45,7 +45,7 @@ export function Screen({
 }: IScreenProps): ReactElement {
     const insets = useSafeAreaInsets();
     const isOffline = use(OfflineContext);
-    const tabBarHeight = use(BottomTabBarHeightContext);
+    const tabBarHeight = use(TabBarLayoutContext)?.height;
     // A tab bar keeps clear of the home bar itself.
     const bottomInset = tabBarHeight === undefined ? insets.bottom : 0;
     const homeBarRoom = <View style={{ height: bottomInset }} />;

@@ -1,5 +1,5 @@
 import {
-    BottomTabBarHeightCallbackContext,
+    TabBarLayoutCallbackContext,
     type BottomTabBarProps,
     type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
@@ -60,11 +60,11 @@ function Tab({ label, options, isSelected, onPress }: ITabProps): ReactElement {
 }
 
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactElement {
-    const reportHeight = use(BottomTabBarHeightCallbackContext);
+    const reportLayout = use(TabBarLayoutCallbackContext);
     return (
         <View
             role="navigation"
-            onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}
+            onLayout={({ nativeEvent }) => reportLayout?.(nativeEvent.layout)}
             className="border-t border-separator bg-surface"
             style={{ paddingBottom: insets.bottom }}
         >

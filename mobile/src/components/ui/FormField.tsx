@@ -33,7 +33,7 @@ export function FormField<TValues extends FieldValues, TOutput>({
     return (
         <TextField
             ref={input}
-            value={(field.value) ?? ''}
+            value={field.value ?? ''}
             onChangeText={(text) => {
                 field.onChange(text);
                 onChangeText?.(text);
