@@ -79,7 +79,7 @@ it('opens signed in on a cold start with no network', async () => {
 it('logs out only once that is confirmed', async () => {
     const api = fakeApi({ getMe: () => waiting, logOut: () => '' });
     await startWithStoredSession(waiting);
-    for (const name of ['Account', 'Log out', 'Cancel']) await press(name);
+    for (const name of [/^Account/, 'Log out', 'Cancel']) await press(name);
     expect(api.calls('logOut')).toHaveLength(0);
 
     for (const name of ['Log out', 'Log out']) await press(name);
@@ -91,7 +91,7 @@ it('speaks the profile’s language', async () => {
     const user = { ...waiting, language: 'es' };
     const api = fakeApi({ getMe: () => user, logOut: () => '' });
     await startWithStoredSession(user);
-    for (const name of ['Cuenta', 'Cerrar sesión', 'Cerrar sesión']) await press(name);
+    for (const name of [/^Cuenta/, 'Cerrar sesión', 'Cerrar sesión']) await press(name);
     expect(await screen.findByRole('button', { name: 'Enviarme un código' })).toBeOnTheScreen();
     expect(api.calls('logOut')[0].headers['Accept-Language']).toBe('es');
 });

@@ -11,8 +11,15 @@ function requestsOf(source) {
 }
 
 async function openAccount(page) {
-    await button(page, 'Account').click();
+    await button(page, /^Account/).click();
     await expect(page.getByText('Clinic', { exact: true })).toBeVisible();
+}
+
+async function logOut(page) {
+    await button(page, /^Account/).click();
+    await button(page, 'Log out').click();
+    await button(page.getByRole('dialog', { name: 'Log out of Leeward?' }), 'Log out').click();
+    await expect(button(page, 'Send me a code')).toBeVisible();
 }
 
 test('A reload keeps the session, and asks for nothing twice', async ({ page, clinic, signIn }) => {
@@ -81,7 +88,7 @@ for (const fault of [{ mode: 'drop' }, { mode: 'refuse' }, { mode: 'delay', ms: 
 
         await clinic.setFaults({ api: fault });
         await page.reload();
-        await expect(button(page, 'Account')).toBeVisible();
+        await expect(button(page, /^Account/)).toBeVisible();
         await expect(offlineBanner(page)).toBeVisible();
 
         await Promise.all([answered(page, '/events'), clinic.setFaults({})]);
@@ -94,11 +101,23 @@ test('Log out wipes the phone without a connection too', async ({ page, context,
     await signIn(client);
     await context.setOffline(true);
 
-    await button(page, 'Account').click();
-    await button(page, 'Log out').click();
-    await button(page.getByRole('dialog', { name: 'Log out of Leeward?' }), 'Log out').click();
-    await expect(button(page, 'Send me a code')).toBeVisible();
+    await logOut(page);
     expect(await storedText(page)).not.toMatch(new RegExp(`credentials|${client.id}`));
+});
+
+test('Log out in one tab clears the others, even if the server never hears of it', async ({
+    page,
+    context,
+    clinic,
+    signIn,
+}) => {
+    await signIn(await clinic.addClient());
+    const secondTab = await context.newPage();
+    await Promise.all([answered(secondTab, '/me'), secondTab.goto('/app/')]);
+
+    await clinic.setFaults({ api: { mode: 'drop' } });
+    await logOut(page);
+    await expect(button(secondTab, 'Send me a code')).toBeVisible();
 });
 
 test('A traveller is offered the phone’s time zone, until they answer', async ({ clinic, openPhone }) => {

@@ -50,7 +50,7 @@ test('A code typed without a connection is kept, and works once it is back', asy
 
     await clinic.setFaults({});
     await button(page, 'Continue').click();
-    await expect(button(page, 'Account')).toBeVisible();
+    await expect(button(page, /^Account/)).toBeVisible();
 });
 
 test('Acceptance check 11: Log out asks first; Cancel keeps the session, Confirm returns to sign-in', async ({
@@ -62,7 +62,7 @@ test('Acceptance check 11: Log out asks first; Cancel keeps the session, Confirm
     const question = page.getByRole('dialog', { name: 'Log out of Leeward?' });
     await signIn(client);
 
-    await button(page, 'Account').click();
+    await button(page, /^Account/).click();
     await expect(page.getByText(client.email)).toBeVisible();
     await capture(page, 'account');
     await button(page, 'Log out').click();
@@ -72,7 +72,7 @@ test('Acceptance check 11: Log out asks first; Cancel keeps the session, Confirm
     await expect(question).toBeHidden();
 
     await page.reload();
-    await button(page, 'Account').click();
+    await button(page, /^Account/).click();
     await button(page, 'Log out').click();
     const revoked = page.waitForResponse('**/auth/logout');
     await button(question, 'Log out').click();
@@ -97,5 +97,5 @@ test('A link opened while signed out lands after sign-in, with Home behind it', 
     await expect(page).toHaveURL(/\/app\/?$/);
 
     await page.goto('/app/no/such/page');
-    await expect(button(page, 'Account')).toBeVisible();
+    await expect(button(page, /^Account/)).toBeVisible();
 });

@@ -1,2 +1,2 @@
 /** The app's one setting, read when it is built. */
-export const apiAddress = String(process.env.EXPO_PUBLIC_API_URL ?? '');
+export const apiAddress = process.env.EXPO_PUBLIC_API_URL ?? '';

@@ -1,5 +1,6 @@
 import { addCalendarDays, monthRange } from './calendarDates';
 import { createFormat } from './format';
+
 import { i18n } from './index';
 
 const formatIn = (language, zone) => createFormat(language, zone, i18n.getFixedT(language));

@@ -6,9 +6,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useNavigationTheme } from '@/components/shell';
 
+import { Tabs } from './Tabs';
 import { linkingOf, stateAt } from './links';
 import { type IScreenSet, stackOf, tabsOf } from './screenSet';
-import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator();
 

@@ -6,9 +6,9 @@ import { useIsOffline } from '@/hooks/useIsOffline';
 import { useUser } from '@/hooks/useUser';
 import { AccountButton } from '@/screens/account/AccountButton';
 
+import { Navigator } from './Navigator';
 import { clientScreens } from './clientScreens';
 import { forgetHeldLink, heldPath } from './links';
-import { Navigator } from './Navigator';
 import { onboardingScreens } from './onboardingScreens';
 import { providerScreens } from './providerScreens';
 

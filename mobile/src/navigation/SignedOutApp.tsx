@@ -5,8 +5,8 @@ import { useIsOffline } from '@/hooks/useIsOffline';
 import { CodeScreen } from '@/screens/auth/CodeScreen';
 import { WelcomeScreen } from '@/screens/auth/WelcomeScreen';
 
-import { holdLinks } from './links';
 import { Navigator } from './Navigator';
+import { holdLinks } from './links';
 import type { IScreenSet } from './screenSet';
 
 const signedOutScreens: IScreenSet = {

@@ -64,7 +64,7 @@ export async function send<TName extends TRouteName>(
     call: TCall<TName>,
     options: ISendOptions = {},
 ): Promise<TResult<TName>> {
-    const request = requestOf(routes[name], call as IParts, options);
+    const request = requestOf(routes[name], call, options);
     const { status, headers, data } = await httpClient.request<TResult<TName>>(request).catch((error: unknown) => {
         if (isCancel(error)) throw error;
         setOffline(true);

@@ -3,7 +3,8 @@ import type { TTokens } from '@leeward/core/auth/schemas';
 import { replaceEqualDeep } from '@tanstack/react-query';
 
 import { i18n } from '@/i18n';
-import { userVault, wipeVault } from '@/services/storage/vaults';
+import { restartOtherTabs } from '@/native/otherTabs';
+import { closeVaults, userVault, wipeVault } from '@/services/storage/vaults';
 import { type TEndReason, useSessionStore } from '@/stores/sessionStore';
 
 import { eraseCredentials, heldCredentials, holdCredentials, storeCredentials, storedCredentials } from './credentials';
@@ -56,5 +57,7 @@ export async function endSession(reason: TEndReason): Promise<void> {
         ]);
     } finally {
         useSessionStore.setState({ user: null, endReason: reason });
+        closeVaults();
+        restartOtherTabs();
     }
 }

@@ -27,9 +27,12 @@ export function survivingVault(): Vault {
     return vaultNamed(`surviving.${signedInUser().id}`);
 }
 
+/** The vault refuses late writes from then on, until `closeVaults`. */
 export function wipeVault(kind: TVaultKind, userId: string): Promise<void> {
-    const name = `${kind}.${userId}`;
-    const vault = vaultNamed(name);
-    opened.delete(name);
-    return vault.destroy();
+    return vaultNamed(`${kind}.${userId}`).destroy();
+}
+
+/** Lets go of every key that is held in memory. */
+export function closeVaults(): void {
+    opened.clear();
 }
