@@ -87,6 +87,10 @@ const ENGLISH = `
     I forgot a comma and rewrote the whole thing
     that little question mark kept me up
     the bus made a full stop
+    we have study period after lunch
+    I went through a party period in my twenties
+    that is still an open question mark
+    I slept well {period} after that it got easier {period}
     the therapist tried a different new line of questioning
     I woke up at four {period} could not get back to sleep {period}
     the new dose makes me dizzy {period} should I stop {question mark}
@@ -150,6 +154,7 @@ const SPANISH = `
     ya no le veo el punto
     estaba al punto del colapso
     tienes un buen punto
+    por favor coma algo
     me gusta hacer punto por las tardes
     llegamos a punto muerto
     mi tía cayó en coma diabético

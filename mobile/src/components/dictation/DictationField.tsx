@@ -52,7 +52,7 @@ export function DictationField({
             multiline
             editable={editable}
             className={isComposer ? 'flex-1' : undefined}
-            inputClassName={cn('web:field-sizing-content web:resize-none', HEIGHTS[variant], inputClassName)}
+            inputClassName={cn('web:field-sizing-content', HEIGHTS[variant], inputClassName)}
             trailing={<MicrophoneButton driver={driver} onStart={start} isBare={isComposer} isDisabled={!editable} />}
         />
     );

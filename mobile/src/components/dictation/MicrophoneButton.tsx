@@ -12,7 +12,7 @@ import { FirstUseDialog } from './FirstUseDialog';
 
 const LOOKS = {
     bare: { resting: { color: 'accent' }, active: { color: 'danger' } },
-    round: { resting: { tone: 'accent', className: 'm-1' }, active: { tone: 'accent-solid', className: 'm-1' } },
+    round: { resting: { tone: 'accent' }, active: { tone: 'accent-solid' } },
 } as const;
 
 interface IMicrophoneButtonProps {
@@ -56,6 +56,7 @@ export const MicrophoneButton = memo(function MicrophoneButton({
                 label={t(isActive ? 'dictation.stop' : 'dictation.start')}
                 isDisabled={isDisabled}
                 onPress={press}
+                className={isBare ? '-m-1' : undefined}
                 {...LOOKS[isBare ? 'bare' : 'round'][isActive ? 'active' : 'resting']}
             />
             {isExplaining && <FirstUseDialog onAgree={agree} onClose={() => setIsExplaining(false)} />}

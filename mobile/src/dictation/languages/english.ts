@@ -24,6 +24,8 @@ const BEFORE_PERIOD = wordSet(`
 const BEFORE_LIST = wordSet('this following follows said thought list note example reminder plan goal question');
 const AFTER_COLON = wordSet('cancer surgery screening polyps problems issues');
 const UNCOUNTABLE = wordSet('anxiety medication exercise insurance support food weather');
+// These start a sentence, but as often go on describing a period: "a party period in my twenties".
+const CONNECTORS = wordSet('at on in by as without after before since until when while');
 const PARTICLES = wordSet('up off out in');
 const COMMON_WORDS = [ARTICLES, POINTERS, PHRASE_BREAKERS, NOUNS, SPANS, NUMBERS, SENTENCE_OPENERS, OTHER_COMMON_WORDS];
 
@@ -66,6 +68,8 @@ function isOrdinaryLine(around: ISurroundings): boolean {
 /** An everyday noun, so it is a mark only where one sentence can end and another begin. */
 function isOrdinaryPeriod(around: ISurroundings): boolean {
     const { previous, next, isNextCapitalised } = around;
+    const mayBeNoun = !PHRASE_BREAKERS.has(previous) && !/(s|ed|ly|ful|well|better|worse|fine)$/.test(previous);
+    if (mayBeNoun && CONNECTORS.has(next) && !isNextCapitalised) return true;
     const canEnd = !BEFORE_ANY_NOUN.has(previous) && !BEFORE_PERIOD.has(previous) && !awaitsNoun(around);
     return !(canEnd && (next === '' || isNextCapitalised || opensSentence(next)));
 }

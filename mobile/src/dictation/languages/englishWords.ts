@@ -51,7 +51,7 @@ export const SENTENCE_OPENERS = wordSet(`
 `);
 
 export const ADJECTIVES = wordSet(`
-    big huge giant little small real sudden single second extra complete whole brand wrong stray major constant
+    big huge giant little small real sudden single second extra complete whole brand wrong stray major constant open
 `);
 
 export const OTHER_COMMON_WORDS = wordSet(`

@@ -15,7 +15,7 @@ const BEFORE_PUNTO = wordSet('y qué que tal mismo último único segundo cuarto
 const AFTER_PUNTO = wordSet('débil fuerte clave medio muerto ciego crítico importante com');
 const OPENERS_WITH_DE = wordSet('repente pronto hecho verdad todos todas momento nuevo vez niño niña noche');
 const AFTER_LINE = wordSet('de telefónica directa');
-const BEFORE_COMA = wordSet('y o ni me se lo yo usted');
+const BEFORE_COMA = wordSet('y o ni me se lo yo usted favor');
 const AFTER_COMA = wordSet('bien mal sano menos despacio etílico inducido diabético profundo');
 const BEFORE_LIST = wordSet(`
     siguiente siguientes esto así dijo dije preguntó pregunté pensé cosas ejemplo nota lista pendientes metas
