@@ -1,6 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { MonthCalendar } from '@/components/ui';
+import { MonthCalendar } from '@/components/ui/MonthCalendar';
 
 import { renderScreen } from '../../../../test/app/renderScreen';
 

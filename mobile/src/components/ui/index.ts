@@ -1,3 +1,4 @@
+// MonthCalendar is imported from its own file: Metro keeps all of an index, and its library would slow the first screen.
 export { Avatar, initialsOf } from './Avatar';
 export { Badge } from './Badge';
 export { Button, type IButtonProps } from './Button';
@@ -19,7 +20,6 @@ export { IconButton } from './IconButton';
 export { IconTile } from './IconTile';
 export { KitProvider } from './KitProvider';
 export { ListRow } from './ListRow';
-export { MonthCalendar } from './MonthCalendar';
 export { Note } from './Note';
 export { type IOption, OptionSheet } from './OptionSheet';
 export { Pill } from './Pill';
