@@ -28,12 +28,20 @@ const layer = (files, ...patterns) => ({
 });
 
 export default defineConfig(
-    globalIgnores(['**/dist/', '**/.cache/', '**/.expo/', '.data/', 'mobile/{ios,android}/', '**/uniwind-types.d.ts']),
+    globalIgnores([
+        '**/dist/',
+        '.dist-under-test/',
+        '**/.cache/',
+        '**/.expo/',
+        '.data/',
+        'mobile/{ios,android}/',
+        '**/uniwind-types.d.ts',
+    ]),
     { files: APP.map((folder) => `${folder}/*.{ts,tsx}`), extends: [expo] },
     {
         files: ['**/*.{js,mjs,ts,tsx}'],
         extends: [typescript.configs.strictTypeChecked, typescript.configs.stylisticTypeChecked],
-        plugins: { import: imports },
+        plugins: imports.flatConfigs.recommended.plugins,
         languageOptions: { parserOptions: { project: 'tsconfig.source.json', tsconfigRootDir: import.meta.dirname } },
         settings: {
             'import/parsers': { '@typescript-eslint/parser': ['.ts', '.tsx'] },

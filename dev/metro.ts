@@ -1,0 +1,28 @@
+import { type Server } from 'node:https';
+import { type Socket } from 'node:net';
+
+import { type RequestHandler } from 'express';
+import { createProxyMiddleware } from 'http-proxy-middleware';
+
+const METRO_PATHS = /^\/(app|assets|_expo|hot|message|symbolicate|logs)(\/|$)|\.(bundle|map)$/;
+
+export interface IMetroProxy {
+    middleware: RequestHandler;
+    carrySockets: (listener: Server) => void;
+}
+
+/** Serves the app from Metro through our own HTTPS origin, so that it reloads on change and still calls no http://. */
+export function createMetroProxy(port: string): IMetroProxy {
+    const target = `http://localhost:${port}`;
+    const proxy = createProxyMiddleware({
+        target,
+        pathFilter: (path) => METRO_PATHS.test(path),
+        headers: { origin: target },
+        changeOrigin: true,
+    });
+    return {
+        middleware: (request, response, next) => void proxy(request, response, next),
+        carrySockets: (listener) =>
+            listener.on('upgrade', (request, socket, head) => proxy.upgrade(request, socket as Socket, head)),
+    };
+}

@@ -1,0 +1,20 @@
+import { DAY } from '@leeward/core/time/units';
+import { type IContext } from '@leeward/server/platform/context';
+
+import { type IHeldClock } from '../heldClock';
+import { topUpAppointments } from './appointments';
+import { ensurePeople } from './people';
+import { type IStage } from './stage';
+
+/** Each adds only what is missing, so that every start has something to try and keeps what was done before. */
+const TOP_UPS: ((stage: IStage) => Promise<void>)[] = [topUpAppointments];
+
+export async function topUpSampleClinic(context: IContext, clock: IHeldClock): Promise<void> {
+    const now = clock.now();
+    const at: IStage['at'] = (instant, work) => {
+        clock.hold(instant);
+        return work().finally(() => clock.hold(null));
+    };
+    const people = await at(now - 100 * DAY, () => ensurePeople(context));
+    for (const topUp of TOP_UPS) await topUp({ context, people, now, at });
+}

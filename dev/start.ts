@@ -1,0 +1,84 @@
+/** `npm start`: the real server, with a sample clinic, a mail catcher and a card gateway around it. */
+
+import { join, resolve } from 'node:path';
+import { parseArgs, styleText } from 'node:util';
+
+import { stopSignal } from '@leeward/server/cli/lifetime';
+import { trustAdvice } from '@leeward/server/cli/trustAdvice';
+import { readSettings } from '@leeward/server/platform/settings';
+import { SetupError } from '@leeward/server/platform/setupError';
+import { startServer } from '@leeward/server/server';
+import express from 'express';
+
+import { buildWebApp } from '../scripts/webApp';
+import { createCardGateway, TEST_CARDS } from './cardGateway';
+import { checkoutAssets, ROOT } from './checkout';
+import { createHeldClock } from './heldClock';
+import { findLanAddress, phoneAdvice } from './lan';
+import { type ICaughtMail } from './mailCatcher';
+import { createMetroProxy } from './metro';
+import { startPeers } from './peers';
+import { PEOPLE } from './sample/people';
+import { topUpSampleClinic } from './sample/topUp';
+
+function printMail({ to, subject, text }: ICaughtMail): void {
+    const code = /^\d{6}\b/.exec(text)?.[0];
+    console.log(code ? `Code for ${to}: ${styleText('bold', code)}` : `Mail to ${to}: ${subject}`);
+}
+
+function welcome(url: string): string {
+    return [
+        `Leeward is running at ${styleText('bold', url)}`,
+        `  Client    ${PEOPLE.sam.email}`,
+        `  Provider  ${PEOPLE.maya.email}`,
+        '  Any other address signs up as a new client. Codes are printed here.',
+        `  Card ${TEST_CARDS.working} works, and ${TEST_CARDS.declined} is declined.`,
+    ].join('\n');
+}
+
+async function start(): Promise<void> {
+    const { values: flags } = parseArgs({ options: { lan: { type: 'boolean' }, metro: { type: 'string' } } });
+    const dataDir = resolve(process.env.LEEWARD_DATA_DIR ?? join(ROOT, '.data'));
+    const lanAddress = flags.lan ? findLanAddress() : undefined;
+    const metro = flags.metro ? createMetroProxy(flags.metro) : undefined;
+    if (!metro) await buildWebApp();
+
+    console.log('Starting the server and the sample clinic…');
+    let isReady = false;
+    const gateway = createCardGateway(join(dataDir, 'gateway.json'));
+    const peers = await startPeers({
+        dataDir,
+        lanAddress,
+        gateway: [gateway.router],
+        onMail: (mail) => isReady && printMail(mail),
+    });
+    const reach = lanAddress && {
+        LEEWARD_HOST: '0.0.0.0',
+        LEEWARD_PUBLIC_URL: `https://${lanAddress}:${process.env.PORT ?? 8443}`,
+    };
+    const clock = createHeldClock();
+    const server = await startServer({
+        settings: readSettings({ ...peers.environment, ...reach, ...process.env }),
+        assets: checkoutAssets,
+        clock,
+        wrap: metro && ((app) => express().use(metro.middleware, app)),
+    });
+    metro?.carrySockets(server.listener.server);
+
+    const stopped = stopSignal();
+    await server.sweep();
+    await topUpSampleClinic(server.context, clock);
+    await server.sweep();
+    isReady = true;
+
+    const url = server.context.publicUrl;
+    console.log(`\n${lanAddress ? phoneAdvice(url, peers.caFile) : trustAdvice(peers.caFile)}\n\n${welcome(url)}\n`);
+    await stopped;
+    await server.stop();
+    await peers.close();
+}
+
+await start().catch((error: unknown) => {
+    console.error(error instanceof SetupError ? error.message : error);
+    process.exit(1);
+});

@@ -1,0 +1,3 @@
+import { buildWebApp } from './webApp';
+
+await buildWebApp();

@@ -1,0 +1,23 @@
+import { cpSync } from 'node:fs';
+import { join, resolve } from 'node:path';
+
+import { build } from 'esbuild';
+
+import manifest from '../package.json' with { type: 'json' };
+
+const ROOT = resolve(import.meta.dirname, '..');
+
+/** Bundles the `leeward` command, with core inside it, into a folder one level below package.json. */
+export async function buildCommand(outdir: string): Promise<void> {
+    await build({
+        entryPoints: { leeward: join(ROOT, 'server/src/cli/main.ts') },
+        outdir,
+        bundle: true,
+        splitting: true,
+        platform: 'node',
+        target: 'node20',
+        format: 'esm',
+        external: Object.keys(manifest.dependencies),
+    });
+    cpSync(join(ROOT, 'server/migrations'), join(outdir, 'migrations'), { recursive: true });
+}

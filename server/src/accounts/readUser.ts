@@ -1,0 +1,49 @@
+import { bookingBlockOf } from '@leeward/core/accounts/bookingBlock';
+import { type TUser } from '@leeward/core/accounts/schemas';
+import { toIso } from '@leeward/core/time/units';
+import { eq, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+
+import { type IContext } from '@/platform/context';
+import { only, prepared } from '@/platform/database/queries';
+
+import { clientProfiles, providerProfiles, users } from './tables';
+
+const providerUsers = alias(users, 'provider_users');
+
+const userWithCare = prepared('user_with_care', (db) =>
+    db
+        .select({
+            user: users,
+            client: clientProfiles,
+            provider: providerProfiles,
+            providerName: providerUsers.displayName,
+        })
+        .from(users)
+        .leftJoin(clientProfiles, eq(clientProfiles.userId, users.id))
+        .leftJoin(providerProfiles, eq(providerProfiles.userId, clientProfiles.assignedProviderId))
+        .leftJoin(providerUsers, eq(providerUsers.id, providerProfiles.userId))
+        .where(eq(users.id, sql.placeholder('id'))),
+);
+
+export async function readUser({ db }: IContext, id: string): Promise<TUser> {
+    const { user, client, provider, providerName } = only(await userWithCare(db).execute({ id }));
+    return {
+        id,
+        role: user.role,
+        email: user.email,
+        phone: user.phone,
+        displayName: user.displayName,
+        timeZone: user.timeZone,
+        language: user.language,
+        createdAt: toIso(user.createdAt),
+        intakeStatus: client?.intakeStatus ?? null,
+        provider: provider && {
+            id: provider.userId,
+            displayName: providerName ?? '',
+            credentials: provider.credentials,
+            bio: provider.bio,
+        },
+        bookingBlock: client && bookingBlockOf({ ...client, licensedStates: provider?.licensedStates ?? null }),
+    };
+}

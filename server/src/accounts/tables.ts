@@ -1,0 +1,46 @@
+import { INTAKE_STATUSES, ROLES } from '@leeward/core/accounts/schemas';
+import { PAYMENT_MODES } from '@leeward/core/payments/schemas';
+import { LANGUAGES } from '@leeward/core/text/languages';
+import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+
+import { instant } from '@/platform/database/columns';
+
+export const users = pgTable('users', {
+    id: uuid().primaryKey().defaultRandom(),
+    role: text({ enum: ROLES }).notNull(),
+    /** `email` and `phone` sign the account in. */
+    email: text().unique(),
+    phone: text().unique(),
+    displayName: text().notNull().default(''),
+    timeZone: text().notNull(),
+    language: text({ enum: LANGUAGES }).notNull().default('en'),
+    createdAt: instant().notNull(),
+    /** From then on, no app route shows this user or their record. */
+    deletedAt: instant(),
+});
+
+export const providerProfiles = pgTable('provider_profiles', {
+    userId: uuid()
+        .primaryKey()
+        .references(() => users.id),
+    credentials: text().notNull(),
+    licensedStates: text().array().notNull(),
+    bio: text().notNull().default(''),
+});
+
+export const clientProfiles = pgTable(
+    'client_profiles',
+    {
+        userId: uuid()
+            .primaryKey()
+            .references(() => users.id),
+        intakeStatus: text({ enum: INTAKE_STATUSES }).notNull().default('not_started'),
+        state: text(),
+        assignedProviderId: uuid().references(() => providerProfiles.userId),
+        paymentMode: text({ enum: PAYMENT_MODES }).notNull().default('insurance'),
+        /** In place of the clinic's usual copay. */
+        copayCents: integer(),
+        dischargedAt: instant(),
+    },
+    (table) => [index('client_profiles_provider').on(table.assignedProviderId)],
+);

@@ -1,0 +1,14 @@
+import { type clinicRoutes } from '@leeward/core/clinic/routes';
+
+import { type IFeature } from '@/platform/feature';
+
+import { findClinic } from './clinic';
+
+export const clinic: IFeature<typeof clinicRoutes> = {
+    handlers: {
+        async getClinic(call) {
+            const { name = null, phone = null } = (await findClinic(call)) ?? {};
+            return { name, phone };
+        },
+    },
+};

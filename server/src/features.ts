@@ -1,0 +1,10 @@
+import { accounts } from '@/accounts/routes';
+import { auth } from '@/auth/routes';
+import { clinic } from '@/clinic/routes';
+import { live } from '@/live/routes';
+import { payments } from '@/payments/routes';
+import { type IFeature } from '@/platform/feature';
+import { scheduling } from '@/scheduling/routes';
+import { system } from '@/system/routes';
+
+export const features: IFeature[] = [system, clinic, auth, accounts, live, scheduling, payments];

@@ -1,0 +1,78 @@
+import { SECOND } from '@leeward/core/time/units';
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import { Client, escapeIdentifier, Pool, type PoolClient, type PoolConfig } from 'pg';
+import { type Logger } from 'pino';
+
+import { SetupError } from '@/platform/setupError';
+
+import { DRIZZLE_OPTIONS, type IDatabase, type INotificationListener, type TDb } from './database';
+
+/** Listens on a connection of its own, and opens another whenever that one ends. Returns what stops it. */
+async function keepListening(
+    config: PoolConfig,
+    channel: string,
+    listener: INotificationListener,
+    report: (error: unknown) => void,
+): Promise<() => Promise<void>> {
+    let client: Client;
+    let retry: NodeJS.Timeout | undefined;
+
+    const reconnectSoon = (): void => {
+        retry = setTimeout(() => void connect().then(listener.onGap, report), SECOND);
+    };
+    const connect = async (): Promise<void> => {
+        client = new Client(config);
+        client.on('error', report).once('end', reconnectSoon);
+        client.on('notification', ({ payload = '' }) => listener.onPayload(payload));
+        await client.connect();
+        await client.query(`listen ${escapeIdentifier(channel)}`);
+    };
+
+    await connect();
+    return () => {
+        clearTimeout(retry);
+        return client.off('end', reconnectSoon).end();
+    };
+}
+
+export async function openPostgres(connectionString: string, log: Logger): Promise<IDatabase> {
+    const config = { connectionString, connectionTimeoutMillis: 30 * SECOND, keepAlive: true };
+    const report = (error: unknown): void => log.warn({ error }, 'A database connection failed');
+    const pool = new Pool(config).on('error', report).on('connect', (client) => client.on('error', report));
+    await pool.query('select 1').catch(async (error: unknown) => {
+        await pool.end();
+        throw new SetupError(`The PostgreSQL server that DATABASE_URL names cannot be used. ${String(error)}`);
+    });
+
+    // Each connection keeps its Drizzle instance, so that prepared queries are built once for transactions too.
+    const instances = new WeakMap<PoolClient, TDb>();
+    const listeners: (() => Promise<void>)[] = [];
+
+    return {
+        db: drizzle({ client: pool, ...DRIZZLE_OPTIONS }),
+        async transaction(work) {
+            const client = await pool.connect();
+            const db = instances.get(client) ?? drizzle({ client, ...DRIZZLE_OPTIONS });
+            instances.set(client, db);
+            // After a lock is won, the next query must see what its last holder wrote.
+            return db.transaction(() => work(db), { isolationLevel: 'read committed' }).finally(() => client.release());
+        },
+        async listen(channel, listener) {
+            listeners.push(await keepListening(config, channel, listener, report));
+        },
+        async migrate(migrationsFolder) {
+            const client = await pool.connect();
+            try {
+                await client.query("select pg_advisory_lock(hashtext('leeward migrations'))");
+                await migrate(drizzle({ client }), { migrationsFolder });
+            } finally {
+                // Closing the connection frees the lock.
+                client.release(true);
+            }
+        },
+        async close() {
+            await Promise.all([pool.end(), ...listeners.map((stop) => stop())]);
+        },
+    };
+}

@@ -1,0 +1,56 @@
+import { createHmac, randomBytes } from 'node:crypto';
+import { existsSync } from 'node:fs';
+
+import { eq, sql } from 'drizzle-orm';
+
+import { type IDatabase } from '@/platform/database/database';
+import { type TSettings } from '@/platform/settings';
+import { SetupError } from '@/platform/setupError';
+
+import { createCipher, type ICipher, KEY_BYTES } from './cipher';
+import { readOrCreateKeyFile } from './keyFile';
+import { serverKeys } from './tables';
+
+export interface IKeyring {
+    /** Wraps other keys and nothing else, so that changing it rewrites only those. */
+    master: ICipher;
+    /** A keyed hash: without the master key, a copy of the database cannot be searched for a code or an address. */
+    digest: (purpose: string, value: string) => Buffer;
+    /** The bearer token of the `/operator/*` routes. */
+    operatorKey: string;
+}
+
+const DIGEST_KEY = 'digest';
+
+function unwrapDigestKey(master: ICipher, wrapped: Uint8Array, masterKeyFile: string): Buffer {
+    try {
+        return master.open(wrapped, DIGEST_KEY);
+    } catch {
+        throw new SetupError(`The master key in ${masterKeyFile} is not the one that encrypts this database.`);
+    }
+}
+
+/** Makes a master key only for a database that never had one. */
+export function openKeyring(database: IDatabase, { masterKeyFile, operatorKeyFile }: TSettings): Promise<IKeyring> {
+    return database.transaction(async (db) => {
+        // Servers that start together on a new database must agree on one set of keys.
+        await db.execute(sql`lock table ${serverKeys} in exclusive mode`);
+        const [stored] = await db.select().from(serverKeys).where(eq(serverKeys.name, DIGEST_KEY));
+        if (stored && !existsSync(masterKeyFile)) {
+            throw new SetupError(
+                `This database is encrypted, and its master key is not at ${masterKeyFile}. Put it back, or name it with LEEWARD_MASTER_KEY_FILE.`,
+            );
+        }
+
+        const master = createCipher(readOrCreateKeyFile(masterKeyFile));
+        const digestKey = stored ? unwrapDigestKey(master, stored.wrapped, masterKeyFile) : randomBytes(KEY_BYTES);
+        if (!stored)
+            await db.insert(serverKeys).values({ name: DIGEST_KEY, wrapped: master.seal(digestKey, DIGEST_KEY) });
+
+        return {
+            master,
+            digest: (purpose, value) => createHmac('sha256', digestKey).update(`${purpose}\n${value}`).digest(),
+            operatorKey: readOrCreateKeyFile(operatorKeyFile).toString('base64'),
+        };
+    });
+}

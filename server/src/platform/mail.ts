@@ -1,0 +1,59 @@
+import { type SecureContext } from 'node:tls';
+
+import { SECOND } from '@leeward/core/time/units';
+import { createTransport } from 'nodemailer';
+
+import { type TSettings } from './settings';
+
+/** Plain text, with no message, journal or clinical content. */
+export interface IMail {
+    subject: string;
+    text: string;
+    calendar?: { method: string; content: string };
+}
+
+export interface IMailer {
+    /** `refused` is the mail server's final word on that address. Any other failure throws, and is worth a retry. */
+    send: (to: string, mail: IMail) => Promise<'sent' | 'refused'>;
+    close: () => void;
+}
+
+const TIMEOUT = 10 * SECOND;
+
+export function createMailer({ smtpUrl, mailFrom }: TSettings, secureContext: SecureContext): IMailer {
+    // Handed the whole address, nodemailer would take options from its query, such as one that skips verification.
+    const { protocol, hostname, port, username, password } = new URL(smtpUrl);
+    const transport = createTransport({
+        pool: true,
+        host: hostname,
+        port: Number(port) || undefined,
+        secure: protocol === 'smtps:',
+        requireTLS: true,
+        tls: { secureContext, rejectUnauthorized: true },
+        auth: username ? { user: decodeURIComponent(username), pass: decodeURIComponent(password) } : undefined,
+        connectionTimeout: TIMEOUT,
+        greetingTimeout: TIMEOUT,
+        socketTimeout: 3 * TIMEOUT,
+    });
+
+    return {
+        async send(to, { subject, text, calendar }) {
+            try {
+                const icalEvent = calendar && { ...calendar, filename: 'appointment.ics' };
+                await transport.sendMail({
+                    from: { name: 'Leeward', address: mailFrom },
+                    to,
+                    subject,
+                    text,
+                    icalEvent,
+                });
+                return 'sent';
+            } catch (error) {
+                const { command, responseCode = 0 } = error as { command?: string; responseCode?: number };
+                if (command === 'RCPT TO' && responseCode >= 500) return 'refused';
+                throw error;
+            }
+        },
+        close: () => transport.close(),
+    };
+}

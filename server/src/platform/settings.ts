@@ -1,0 +1,95 @@
+import { existsSync } from 'node:fs';
+import { join, resolve } from 'node:path';
+
+import { z } from 'zod';
+
+import { SetupError } from './setupError';
+
+/** Words a complaint so that it completes "NAME …". */
+const expecting = (what: string): { error: z.core.$ZodErrorMap } => ({
+    error: ({ input }) => (input === undefined ? `is missing: give ${what}` : `must be ${what}`),
+});
+
+const httpsUrl = z
+    .url({ protocol: /^https$/, ...expecting('an https:// address') })
+    .transform((url) => url.replace(/\/+$/, ''));
+const existingFile = z.string().refine(existsSync, expecting('a file that exists'));
+
+const environmentSchema = z.object({
+    PORT: z
+        .string()
+        .refine((port) => /^\d+$/.test(port) && Number(port) <= 65_535, expecting('a port number'))
+        .transform(Number)
+        .default(8443),
+    DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, ...expecting('a postgres:// address') }).optional(),
+    LEEWARD_HOST: z.string().default('127.0.0.1'),
+    LEEWARD_PUBLIC_URL: httpsUrl.optional(),
+    LEEWARD_DATA_DIR: z.string().default('leeward-data'),
+    LEEWARD_TLS_CERT_FILE: existingFile.optional(),
+    LEEWARD_TLS_KEY_FILE: existingFile.optional(),
+    LEEWARD_EXTRA_CA_FILE: existingFile.optional(),
+    LEEWARD_SMTP_URL: z.url({
+        protocol: /^smtps?$/,
+        hostname: /./,
+        ...expecting('a mail server, like smtps://user:password@mail.example.com'),
+    }),
+    LEEWARD_MAIL_FROM: z.email(expecting('the sender’s address, like care@example.com')),
+    LEEWARD_GATEWAY_URL: httpsUrl.optional(),
+    LEEWARD_GATEWAY_KEY: z.string().optional(),
+    LEEWARD_MASTER_KEY_FILE: z.string().optional(),
+    LEEWARD_OPERATOR_KEY_FILE: z.string().optional(),
+    LEEWARD_LOG_LEVEL: z
+        .string()
+        .toLowerCase()
+        .pipe(z.enum(['info', 'warn', 'error', 'silent'], expecting('info, warn, error or silent')))
+        .default('info'),
+});
+
+type TName = keyof typeof environmentSchema.shape;
+
+const GIVEN_TOGETHER: TName[][] = [
+    ['LEEWARD_TLS_CERT_FILE', 'LEEWARD_TLS_KEY_FILE'],
+    ['LEEWARD_GATEWAY_URL', 'LEEWARD_GATEWAY_KEY'],
+];
+
+const settingsSchema = environmentSchema.transform((env) => {
+    const dataDir = resolve(env.LEEWARD_DATA_DIR);
+    const { LEEWARD_TLS_CERT_FILE: certFile, LEEWARD_TLS_KEY_FILE: keyFile } = env;
+    const { LEEWARD_GATEWAY_URL: gatewayUrl, LEEWARD_GATEWAY_KEY: gatewayKey } = env;
+    return {
+        port: env.PORT,
+        host: env.LEEWARD_HOST,
+        publicUrl: env.LEEWARD_PUBLIC_URL,
+        dataDir,
+        databaseUrl: env.DATABASE_URL,
+        certificate: certFile && keyFile ? { certFile, keyFile } : undefined,
+        extraCaFile: env.LEEWARD_EXTRA_CA_FILE,
+        smtpUrl: env.LEEWARD_SMTP_URL,
+        mailFrom: env.LEEWARD_MAIL_FROM,
+        gateway: gatewayUrl && gatewayKey ? { url: gatewayUrl, key: gatewayKey } : undefined,
+        masterKeyFile: env.LEEWARD_MASTER_KEY_FILE ?? join(dataDir, 'master.key'),
+        operatorKeyFile: env.LEEWARD_OPERATOR_KEY_FILE ?? join(dataDir, 'operator.key'),
+        logLevel: env.LEEWARD_LOG_LEVEL,
+    };
+});
+
+export type TSettings = z.output<typeof settingsSchema>;
+
+/** Checks every setting, and names all that are missing or wrong in one message. It never quotes a value. */
+export function readSettings(environment: NodeJS.ProcessEnv): TSettings {
+    const given = Object.fromEntries(
+        Object.entries(environment).flatMap(([name, value]) => (value?.trim() ? [[name, value.trim()]] : [])),
+    );
+    const result = settingsSchema.safeParse(given);
+    const faults = [
+        ...(result.error?.issues ?? []).map(({ path, message }) => `${path.join('.')} ${message}`),
+        ...GIVEN_TOGETHER.flatMap((names) => {
+            const present = names.find((name) => name in given);
+            return present
+                ? names.filter((name) => !(name in given)).map((name) => `${name} is missing: ${present} needs it`)
+                : [];
+        }),
+    ];
+    if (result.success && faults.length === 0) return result.data;
+    throw new SetupError(['Leeward cannot start with these settings:', ...new Set(faults)].join('\n  - '));
+}

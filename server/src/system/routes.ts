@@ -1,0 +1,13 @@
+import { type systemRoutes } from '@leeward/core/system/routes';
+
+import { type IFeature } from '@/platform/feature';
+import { forgetOldKeys } from '@/platform/idempotency/keys';
+
+import { getOpenApi } from './getOpenApi';
+import { refusals } from './text';
+
+export const system: IFeature<typeof systemRoutes> = {
+    handlers: { getHealth: () => ({ status: 'ok' }), getOpenApi },
+    refusals,
+    tidy: forgetOldKeys,
+};

@@ -1,0 +1,79 @@
+import { ROLES } from '@leeward/core/accounts/schemas';
+import { id, instant, timeZone } from '@leeward/core/api/fields';
+import { refusalStatuses } from '@leeward/core/api/refusals';
+import { appointmentType } from '@leeward/core/scheduling/schemas';
+import { type IHeldClock } from '@leeward/dev/heldClock';
+import { Refusal } from '@leeward/server/platform/refusal';
+import { type IRunningServer } from '@leeward/server/server';
+import { json, type RequestHandler, Router } from 'express';
+import { z } from 'zod';
+
+import { addAppointment, addUser, issueTokens, setClock } from './controls';
+import { faultSchema, type IFaultSwitch } from './faults';
+import { type IWorld } from './world';
+
+function control<TInput>(schema: z.ZodType<TInput>, act: (input: TInput) => unknown): RequestHandler {
+    return async (request, response) => {
+        try {
+            response.json(
+                (await act(schema.parse(request.method === 'GET' ? request.query : (request.body ?? {})))) ?? {},
+            );
+        } catch (error) {
+            const code = error instanceof Refusal ? error.code : 'invalid_request';
+            response.status(refusalStatuses[code]).json({ code, message: String(error) });
+        }
+    };
+}
+
+const newUser = z.object({
+    role: z.enum(ROLES),
+    timeZone: timeZone.optional(),
+    providerId: id.optional(),
+    displayName: z.string().optional(),
+});
+const newAppointment = z.object({ clientId: id, type: appointmentType, startAt: instant });
+const faults = z.object({ api: faultSchema.optional(), gateway: faultSchema.optional() });
+
+export function controlRoutes(
+    server: IRunningServer,
+    world: IWorld,
+    clock: IHeldClock,
+    apiFaults: IFaultSwitch,
+): Router {
+    const { context } = server;
+    return Router()
+        .use(json({ type: () => true }))
+        .put(
+            '/clock',
+            control(z.object({ now: instant }), ({ now }) => setClock(server, clock, Date.parse(now))),
+        )
+        .post(
+            '/users',
+            control(newUser, (user) => addUser(context, user)),
+        )
+        .post(
+            '/tokens',
+            control(z.object({ userId: id }), ({ userId }) => issueTokens(context, userId)),
+        )
+        .post(
+            '/appointments',
+            control(newAppointment, (appointment) => addAppointment(context, appointment)),
+        )
+        .get(
+            '/mail',
+            control(z.object({ to: z.string().trim().toLowerCase() }), ({ to }) => ({
+                items: world.mail.filter((mail) => mail.to === to),
+            })),
+        )
+        .get(
+            '/gateway',
+            control(z.object({ clientId: id }), ({ clientId }) => world.gateway.totalsFor(clientId)),
+        )
+        .put(
+            '/faults',
+            control(faults, ({ api, gateway }) => {
+                apiFaults.set(api);
+                world.gatewayFaults.set(gateway);
+            }),
+        );
+}

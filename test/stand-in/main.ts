@@ -1,0 +1,21 @@
+/** `npm run stand-in`: prints one line of JSON once it is ready. */
+
+import { stopSignal } from '@leeward/server/cli/lifetime';
+
+import { buildWebApp } from '../../scripts/webApp';
+import { startStandIn } from './standIn';
+
+let webApp: Promise<void> | undefined;
+
+const { url, caFile, stop } = await startStandIn({
+    environment: { DATABASE_URL: process.env.DATABASE_URL },
+    // Built when it is first asked for, so that a test of the API alone never waits for it.
+    beforeWebApp: async (_request, _response, next) => {
+        await (webApp ??= buildWebApp());
+        next();
+    },
+});
+
+console.log(JSON.stringify({ url, caFile }));
+await stopSignal();
+await stop();
