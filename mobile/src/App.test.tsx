@@ -82,7 +82,7 @@ it('logs out only once that is confirmed', async () => {
     for (const name of [/^Account/, 'Log out', 'Cancel']) await press(name);
     expect(api.calls('logOut')).toHaveLength(0);
 
-    for (const name of ['Log out', 'Log out']) await press(name);
+    for (const name of [/^Account/, 'Log out', 'Log out']) await press(name);
     expect(await screen.findByRole('button', { name: 'Send me a code' })).toBeOnTheScreen();
     expect(api.calls('logOut')).toHaveLength(1);
 });

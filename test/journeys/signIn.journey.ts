@@ -67,6 +67,7 @@ test('Acceptance check 11: Log out asks first; Cancel keeps the session, Confirm
     await capture(page, 'account');
     await button(page, 'Log out').click();
     await expect(question).toBeVisible();
+    await expect(page.getByText(client.email)).toBeHidden();
     await capture(page, 'log-out');
     await button(question, 'Cancel').click();
     await expect(question).toBeHidden();

@@ -3,7 +3,7 @@ export const matching = {
     title: "We're matching you\nwith a provider",
     thanks: "Thank you. That was a big first step. We'll let you know as soon as you can book.",
     signedUp: 'Account created',
-    finding: 'Someone licensed where you live',
+    finding: 'Licensed in your state',
     now: 'Now',
     book: 'Book your first session',
     bookDetail: 'Pick a time that suits you',

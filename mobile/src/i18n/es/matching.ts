@@ -6,7 +6,7 @@ export const matching: TTranslation<typeof english> = {
     title: 'Le estamos buscando\nun profesional',
     thanks: 'Gracias. Fue un gran primer paso. Le avisaremos en cuanto pueda reservar.',
     signedUp: 'Cuenta creada',
-    finding: 'Alguien con licencia donde usted vive',
+    finding: 'Con licencia en su estado',
     now: 'Ahora',
     book: 'Reserve su primera sesión',
     bookDetail: 'Elija la hora que le convenga',

@@ -5,23 +5,33 @@ import { initialsOf, Touchable } from '@/components/ui';
 import { useUser } from '@/hooks/useUser';
 
 import { AccountSheet } from './AccountSheet';
+import { LogOutDialog } from './LogOutDialog';
 import { OwnAvatar } from './OwnAvatar';
 
 export function AccountButton(): ReactElement {
     const { t } = useTranslation();
-    const [isOpen, setIsOpen] = useState(false);
+    const [isSheetOpen, setIsSheetOpen] = useState(false);
+    const [isLeaving, setIsLeaving] = useState(false);
     // Voice control finds a button by the letters on it.
     const label = [t('account.title'), initialsOf(useUser().displayName)].filter(Boolean).join(', ');
     return (
         <>
             <Touchable
                 aria-label={label}
-                onPress={() => setIsOpen(true)}
+                onPress={() => setIsSheetOpen(true)}
                 className="-mr-1 size-11 items-center justify-center rounded-full"
             >
                 <OwnAvatar size="sm" />
             </Touchable>
-            <AccountSheet isOpen={isOpen} onClose={() => setIsOpen(false)} />
+            <AccountSheet
+                isOpen={isSheetOpen}
+                onClose={() => setIsSheetOpen(false)}
+                onLogOut={() => {
+                    setIsSheetOpen(false);
+                    setIsLeaving(true);
+                }}
+            />
+            <LogOutDialog isOpen={isLeaving} onClose={() => setIsLeaving(false)} />
         </>
     );
 }

@@ -1,6 +1,7 @@
 import Globe from 'lucide-react-native/icons/globe';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import Hospital from 'lucide-react-native/icons/hospital';
+import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,7 +12,6 @@ import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
 import { useUser } from '@/hooks/useUser';
 
-import { LogOutRow } from './LogOutRow';
 import { OwnAvatar } from './OwnAvatar';
 
 function Identity(): ReactElement {
@@ -53,14 +53,20 @@ function Details(): ReactElement {
     );
 }
 
-export function AccountSheet(sheet: { isOpen: boolean; onClose: () => void }): ReactElement {
+interface IAccountSheetProps {
+    isOpen: boolean;
+    onClose: () => void;
+    onLogOut: () => void;
+}
+
+export function AccountSheet({ onLogOut, ...sheet }: IAccountSheetProps): ReactElement {
     const { t } = useTranslation();
     return (
         <Sheet title={t('account.title')} {...sheet}>
             <Identity />
             <Details />
             <RowGroup variant="panel">
-                <LogOutRow />
+                <ListRow icon={LogOut} title={t('account.logOut')} isDanger hasChevron={false} onPress={onLogOut} />
             </RowGroup>
         </Sheet>
     );

@@ -37,7 +37,7 @@ export function WelcomeScreen({ navigation }: TScreenProps<'Welcome'>): ReactEle
                 enterKeyHint="send"
                 onChangeText={request.reset}
                 onSubmitEditing={() => void submit()}
-                className="my-1"
+                className="mt-2 mb-1"
             />
             <Button label={t('auth.sendCode')} isBusy={request.isPending} onPress={() => void submit()} />
             <Text variant="secondary" tone="muted" className="mt-1 text-center">

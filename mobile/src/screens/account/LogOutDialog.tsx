@@ -1,0 +1,37 @@
+import LogOut from 'lucide-react-native/icons/log-out';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Dialog } from '@/components/ui';
+import { useLogOut } from '@/hooks/useAuth';
+
+interface ILogOutDialogProps {
+    isOpen: boolean;
+    onClose: () => void;
+}
+
+export function LogOutDialog({ isOpen, onClose }: ILogOutDialogProps): ReactElement {
+    const { t } = useTranslation();
+    const logOut = useLogOut();
+
+    return (
+        <Dialog
+            isOpen={isOpen}
+            onClose={onClose}
+            icon={LogOut}
+            title={t('account.logOutTitle')}
+            body={t('account.logOutBody')}
+            actions={
+                <>
+                    <Button
+                        label={t('account.logOut')}
+                        variant="danger"
+                        isBusy={logOut.isPending}
+                        onPress={() => logOut.mutate(undefined)}
+                    />
+                    <Button label={t('common.cancel')} variant="outline" onPress={onClose} />
+                </>
+            }
+        />
+    );
+}
