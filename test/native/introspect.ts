@@ -3,7 +3,7 @@ import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 
 /** An element of AndroidManifest.xml: its attributes, and its children by tag. */
-export type TManifestElement = { $: Record<string, string> } & { [tag: string]: TManifestElement[] };
+export type TManifestElement = { $: Record<string, string> } & Record<string, TManifestElement[]>;
 
 export interface INativeSettings {
     infoPlist: Record<string, unknown>;

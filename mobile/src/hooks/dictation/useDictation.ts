@@ -1,4 +1,3 @@
-import { speech } from '@ports/speech';
 import { useCallback, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInputProps } from 'react-native';
@@ -8,6 +7,7 @@ import { english } from '@/dictation/languages/english';
 import { spanish } from '@/dictation/languages/spanish';
 import type { IDictationState } from '@/dictation/machine';
 import type { IRange } from '@/dictation/ranges';
+import { speech } from '@ports/speech';
 
 // An input also reports a selection when the app changes its text. This soon after, that is not the user.
 const ECHO_MS = 150;
