@@ -23,6 +23,7 @@ CREATE TABLE "users" (
 	"display_name" text DEFAULT '' NOT NULL,
 	"time_zone" text NOT NULL,
 	"language" text DEFAULT 'en' NOT NULL,
+	"notifications" jsonb DEFAULT '{"reminders":true,"messages":true,"questionnaires":true}'::jsonb NOT NULL,
 	"created_at" timestamp with time zone NOT NULL,
 	"deleted_at" timestamp with time zone,
 	CONSTRAINT "users_email_unique" UNIQUE("email"),

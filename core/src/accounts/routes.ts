@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { userSchema } from './schemas';
+import { notificationsSchema, userSchema } from './schemas';
 import { timeZone } from '../api/fields';
 import { type TRouteTable } from '../api/route';
 import { LANGUAGES } from '../text/languages';
@@ -17,10 +17,14 @@ export const accountRoutes = {
     updateMe: {
         method: 'patch',
         path: '/me',
-        summary: 'Change the time zone or language of the signed-in user',
+        summary: 'Change the time zone, language or notifications of the signed-in user',
         roles: ['client', 'provider'],
         audited: true,
-        body: z.object({ timeZone: timeZone.optional(), language: z.enum(LANGUAGES).optional() }),
+        body: z.object({
+            timeZone: timeZone.optional(),
+            language: z.enum(LANGUAGES).optional(),
+            notifications: notificationsSchema.partial().optional(),
+        }),
         reply: userSchema,
     },
 } as const satisfies TRouteTable;

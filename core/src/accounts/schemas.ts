@@ -9,6 +9,13 @@ export const INTAKE_STATUSES = ['not_started', 'in_progress', 'submitted', 'comp
 /** Why a client cannot book. Each is a refusal code too. */
 export const BOOKING_BLOCKS = ['no_provider', 'discharged', 'state_not_covered'] as const;
 
+/** What a user can choose not to hear about. Changes to appointments and safety flags are always sent. */
+export const notificationsSchema = z.object({
+    reminders: z.boolean(),
+    messages: z.boolean(),
+    questionnaires: z.boolean(),
+});
+
 export const personSchema = z.object({ id, displayName: z.string() });
 export const providerSummarySchema = personSchema.extend({ credentials: z.string() });
 
@@ -19,6 +26,7 @@ export const userSchema = personSchema
         phone: z.string().nullable(),
         timeZone: z.string(),
         language: z.enum(LANGUAGES),
+        notifications: notificationsSchema,
         createdAt: instant,
         /** This and the fields below are null for a provider. */
         intakeStatus: z.enum(INTAKE_STATUSES).nullable(),
@@ -30,5 +38,7 @@ export const userSchema = personSchema
 export type TRole = (typeof ROLES)[number];
 export type TIntakeStatus = (typeof INTAKE_STATUSES)[number];
 export type TBookingBlock = (typeof BOOKING_BLOCKS)[number];
+export type TNotifications = z.infer<typeof notificationsSchema>;
+export type TNoticeTopic = keyof TNotifications;
 export type TProviderSummary = z.infer<typeof providerSummarySchema>;
 export type TUser = z.infer<typeof userSchema>;

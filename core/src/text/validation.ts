@@ -3,6 +3,8 @@
 const en = {
     required: 'This can’t be left empty.',
     email: 'Enter an email address, like name@example.com.',
+    phone: 'Enter a phone number with its area code, like (212) 555-0142.',
+    address: 'Enter an email address, or a mobile number with its area code.',
     code: 'Enter the 6 digits of your code.',
     instant: 'Give a date and time like 2027-01-19T19:00:00Z.',
     date: 'Give a date like 2027-01-19.',
@@ -24,6 +26,8 @@ export type TValidationKey = keyof typeof en;
 const es: Record<TValidationKey, string> = {
     required: 'Esto no puede quedar vacío.',
     email: 'Escriba un correo electrónico, como nombre@example.com.',
+    phone: 'Escriba un teléfono con su código de área, como (212) 555-0142.',
+    address: 'Escriba un correo electrónico, o un celular con su código de área.',
     code: 'Escriba los 6 dígitos de su código.',
     instant: 'Indique una fecha y hora como 2027-01-19T19:00:00Z.',
     date: 'Indique una fecha como 2027-01-19.',

@@ -1,13 +1,16 @@
+import { type TNoticeTopic } from '@leeward/core/accounts/schemas';
 import { eq, sql } from 'drizzle-orm';
 
 import { type IContext } from '@/platform/context';
 import { prepared } from '@/platform/database/queries';
 import { WEB_APP_PATH } from '@/platform/http/webApp';
 import { type IMail } from '@/platform/mail';
+import { sendSms } from '@/platform/sms';
 
 import { users } from './tables';
 
 export type TRecipient = typeof users.$inferSelect;
+type TAddresses = Pick<TRecipient, 'email' | 'phone'>;
 
 const recipient = prepared('recipient', (db) =>
     db
@@ -20,10 +23,25 @@ export function linkTo({ publicUrl }: IContext, screenPath: string): string {
     return `${publicUrl}${WEB_APP_PATH}/${screenPath}`;
 }
 
-/** The one way to reach a user outside the app. Call it from a job: it throws when another try may succeed. */
-export async function sendNotice(context: IContext, userId: string, compose: (to: TRecipient) => IMail): Promise<void> {
+/** By e-mail, or by SMS where there is none or it is refused. Says whether either took it. */
+export async function deliver(context: IContext, { email, phone }: Partial<TAddresses>, mail: IMail): Promise<boolean> {
+    if (email && (await context.mailer.send(email, mail)) === 'sent') return true;
+    return !!phone && (await sendSms(context, phone, mail.text.replaceAll('\n\n', '\n'))) === 'sent';
+}
+
+/**
+ * The one way to reach a user outside the app. Call it from a job: it throws when another try may succeed. With a
+ * `topic` it obeys the user's switch for it. Says whether anything was sent.
+ */
+export async function sendNotice(
+    context: IContext,
+    userId: string,
+    compose: (to: TRecipient) => IMail,
+    topic?: TNoticeTopic,
+): Promise<boolean> {
     const [user] = await recipient(context.db).execute({ userId });
-    if (!user?.email) return;
-    const outcome = await context.mailer.send(user.email, compose(user));
-    if (outcome === 'refused') context.log.warn({ userId }, 'The mail server refused a user’s address');
+    if (user?.deletedAt !== null || (topic && !user.notifications[topic])) return false;
+    const isSent = await deliver(context, user, compose(user));
+    if (!isSent) context.log.warn({ userId }, 'A user could be reached neither by e-mail nor by SMS');
+    return isSent;
 }

@@ -1,7 +1,7 @@
-import { INTAKE_STATUSES, ROLES } from '@leeward/core/accounts/schemas';
+import { INTAKE_STATUSES, ROLES, type TNotifications } from '@leeward/core/accounts/schemas';
 import { PAYMENT_MODES } from '@leeward/core/payments/schemas';
 import { LANGUAGES } from '@leeward/core/text/languages';
-import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 import { instant } from '@/platform/database/columns';
 
@@ -14,6 +14,10 @@ export const users = pgTable('users', {
     displayName: text().notNull().default(''),
     timeZone: text().notNull(),
     language: text({ enum: LANGUAGES }).notNull().default('en'),
+    notifications: jsonb()
+        .$type<TNotifications>()
+        .notNull()
+        .default({ reminders: true, messages: true, questionnaires: true }),
     createdAt: instant().notNull(),
     /** From then on, no app route shows this user or their record. */
     deletedAt: instant(),

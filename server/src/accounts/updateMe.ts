@@ -1,5 +1,5 @@
 import { type TUser } from '@leeward/core/accounts/schemas';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
 import { type TCall } from '@/platform/http/call';
 import { toClientsOf, toUser } from '@/platform/live/channels';
@@ -9,11 +9,17 @@ import { users } from './tables';
 
 export async function updateMe(call: TCall<'updateMe'>): Promise<TUser> {
     const { id } = call.caller;
-    const { timeZone, language } = call.body;
+    const { timeZone, language, notifications = {} } = call.body;
 
     await call.transaction(async (tx) => {
-        if (!timeZone && !language) return;
-        await tx.db.update(users).set({ timeZone, language }).where(eq(users.id, id));
+        await tx.db
+            .update(users)
+            .set({
+                timeZone,
+                language,
+                notifications: sql`${users.notifications} || ${sql.param(notifications, users.notifications)}`,
+            })
+            .where(eq(users.id, id));
         tx.publish(toUser(id), { topic: 'me' });
         if (!timeZone) return;
         // Days are counted in the user's zone, and a provider's hours follow their wall clock.

@@ -34,6 +34,8 @@ const environmentSchema = z.object({
         ...expecting('a mail server, like smtps://user:password@mail.example.com'),
     }),
     LEEWARD_MAIL_FROM: z.email(expecting('the sender’s address, like care@example.com')),
+    LEEWARD_SMS_URL: httpsUrl.optional(),
+    LEEWARD_SMS_KEY: z.string().optional(),
     LEEWARD_GATEWAY_URL: httpsUrl.optional(),
     LEEWARD_GATEWAY_KEY: z.string().optional(),
     LEEWARD_MASTER_KEY_FILE: z.string().optional(),
@@ -49,12 +51,14 @@ type TName = keyof typeof environmentSchema.shape;
 
 const GIVEN_TOGETHER: TName[][] = [
     ['LEEWARD_TLS_CERT_FILE', 'LEEWARD_TLS_KEY_FILE'],
+    ['LEEWARD_SMS_URL', 'LEEWARD_SMS_KEY'],
     ['LEEWARD_GATEWAY_URL', 'LEEWARD_GATEWAY_KEY'],
 ];
 
 const settingsSchema = environmentSchema.transform((env) => {
     const dataDir = resolve(env.LEEWARD_DATA_DIR);
     const { LEEWARD_TLS_CERT_FILE: certFile, LEEWARD_TLS_KEY_FILE: keyFile } = env;
+    const { LEEWARD_SMS_URL: smsUrl, LEEWARD_SMS_KEY: smsKey } = env;
     const { LEEWARD_GATEWAY_URL: gatewayUrl, LEEWARD_GATEWAY_KEY: gatewayKey } = env;
     return {
         port: env.PORT,
@@ -66,6 +70,7 @@ const settingsSchema = environmentSchema.transform((env) => {
         extraCaFile: env.LEEWARD_EXTRA_CA_FILE,
         smtpUrl: env.LEEWARD_SMTP_URL,
         mailFrom: env.LEEWARD_MAIL_FROM,
+        sms: smsUrl && smsKey ? { url: smsUrl, key: smsKey } : undefined,
         gateway: gatewayUrl && gatewayKey ? { url: gatewayUrl, key: gatewayKey } : undefined,
         masterKeyFile: env.LEEWARD_MASTER_KEY_FILE ?? join(dataDir, 'master.key'),
         operatorKeyFile: env.LEEWARD_OPERATOR_KEY_FILE ?? join(dataDir, 'operator.key'),

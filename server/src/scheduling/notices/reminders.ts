@@ -16,7 +16,12 @@ export const sendReminderJob: IJob<{ appointmentId: string; revision: number; us
         if (context.clock.now() >= usefulUntil) return;
         const appointment = await findAppointment(context, appointmentId);
         if (appointment?.revision !== revision || !isOpen(appointment)) return;
-        await sendNotice(context, appointment.clientId, (to) => composeNotice(context, to, 'reminder', appointment));
+        await sendNotice(
+            context,
+            appointment.clientId,
+            (to) => composeNotice(context, to, 'reminder', appointment),
+            'reminders',
+        );
     },
 };
 
