@@ -1,0 +1,8 @@
+import { ANY_USER, EVERYONE, type TRouteCases } from '../routeCase';
+
+export const cases: TRouteCases = {
+    getHealth: { allowed: EVERYONE },
+    getOpenApi: { allowed: EVERYONE },
+    getClinic: { allowed: EVERYONE },
+    streamEvents: { allowed: ANY_USER },
+};

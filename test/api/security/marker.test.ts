@@ -1,0 +1,73 @@
+import { sql } from 'drizzle-orm';
+import { expect, test } from 'vitest';
+
+import { openClinic } from '../../support/clinic';
+import { holdsMarker, MARKER } from '../../support/marker';
+import { feb } from '../../support/scheduling';
+import { allCases } from './allCases';
+import { fieldsOf, valueAt } from './fields';
+import { attempt, setStage } from './stage';
+
+const clinic = await openClinic();
+const { db } = clinic.context;
+
+/** Tokens and cursors are no longer than this. */
+const LONGEST_CODE = 254;
+
+const isFreeText = ({ type, pattern, format, enum: choices, const: fixed, maxLength = Infinity }) =>
+    type === 'string' && !(pattern ?? format ?? choices ?? fixed) && maxLength > LONGEST_CODE;
+
+/** Copies each row as it is written, so that one which is soon changed or deleted, as a job is, is searched too. */
+async function recordEveryRow() {
+    await db.execute(sql`create schema spy`);
+    await db.execute(sql`create table spy.written (line text)`);
+    await db.execute(sql`create function spy.copy() returns trigger language plpgsql as $$
+        begin insert into spy.written values (tg_table_name || new::text); return null; end $$`);
+    const { rows } = await db.execute(sql`select tablename from pg_tables where schemaname = 'public'`);
+    for (const { tablename } of rows) {
+        await db.execute(sql`create trigger spy after insert or update on ${sql.identifier(tablename)}
+            for each row execute function spy.copy()`);
+    }
+}
+
+/** Every row, log line and outgoing message since the last look. */
+async function takeTraces() {
+    await clinic.standIn.server.sweep();
+    const { rows } = await db.execute(sql`delete from spy.written returning line`);
+    const outboxes = Object.values(clinic.standIn.world).filter(Array.isArray);
+    const sent = outboxes.flatMap((outbox) => outbox.splice(0)).map((message) => JSON.stringify(message));
+    return [...rows.map(({ line }) => line), ...clinic.logs, ...sent];
+}
+
+await recordEveryRow();
+
+test.for(['utf8', 'hex', 'base64', 'base64url'])('the search finds the marker in %s', (encoding) => {
+    for (const before of ['', 'a', 'ab'])
+        expect(holdsMarker(Buffer.from(`${before}${MARKER}.`).toString(encoding))).toBe(true);
+});
+
+test('the search finds the marker in a column that is not encrypted', async () => {
+    await clinic.provider({ displayName: MARKER });
+    expect((await takeTraces()).filter(holdsMarker)).toContainEqual(expect.stringMatching(/^users/));
+});
+
+test.for(allCases)('what is typed into $name leaves no readable trace', async (routeCase) => {
+    const { route, allowed, publicText = [] } = routeCase;
+    const { cast, request } = await setStage(clinic, routeCase);
+
+    const unmarked = fieldsOf(route.body)
+        .filter(({ path, schema }) => isFreeText(schema) && !holdsMarker(String(valueAt(request.body, path))))
+        .map(({ path }) => path.join('.'));
+    expect(new Set(unmarked), 'free-text fields without MARKER').toEqual(new Set(publicText));
+
+    const { status, text } = await attempt(await cast(allowed[0]), route, request);
+    expect(status, text).toBe(route.status ?? 200);
+    expect((await takeTraces()).filter(holdsMarker)).toEqual([]);
+});
+
+test('nor does it in the reminders and other work that fall due later', async () => {
+    for (const day of [2, 7, 8, 28]) await clinic.setClock(feb(day));
+    const traces = await takeTraces();
+    expect(traces).not.toEqual([]);
+    expect(traces.filter(holdsMarker)).toEqual([]);
+});
