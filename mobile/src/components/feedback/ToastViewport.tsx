@@ -1,12 +1,11 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
-import { type ReactElement, useEffect, useId } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { create } from 'zustand';
 
-import { cn, Icon, Text, useAnnouncement } from '@/components/ui';
+import { cn, createPile, Icon, Text, useAnnouncement } from '@/components/ui';
 import { type IToast, toast, useToastStore } from '@/stores/toastStore';
 
 const ICONS = { success: CircleCheck, error: CircleAlert, info: Info };
@@ -17,7 +16,7 @@ const SHORTEST_MS = 3000;
 const READING_MS_PER_CHARACTER = 60;
 
 /** Each open sheet or dialog has a viewport of its own. The last one mounted is on top, and shows the toast. */
-const useViewports = create<string[]>(() => []);
+const useIsOnTop = createPile();
 
 function Toast({ shown }: { shown: IToast }): ReactElement {
     const isError = shown.kind === 'error';
@@ -48,15 +47,9 @@ function Toast({ shown }: { shown: IToast }): ReactElement {
 }
 
 export function ToastViewport(): ReactElement {
-    const id = useId();
     const { top } = useSafeAreaInsets();
     const shown = useToastStore((state) => state.shown);
-    const isOnTop = useViewports((ids) => ids.at(-1) === id);
-
-    useEffect(() => {
-        useViewports.setState((ids) => [...ids, id], true);
-        return () => useViewports.setState((ids) => ids.filter((other) => other !== id), true);
-    }, [id]);
+    const isOnTop = useIsOnTop();
 
     return (
         <View

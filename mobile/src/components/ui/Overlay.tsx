@@ -3,15 +3,10 @@ import { Keyboard, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { TopLayer } from './TopLayer';
+import type { IOverlayProps } from './overlayProps';
 
 /** What must stay in sight above every sheet and dialog: the toasts. */
 export const AboveOverlaysContext = createContext<ReactNode>(null);
-
-interface IOverlayProps {
-    label: string;
-    onClose: () => void;
-    children: ReactNode;
-}
 
 /** What sheets and dialogs share. Their content stays in the React tree where it was written, and keeps its context. */
 export function Overlay({ label, onClose, children }: IOverlayProps): ReactElement {

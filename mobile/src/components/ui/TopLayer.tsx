@@ -1,14 +1,10 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { Modal } from 'react-native';
 
-interface ITopLayerProps {
-    label: string;
-    onClose: () => void;
-    children: ReactNode;
-}
+import type { IOverlayProps } from './overlayProps';
 
-/** Lies over the whole app. It answers Android's Back, and in a browser holds the focus and answers Escape. */
-export function TopLayer({ label, onClose, children }: ITopLayerProps): ReactElement {
+/** Lies over the whole app, and answers Android's Back. */
+export function TopLayer({ label, onClose, children }: IOverlayProps): ReactElement {
     return (
         <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onClose}>
             {children}

@@ -10,6 +10,7 @@ export { ChoiceCard, ChoiceGroup, RadioRow } from './Choice';
 export { cn, COLUMN } from './cn';
 export { CodeInput } from './CodeInput';
 export { type TColor, type TTextTone, type TTone, useColor } from './colors';
+export { createPile } from './createPile';
 export { Dialog } from './Dialog';
 export { Field } from './Field';
 export { FieldButton } from './FieldButton';
