@@ -1,6 +1,18 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import House from 'lucide-react-native/icons/house';
+
+import { AppointmentScreen } from '@/screens/booking/AppointmentScreen';
+import { CalendarScreen } from '@/screens/booking/CalendarScreen';
+import { HomeScreen } from '@/screens/home/HomeScreen';
+
 import type { IScreenSet } from './screenSet';
 
 export const clientScreens: IScreenSet = {
-    tabs: {},
-    stack: {},
+    tabs: {
+        Home: { component: HomeScreen, path: '', title: 'home.title', icon: House },
+        Calendar: { component: CalendarScreen, path: 'calendar', title: 'appointments.calendar', icon: CalendarDays },
+    },
+    stack: {
+        Appointment: { component: AppointmentScreen, path: 'appointments/:id', title: 'appointments.title' },
+    },
 };

@@ -13,6 +13,7 @@ export interface IStackParams {
 
 export interface ITabParams {
     Home: undefined;
+    Calendar: undefined;
 }
 
 // React Navigation takes type aliases, not interfaces.

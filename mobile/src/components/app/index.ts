@@ -1,2 +1,3 @@
 export { AppScreen } from './AppScreen';
+export { HomeTile } from './HomeTile';
 export { TimeZoneOffer } from './TimeZoneOffer';

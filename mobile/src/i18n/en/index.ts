@@ -1,8 +1,10 @@
 export { account } from './account';
 export { app } from './app';
+export { appointments } from './appointments';
 export { auth } from './auth';
 export { common } from './common';
 export { crisis } from './crisis';
 export { dictation } from './dictation';
+export { home } from './home';
 export { matching } from './matching';
 export { validation } from './validation';

@@ -1,0 +1,89 @@
+import type { TAppointment } from '@leeward/core/scheduling/schemas';
+import { isOpen } from '@leeward/core/scheduling/states';
+import type { UseQueryResult } from '@tanstack/react-query';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import { type ReactElement, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { QueryView, SkeletonList } from '@/components/feedback';
+import { Card, Hint, type IDayDescription, SectionLabel } from '@/components/ui';
+import { MonthCalendar } from '@/components/ui/MonthCalendar';
+import { comingOf } from '@/hooks/appointments/coming';
+import { useFormat } from '@/hooks/useFormat';
+import { useNow } from '@/hooks/useNow';
+import { monthRange } from '@/i18n/calendarDates';
+import type { IFormat } from '@/i18n/format';
+
+import { AppointmentList } from './AppointmentRow';
+import { STATUS_LOOKS } from './statusLooks';
+import { useSessionWords } from './useSessionWords';
+
+function groupByDate(appointments: readonly TAppointment[], format: IFormat): Map<string, TAppointment[]> {
+    const days = new Map<string, TAppointment[]>();
+    for (const appointment of appointments) {
+        const date = format.dateOf(appointment.startAt);
+        days.set(date, [...(days.get(date) ?? []), appointment]);
+    }
+    return days;
+}
+
+interface IAppointmentCalendarProps {
+    /** Holds at least the month on show. */
+    query: UseQueryResult<TAppointment[]>;
+    onMonthChange?: (firstOfMonth: string) => void;
+}
+
+/** A month with a dot for each appointment, over the list of the selected day. */
+export function AppointmentCalendar({ query, onMonthChange }: IAppointmentCalendarProps): ReactElement {
+    const { t } = useTranslation();
+    const format = useFormat();
+    const words = useSessionWords();
+    const now = useNow();
+    const today = format.dateOf(now);
+    const [selected = today, setSelected] = useState<string>();
+    const days = useMemo(() => groupByDate(query.data ?? [], format), [query.data, format]);
+    const listed = days.get(selected);
+    const next = comingOf(query.data ?? [], now).find(({ startAt }) => format.dateOf(startAt) > selected);
+
+    const describeDay = (date: string): IDayDescription => {
+        // Only a few dots fit, and a session that still stands must not lose its place to cancelled ones.
+        const appointments = [...(days.get(date) ?? [])].sort((a, b) => Number(isOpen(b)) - Number(isOpen(a)));
+        return {
+            dots: appointments.map(({ status }) => STATUS_LOOKS[status].dot),
+            note: [...new Set(appointments.map(({ status }) => words.status(status)))].join(', '),
+        };
+    };
+
+    const turnTo = (firstOfMonth: string): void => {
+        setSelected(firstOfMonth === monthRange(today).from ? undefined : firstOfMonth);
+        onMonthChange?.(firstOfMonth);
+    };
+
+    const emptyDay = (
+        <>
+            <Card>
+                <Hint icon={CalendarDays}>{t('appointments.emptyDay')}</Hint>
+            </Card>
+            {next && <SectionLabel>{t('appointments.nextAfter')}</SectionLabel>}
+            {next && <AppointmentList appointments={[next]} hasDate />}
+        </>
+    );
+
+    return (
+        <>
+            <Card>
+                <MonthCalendar
+                    today={today}
+                    selected={selected}
+                    onSelect={setSelected}
+                    onMonthChange={turnTo}
+                    describeDay={describeDay}
+                />
+            </Card>
+            <SectionLabel>{format.longDay(selected)}</SectionLabel>
+            <QueryView query={query} skeleton={<SkeletonList rows={2} />}>
+                {() => (listed ? <AppointmentList appointments={listed} /> : emptyDay)}
+            </QueryView>
+        </>
+    );
+}

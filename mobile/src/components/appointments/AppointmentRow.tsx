@@ -1,0 +1,87 @@
+import type { TAppointment } from '@leeward/core/scheduling/schemas';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ListRow, RowGroup, Text } from '@/components/ui';
+import { useFormat } from '@/hooks/useFormat';
+import { useUser } from '@/hooks/useUser';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+
+import { DateTile } from './DateTile';
+import { StatusChip } from './StatusChip';
+import { useSessionWords } from './useSessionWords';
+
+function StartTime({ startAt }: { startAt: string }): ReactElement {
+    const [clock, ...period] = useFormat().time(startAt).split(' ');
+    return (
+        <View className="min-w-13">
+            <Text weight="semibold">{clock}</Text>
+            <Text variant="secondary" tone="muted">
+                {period.join(' ')}
+            </Text>
+        </View>
+    );
+}
+
+interface IAppointmentRowProps {
+    appointment: TAppointment;
+    /** For a list that spans several days. */
+    hasDate?: boolean;
+}
+
+export function AppointmentRow({ appointment, hasDate }: IAppointmentRowProps): ReactElement {
+    const { t } = useTranslation();
+    const format = useFormat();
+    const words = useSessionWords();
+    const navigation = useAppNavigation();
+    const { id, type, startAt, status, client, provider } = appointment;
+    const open = (): void => navigation.navigate('Appointment', { id });
+
+    const [subject, detail] =
+        useUser().role === 'client'
+            ? [
+                  words.type(type),
+                  t('appointments.lengthWith', { length: words.length(type), name: words.firstName(provider) }),
+              ]
+            : [client.displayName, words.type(type)];
+
+    if (hasDate) {
+        return (
+            <ListRow
+                leading={<DateTile when={startAt} isSoft />}
+                title={`${format.weekday(startAt)}, ${format.time(startAt)}`}
+                subtitle={`${subject} · ${detail}`}
+                onPress={open}
+                className="py-3"
+            >
+                {status !== 'scheduled' && <StatusChip status={status} />}
+            </ListRow>
+        );
+    }
+    const title = (
+        <>
+            {subject}
+            <Text variant="secondary" weight="regular" tone="muted">{` · ${detail}`}</Text>
+        </>
+    );
+    return (
+        <ListRow leading={<StartTime startAt={startAt} />} title={title} onPress={open} className="py-3">
+            <StatusChip status={status} />
+        </ListRow>
+    );
+}
+
+interface IAppointmentListProps extends Pick<IAppointmentRowProps, 'hasDate'> {
+    appointments: readonly TAppointment[];
+}
+
+export function AppointmentList({ appointments, hasDate }: IAppointmentListProps): ReactElement {
+    return (
+        <RowGroup>
+            {appointments.map((appointment) => (
+                <AppointmentRow key={appointment.id} appointment={appointment} hasDate={hasDate} />
+            ))}
+        </RowGroup>
+    );
+}

@@ -1,0 +1,12 @@
+export { AppointmentCalendar } from './AppointmentCalendar';
+export { AppointmentList, AppointmentRow } from './AppointmentRow';
+export { AppointmentSummary } from './AppointmentSummary';
+export { CountdownChip } from './CountdownChip';
+export { DateTile } from './DateTile';
+export { History } from './History';
+export { partOfDay } from './partOfDay';
+export { ProviderRow } from './ProviderRow';
+export { StatusChip } from './StatusChip';
+export { TimeChange } from './TimeChange';
+export { TimePicker } from './TimePicker';
+export { useSessionWords } from './useSessionWords';

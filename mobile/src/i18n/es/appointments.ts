@@ -1,0 +1,66 @@
+import type { appointments as english } from '@/i18n/en/appointments';
+import type { TTranslation } from '@/i18n/types';
+
+const status = { scheduled: 'Programada', reschedule_proposed: 'Nuevo horario propuesto', completed: 'Completada' };
+
+export const appointments: TTranslation<typeof english> = {
+    title: 'Cita',
+    calendar: 'Calendario',
+    offline: 'Se muestra lo último que se guardó.',
+    type: { therapy50: 'Terapia', checkin25: 'Seguimiento' },
+    video: 'Video',
+    videoSession: 'Sesión por video',
+    lengthWith: '{{length}} con {{name}}',
+    startsIn: 'Empieza en {{wait}}',
+    in: 'En {{wait}}',
+    underWay: 'En curso',
+    emptyDay: 'No hay sesiones este día.',
+    nextAfter: 'Siguiente sesión',
+    status: {
+        client: {
+            ...status,
+            cancelled_client: 'Cancelada por usted',
+            cancelled_provider: 'Cancelada por su profesional',
+            no_show: 'No asistió',
+        },
+        provider: {
+            ...status,
+            cancelled_client: 'Cancelada por el cliente',
+            cancelled_provider: 'Cancelada por usted',
+            no_show: 'Ausencia',
+        },
+    },
+    time: { current: 'Actual', new: 'Nuevo', proposed: 'Propuesto' },
+    history: 'Historial',
+    you: 'usted',
+    theClinic: 'la clínica',
+    forTime: 'Para el {{when}}',
+    happened: {
+        booked: 'Reservada por {{who}}',
+        moved: 'Cambiada por {{who}}',
+        cancelled: 'Cancelada por {{who}}',
+        proposed: 'Propuesta por {{who}}',
+        proposal_accepted: 'Aceptada por {{who}}',
+        proposal_declined: 'Rechazada por {{who}}',
+        proposal_withdrawn: 'Retirada por {{who}}',
+        proposal_expired: 'La propuesta venció',
+        joined: 'Entró {{who}}',
+        completed: 'Sesión completada',
+        no_show: 'Ausencia registrada por {{who}}',
+        rated: 'Calificada por {{who}}',
+        charged: 'Cargo de {{amount}}',
+        refund_issued: 'Reembolso de {{amount}}',
+    },
+    picker: {
+        month: 'Mes',
+        pickDay: 'Elija un día',
+        zone: 'Horarios en {{zone}}',
+        morning: 'Por la mañana',
+        afternoon: 'Por la tarde',
+        evening: 'Al final del día',
+        times_zero: 'sin horarios',
+        times_one: '{{count}} horario',
+        times_other: '{{count}} horarios',
+        dayFull: 'Ya no quedan horarios este día. Elija otro.',
+    },
+};

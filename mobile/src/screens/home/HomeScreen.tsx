@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppScreen, TimeZoneOffer } from '@/components/app';
+import { AppointmentList } from '@/components/appointments';
+import { SectionLabel } from '@/components/ui';
+import { comingOf } from '@/hooks/appointments/coming';
+import { useAppointments } from '@/hooks/appointments/useAppointments';
+import { useNow } from '@/hooks/useNow';
+
+import { Greeting } from './Greeting';
+import { NextAppointment } from './NextAppointment';
+import { UpNext } from './UpNext';
+
+export function HomeScreen(): ReactElement {
+    const { t } = useTranslation();
+    const now = useNow();
+    const appointments = useAppointments();
+    const [next, ...later] = comingOf(appointments.data ?? [], now);
+
+    return (
+        <AppScreen onRefresh={appointments.refetch} offlineMessage={t('appointments.offline')}>
+            <Greeting now={now} />
+            <TimeZoneOffer />
+            <UpNext query={appointments} hero={next && <NextAppointment appointment={next} />} />
+            <View className="flex-row gap-3"></View>
+            {later.length > 0 && <SectionLabel>{t('home.later')}</SectionLabel>}
+            {later.length > 0 && <AppointmentList appointments={later} hasDate />}
+        </AppScreen>
+    );
+}

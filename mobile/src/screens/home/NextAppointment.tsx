@@ -1,0 +1,50 @@
+import type { TAppointment } from '@leeward/core/scheduling/schemas';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { CountdownChip, useSessionWords } from '@/components/appointments';
+import { Hero } from '@/components/shell';
+import { Icon, Text, Touchable } from '@/components/ui';
+import { useFormat } from '@/hooks/useFormat';
+import { useNow } from '@/hooks/useNow';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+
+interface INextAppointmentProps {
+    appointment: TAppointment;
+    action?: ReactNode;
+}
+
+export function NextAppointment({ appointment, action }: INextAppointmentProps): ReactElement {
+    const { t } = useTranslation();
+    const format = useFormat();
+    const words = useSessionWords();
+    const navigation = useAppNavigation();
+    const now = useNow();
+    const { id, startAt, type, provider } = appointment;
+
+    return (
+        <Hero label={t('home.next')} accessory={<CountdownChip appointment={appointment} />} action={action}>
+            <Touchable onPress={() => navigation.navigate('Appointment', { id })} className="-mr-16 -mb-2 gap-0.5">
+                <Text variant="title" tone="hero-foreground" isHeading={false} maxFontSizeMultiplier={1.6}>
+                    {`${format.relativeDay(startAt, now)}, ${format.time(startAt)}`}
+                </Text>
+                <View className="gap-0.5 pr-16">
+                    <Text weight="semibold" tone="hero-foreground">
+                        {words.providerName(provider)}
+                    </Text>
+                    <Text variant="secondary" tone="hero-muted">
+                        {`${words.typeAndLength(type)} · ${t('appointments.video')}`}
+                    </Text>
+                    <View className="mt-1.5 flex-row items-center gap-0.5">
+                        <Text variant="secondary" weight="semibold" tone="hero-foreground">
+                            {t('home.details')}
+                        </Text>
+                        <Icon icon={ChevronRight} size={16} color="hero-foreground" />
+                    </View>
+                </View>
+            </Touchable>
+        </Hero>
+    );
+}
