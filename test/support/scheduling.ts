@@ -7,6 +7,8 @@ import { recordJoin } from '@leeward/server/scheduling/sessions/recordJoin';
 
 import { type TestClinic, type TPerson } from './TestClinic';
 
+export { default as SLOT_CASES } from '../../core/src/scheduling/slot-cases.json' with { type: 'json' };
+
 /** Weekdays, 9:00 to 17:00. */
 export const OFFICE_HOURS: THours = {
     blocks: [1, 2, 3, 4, 5].map((weekday) => ({ weekday, startMinute: 540, endMinute: 1020 })),
