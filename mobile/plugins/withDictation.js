@@ -1,5 +1,7 @@
 const { AndroidConfig, withAndroidManifest, withInfoPlist, withPlugins } = require('expo/config-plugins');
 
+const { withSpanishUsageTexts } = require('./withSpanishUsageTexts');
+
 const SPEECH_SERVICE = 'android.speech.RecognitionService';
 
 const USAGE_TEXTS = {
@@ -13,12 +15,6 @@ const SPANISH_USAGE_TEXTS = {
     NSSpeechRecognitionUsageDescription:
         'Leeward convierte en texto lo que usted dicta. Apple puede procesar el audio; Leeward no lo guarda.',
 };
-
-function withSpanishUsageTexts(config) {
-    const spanish = config.locales?.es;
-    const es = { ...spanish, ios: { ...spanish?.ios, ...SPANISH_USAGE_TEXTS } };
-    return { ...config, locales: { ...config.locales, es } };
-}
 
 const withUsageTexts = (config) =>
     withInfoPlist(config, (plist) => ({ ...plist, modResults: { ...plist.modResults, ...USAGE_TEXTS } }));
@@ -37,7 +33,7 @@ const withSpeechServiceQuery = (config) =>
 module.exports = (config) =>
     withPlugins(config, [
         withUsageTexts,
-        withSpanishUsageTexts,
+        [withSpanishUsageTexts, SPANISH_USAGE_TEXTS],
         withSpeechServiceQuery,
         [AndroidConfig.Permissions.withPermissions, ['android.permission.RECORD_AUDIO']],
     ]);

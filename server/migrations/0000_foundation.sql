@@ -69,6 +69,22 @@ CREATE TABLE "clinic" (
 	CONSTRAINT "clinic_has_one_row" CHECK ("clinic"."is_only_row")
 );
 --> statement-breakpoint
+CREATE TABLE "insurance_cards" (
+	"client_id" uuid PRIMARY KEY NOT NULL,
+	"front_id" uuid,
+	"back_id" uuid,
+	"uploaded_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "intakes" (
+	"client_id" uuid PRIMARY KEY NOT NULL,
+	"step" integer NOT NULL,
+	"answers" "bytea" NOT NULL,
+	"consent_version" integer,
+	"consent_at" timestamp with time zone,
+	"submitted_at" timestamp with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "cards" (
 	"client_id" uuid PRIMARY KEY NOT NULL,
 	"token" text NOT NULL,
@@ -209,11 +225,24 @@ CREATE TABLE "time_claims" (
 	CONSTRAINT "time_claims_appointment_id_kind_pk" PRIMARY KEY("appointment_id","kind")
 );
 --> statement-breakpoint
+CREATE TABLE "uploads" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"client_id" uuid NOT NULL,
+	"format" text NOT NULL,
+	"image" "bytea" NOT NULL,
+	"uses" text[] DEFAULT '{}' NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "client_profiles" ADD CONSTRAINT "client_profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "client_profiles" ADD CONSTRAINT "client_profiles_assigned_provider_id_provider_profiles_user_id_fk" FOREIGN KEY ("assigned_provider_id") REFERENCES "public"."provider_profiles"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "provider_profiles" ADD CONSTRAINT "provider_profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "token_pairs" ADD CONSTRAINT "token_pairs_sign_in_id_sign_ins_id_fk" FOREIGN KEY ("sign_in_id") REFERENCES "public"."sign_ins"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "insurance_cards" ADD CONSTRAINT "insurance_cards_client_id_users_id_fk" FOREIGN KEY ("client_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "insurance_cards" ADD CONSTRAINT "insurance_cards_front_id_uploads_id_fk" FOREIGN KEY ("front_id") REFERENCES "public"."uploads"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "insurance_cards" ADD CONSTRAINT "insurance_cards_back_id_uploads_id_fk" FOREIGN KEY ("back_id") REFERENCES "public"."uploads"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "intakes" ADD CONSTRAINT "intakes_client_id_users_id_fk" FOREIGN KEY ("client_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cards" ADD CONSTRAINT "cards_client_id_users_id_fk" FOREIGN KEY ("client_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger" ADD CONSTRAINT "ledger_client_id_users_id_fk" FOREIGN KEY ("client_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger" ADD CONSTRAINT "ledger_charge_id_ledger_id_fk" FOREIGN KEY ("charge_id") REFERENCES "public"."ledger"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -226,6 +255,7 @@ ALTER TABLE "proposals" ADD CONSTRAINT "proposals_appointment_id_appointments_id
 ALTER TABLE "ratings" ADD CONSTRAINT "ratings_appointment_id_appointments_id_fk" FOREIGN KEY ("appointment_id") REFERENCES "public"."appointments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "time_claims" ADD CONSTRAINT "time_claims_client_id_users_id_fk" FOREIGN KEY ("client_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "time_claims" ADD CONSTRAINT "time_claims_provider_id_users_id_fk" FOREIGN KEY ("provider_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "uploads" ADD CONSTRAINT "uploads_client_id_users_id_fk" FOREIGN KEY ("client_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "client_profiles_provider" ON "client_profiles" USING btree ("assigned_provider_id");--> statement-breakpoint
 CREATE INDEX "sign_ins_user" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "token_pairs_sign_in" ON "token_pairs" USING btree ("sign_in_id");--> statement-breakpoint
@@ -241,4 +271,5 @@ CREATE INDEX "earlier_alerts_provider" ON "earlier_alerts" USING btree ("provide
 CREATE INDEX "appointment_history_appointment" ON "appointment_history" USING btree ("appointment_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "proposals_one_pending" ON "proposals" USING btree ("appointment_id") WHERE "proposals"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "time_claims_client" ON "time_claims" USING btree ("client_id");--> statement-breakpoint
-CREATE INDEX "time_claims_provider" ON "time_claims" USING btree ("provider_id");
+CREATE INDEX "time_claims_provider" ON "time_claims" USING btree ("provider_id");--> statement-breakpoint
+CREATE INDEX "uploads_client" ON "uploads" USING btree ("client_id");

@@ -6,5 +6,6 @@ import { payments } from '@/payments/routes';
 import { type IFeature } from '@/platform/feature';
 import { scheduling } from '@/scheduling/routes';
 import { system } from '@/system/routes';
+import { uploads } from '@/uploads/routes';
 
-export const features: IFeature[] = [system, clinic, auth, accounts, live, scheduling, payments];
+export const features: IFeature[] = [system, clinic, auth, accounts, live, uploads, scheduling, payments];

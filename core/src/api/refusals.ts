@@ -4,11 +4,13 @@ import { authRefusals } from '../auth/refusals';
 import { paymentRefusals } from '../payments/refusals';
 import { schedulingRefusals } from '../scheduling/refusals';
 import { systemRefusals } from '../system/refusals';
+import { uploadRefusals } from '../uploads/refusals';
 
 /** Every stable error code, with its HTTP status. */
 export const refusalStatuses = {
     ...systemRefusals,
     ...authRefusals,
+    ...uploadRefusals,
     ...schedulingRefusals,
     ...paymentRefusals,
 };

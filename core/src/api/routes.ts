@@ -5,6 +5,7 @@ import { liveRoutes } from '../live/routes';
 import { paymentRoutes } from '../payments/routes';
 import { schedulingRoutes } from '../scheduling/routes';
 import { systemRoutes } from '../system/routes';
+import { uploadRoutes } from '../uploads/routes';
 
 /** The whole API. */
 export const routes = {
@@ -13,6 +14,7 @@ export const routes = {
     ...authRoutes,
     ...accountRoutes,
     ...liveRoutes,
+    ...uploadRoutes,
     ...schedulingRoutes,
     ...paymentRoutes,
 };

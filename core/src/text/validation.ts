@@ -1,6 +1,9 @@
 /** A schema names its complaint by one of these keys, so that a form and the API say the same sentence. */
 
+import { intakeValidation } from '../intake/validation';
+
 const en = {
+    ...intakeValidation.en,
     required: 'This can’t be left empty.',
     email: 'Enter an email address, like name@example.com.',
     phone: 'Enter a phone number with its area code, like (212) 555-0142.',
@@ -24,6 +27,7 @@ const en = {
 export type TValidationKey = keyof typeof en;
 
 const es: Record<TValidationKey, string> = {
+    ...intakeValidation.es,
     required: 'Esto no puede quedar vacío.',
     email: 'Escriba un correo electrónico, como nombre@example.com.',
     phone: 'Escriba un teléfono con su código de área, como (212) 555-0142.',

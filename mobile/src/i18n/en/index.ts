@@ -8,3 +8,5 @@ export { dictation } from './dictation';
 export { home } from './home';
 export { matching } from './matching';
 export { validation } from './validation';
+export { dateField } from './dateField';
+export { photos } from './photos';

@@ -1,0 +1,3 @@
+export { PhotoStatus } from './PhotoStatus';
+export { Picture } from './Picture';
+export { PrivateImage } from './PrivateImage';

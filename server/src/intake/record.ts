@@ -1,0 +1,68 @@
+import { type TIntake, type TIntakeAnswers } from '@leeward/core/intake/schemas';
+import { toIso } from '@leeward/core/time/units';
+import { eq, sql } from 'drizzle-orm';
+
+import { readCare } from '@/accounts/care';
+import { type IContext } from '@/platform/context';
+import { prepared } from '@/platform/database/queries';
+import { clientCipher } from '@/platform/keys/clientKeys';
+
+import { intakes } from './tables';
+
+export type TIntakeRecord = Omit<typeof intakes.$inferSelect, 'clientId' | 'answers'> & { answers: TIntakeAnswers };
+
+const UNSTARTED: TIntakeRecord = {
+    step: 0,
+    answers: {
+        legalName: '',
+        preferredName: '',
+        dateOfBirth: '',
+        phone: '',
+        state: '',
+        emergencyName: '',
+        emergencyRelationship: '',
+        emergencyPhone: '',
+        reasons: [],
+        reasonNote: '',
+    },
+    consentVersion: null,
+    consentAt: null,
+    submittedAt: null,
+};
+
+const intakeOf = prepared('intake', (db) =>
+    db
+        .select()
+        .from(intakes)
+        .where(eq(intakes.clientId, sql.placeholder('clientId'))),
+);
+
+const labelOf = (clientId: string): string => `intake of ${clientId}`;
+
+export async function openRecord(context: IContext, clientId: string): Promise<TIntakeRecord> {
+    const [row] = await intakeOf(context.db).execute({ clientId });
+    if (!row) return UNSTARTED;
+    const cipher = await clientCipher(context, clientId, 'record');
+    return { ...row, answers: cipher.openJson(row.answers, labelOf(clientId)) as TIntakeAnswers };
+}
+
+export async function storeRecord(context: IContext, clientId: string, record: TIntakeRecord): Promise<void> {
+    const cipher = await clientCipher(context, clientId, 'record');
+    const row = { ...record, clientId, answers: cipher.sealJson(record.answers, labelOf(clientId)) };
+    await context.db.insert(intakes).values(row).onConflictDoUpdate({ target: intakes.clientId, set: row });
+}
+
+/** The caller checks who may see it. */
+export async function readIntake(context: IContext, clientId: string): Promise<TIntake> {
+    const { intakeStatus, paymentMode } = await readCare(context, clientId);
+    const { answers, step, consentVersion, consentAt, submittedAt } = await openRecord(context, clientId);
+    return {
+        ...answers,
+        intakeStatus,
+        intakeStep: step,
+        paymentMode,
+        consentVersion,
+        consentAt: toIso(consentAt),
+        submittedAt: toIso(submittedAt),
+    };
+}
