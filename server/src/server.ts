@@ -15,8 +15,10 @@ import { openBus } from '@/platform/live/bus';
 import { createLog } from '@/platform/log';
 import { createMailer } from '@/platform/mail';
 import { type TSettings } from '@/platform/settings';
-import { certificateFor, type IListener, listenSecurely } from '@/platform/tls/listener';
+import { certificateFor } from '@/platform/tls/certificate';
+import { type IListener, listenSecurely } from '@/platform/tls/listener';
 import { createHttpsClient, createTrust } from '@/platform/tls/outgoing';
+import { watchCertificate } from '@/platform/tls/renewal';
 
 import { features } from './features';
 
@@ -75,6 +77,7 @@ async function serveFrom(database: IDatabase, log: Logger, options: IServerOptio
         context,
         features.flatMap((feature) => feature.tidy ?? []),
     );
+    const certificateWatch = watchCertificate(listener, settings, log);
     const detachers = features.flatMap((feature) => feature.attach?.(listener.server, context) ?? []);
     const app = createApp(context, features, authenticate);
     listener.server.on('request', wrap?.(app) ?? app);
@@ -87,6 +90,7 @@ async function serveFrom(database: IDatabase, log: Logger, options: IServerOptio
         tidy: tidying.run,
         async stop(patience) {
             const closed = listener.close(patience);
+            certificateWatch.stop();
             bus.interrupt();
             for (const detach of detachers) detach();
             await Promise.all([closed, jobs.stop(), tidying.stop()]);

@@ -1,9 +1,10 @@
+import { unescape } from 'node:querystring';
 import { type SecureContext } from 'node:tls';
 
-import { SECOND } from '@leeward/core/time/units';
 import { createTransport } from 'nodemailer';
 
 import { type TSettings } from './settings';
+import { ALWAYS_VERIFY, OUTGOING_TIMEOUT } from './tls/outgoing';
 
 /** Plain text, with no message, journal or clinical content. */
 export interface IMail {
@@ -15,25 +16,25 @@ export interface IMail {
 export interface IMailer {
     /** `refused` is the mail server's final word on that address. Any other failure throws, and is worth a retry. */
     send: (to: string, mail: IMail) => Promise<'sent' | 'refused'>;
+    /** Connects and signs in, and sends nothing. */
+    verify: () => Promise<unknown>;
     close: () => void;
 }
-
-const TIMEOUT = 10 * SECOND;
 
 export function createMailer({ smtpUrl, mailFrom }: TSettings, secureContext: SecureContext): IMailer {
     // Handed the whole address, nodemailer would take options from its query, such as one that skips verification.
     const { protocol, hostname, port, username, password } = new URL(smtpUrl);
     const transport = createTransport({
         pool: true,
-        host: hostname,
+        host: hostname.replace(/^\[|]$/g, ''),
         port: Number(port) || undefined,
         secure: protocol === 'smtps:',
         requireTLS: true,
-        tls: { secureContext, rejectUnauthorized: true },
-        auth: username ? { user: decodeURIComponent(username), pass: decodeURIComponent(password) } : undefined,
-        connectionTimeout: TIMEOUT,
-        greetingTimeout: TIMEOUT,
-        socketTimeout: 3 * TIMEOUT,
+        tls: { secureContext, ...ALWAYS_VERIFY },
+        auth: username ? { user: unescape(username), pass: unescape(password) } : undefined,
+        connectionTimeout: OUTGOING_TIMEOUT,
+        greetingTimeout: OUTGOING_TIMEOUT,
+        socketTimeout: 3 * OUTGOING_TIMEOUT,
     });
 
     return {
@@ -54,6 +55,7 @@ export function createMailer({ smtpUrl, mailFrom }: TSettings, secureContext: Se
                 throw error;
             }
         },
+        verify: () => transport.verify(),
         close: () => transport.close(),
     };
 }

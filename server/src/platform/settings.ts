@@ -1,4 +1,4 @@
-import { existsSync } from 'node:fs';
+import { existsSync, statSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 
 import { z } from 'zod';
@@ -13,7 +13,9 @@ const expecting = (what: string): { error: z.core.$ZodErrorMap } => ({
 const httpsUrl = z
     .url({ protocol: /^https$/, ...expecting('an https:// address') })
     .transform((url) => url.replace(/\/+$/, ''));
-const existingFile = z.string().refine(existsSync, expecting('a file that exists'));
+const existingFile = z
+    .string()
+    .refine((path) => existsSync(path) && statSync(path).isFile(), expecting('a file that exists'));
 
 const environmentSchema = z.object({
     PORT: z
@@ -48,6 +50,10 @@ const environmentSchema = z.object({
 });
 
 type TName = keyof typeof environmentSchema.shape;
+
+export const SETTING_NAMES = Object.keys(environmentSchema.shape);
+
+const CLEAR_TEXT_ADDRESS = /\b(http|ws):\/\//i;
 
 const GIVEN_TOGETHER: TName[][] = [
     ['LEEWARD_TLS_CERT_FILE', 'LEEWARD_TLS_KEY_FILE'],
@@ -86,8 +92,12 @@ export function readSettings(environment: NodeJS.ProcessEnv): TSettings {
         Object.entries(environment).flatMap(([name, value]) => (value?.trim() ? [[name, value.trim()]] : [])),
     );
     const result = settingsSchema.safeParse(given);
+    const issues = result.error?.issues ?? [];
     const faults = [
-        ...(result.error?.issues ?? []).map(({ path, message }) => `${path.join('.')} ${message}`),
+        ...issues.map(({ path, message }) => `${path.join('.')} ${message}`),
+        ...SETTING_NAMES.filter(
+            (name) => CLEAR_TEXT_ADDRESS.test(given[name] ?? '') && !issues.some(({ path }) => path[0] === name),
+        ).map((name) => `${name} must not hold an http:// or ws:// address`),
         ...GIVEN_TOGETHER.flatMap((names) => {
             const present = names.find((name) => name in given);
             return present

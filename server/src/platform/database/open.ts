@@ -6,8 +6,10 @@ import { type TSettings } from '@/platform/settings';
 
 import { type IDatabase } from './database';
 import { openEmbedded } from './embedded';
-import { openPostgres } from './postgres';
+import { openPostgres, reachPostgres } from './postgres';
 
-export function openDatabase({ databaseUrl, dataDir }: TSettings, log: Logger): Promise<IDatabase> {
-    return databaseUrl ? openPostgres(databaseUrl, log) : openEmbedded(join(dataDir, 'database'), log);
+export async function openDatabase({ databaseUrl, dataDir, extraCaFile }: TSettings, log: Logger): Promise<IDatabase> {
+    return databaseUrl
+        ? openPostgres(await reachPostgres(databaseUrl, extraCaFile), log)
+        : openEmbedded(join(dataDir, 'database'), log);
 }

@@ -5,7 +5,9 @@ import { Client, escapeIdentifier, Pool, type PoolClient, type PoolConfig } from
 import { type Logger } from 'pino';
 
 import { SetupError } from '@/platform/setupError';
+import { explainFailure } from '@/platform/tls/explainFailure';
 
+import { connectionTo } from './connection';
 import { DRIZZLE_OPTIONS, type IDatabase, type INotificationListener, type TDb } from './database';
 
 /** Listens on a connection of its own, and opens another whenever that one ends. Returns what stops it. */
@@ -36,14 +38,25 @@ async function keepListening(
     };
 }
 
-export async function openPostgres(connectionString: string, log: Logger): Promise<IDatabase> {
-    const config = { connectionString, connectionTimeoutMillis: 30 * SECOND, keepAlive: true };
+/** Connects once, so that a fault is told in a sentence. Resolves to the configuration that worked. */
+export async function reachPostgres(databaseUrl: string, extraCaFile: string | undefined): Promise<PoolConfig> {
+    try {
+        const config = {
+            ...connectionTo(databaseUrl, extraCaFile),
+            connectionTimeoutMillis: 30 * SECOND,
+            keepAlive: true,
+        };
+        const trial = new Pool(config);
+        await trial.query('select 1').finally(() => trial.end());
+        return config;
+    } catch (error) {
+        throw new SetupError(`The PostgreSQL server that DATABASE_URL names cannot be used. ${explainFailure(error)}`);
+    }
+}
+
+export function openPostgres(config: PoolConfig, log: Logger): IDatabase {
     const report = (error: unknown): void => log.warn({ error }, 'A database connection failed');
     const pool = new Pool(config).on('error', report).on('connect', (client) => client.on('error', report));
-    await pool.query('select 1').catch(async (error: unknown) => {
-        await pool.end();
-        throw new SetupError(`The PostgreSQL server that DATABASE_URL names cannot be used. ${String(error)}`);
-    });
 
     // Each connection keeps its Drizzle instance, so that prepared queries are built once for transactions too.
     const instances = new WeakMap<PoolClient, TDb>();

@@ -33,6 +33,7 @@ export async function perform(
         clientIds: new Set(),
     };
     let isAuditOwed = route.audited && !(route.method === 'get' && caller?.role === 'client');
+    let clientsOnRecord = Infinity;
 
     const transaction: TAnyCall['transaction'] = async (work) => {
         const result = await inTransaction(context, async (tx) => {
@@ -40,6 +41,7 @@ export async function perform(
             if (isAuditOwed) await writeAudit(tx, audit);
             return outcome;
         });
+        if (isAuditOwed) clientsOnRecord = audit.clientIds.size;
         isAuditOwed = false;
         return result;
     };
@@ -59,6 +61,8 @@ export async function perform(
         });
 
     const reply = await handler({ ...context, ...exchange, ...input, audit, transaction, once });
-    if (isAuditOwed) await writeAudit(context, audit);
+    // A reply that is read after the change can show clients whom the change's entry did not name.
+    const showsOthers = caller?.role !== 'client' && audit.clientIds.size > clientsOnRecord;
+    if (isAuditOwed || showsOthers) await writeAudit(context, audit);
     return reply;
 }

@@ -1,8 +1,6 @@
-import { promisify } from 'node:util';
-
 import { type IRoute } from '@leeward/core/api/route';
 import { routes } from '@leeward/core/api/routes';
-import { json, type Request, type RequestHandler, Router } from 'express';
+import { type Request, type RequestHandler, Router } from 'express';
 
 import { type IContext } from '@/platform/context';
 import { type IFeature } from '@/platform/feature';
@@ -11,10 +9,8 @@ import { Refusal } from '@/platform/refusal';
 import { type TAuthenticate, type TCaller } from './call';
 import { languageOf } from './language';
 import { type IEndpoint, perform } from './perform';
+import { readJson } from './readJson';
 import { checkInput } from './validation';
-
-/** Whatever its stated type: a body that was passed over could hold the amount that the user agreed to. */
-const readJson = promisify(json({ limit: '256kb', type: () => true, inflate: false }));
 
 async function identify(context: IContext, authenticate: TAuthenticate, request: Request): Promise<TCaller> {
     const token = request.get('Authorization')?.match(/^Bearer +(\S+)$/i)?.[1];

@@ -1,71 +1,62 @@
 import { once } from 'node:events';
-import { readFileSync } from 'node:fs';
 import { createServer, type Server } from 'node:https';
 import { type AddressInfo, type Socket } from 'node:net';
-import { join } from 'node:path';
-import { urlToHttpOptions } from 'node:url';
 
 import { SECOND } from '@leeward/core/time/units';
 
-import { type TSettings } from '@/platform/settings';
+import { CONNECTION_LIMITS } from '@/platform/http/limits';
 import { SetupError } from '@/platform/setupError';
 
-import { ensureLocalCertificate, type ICertificateFiles } from './localAuthority';
+import { type IServerIdentity, readIdentity } from './certificate';
+import { type ICertificateFiles } from './localAuthority';
 import { OUTGOING_TIMEOUT } from './outgoing';
+import { answerPlainHttp } from './plainHttp';
 
 export interface IListener {
     server: Server;
     port: number;
+    /** The one that it started with. */
+    identity: IServerIdentity;
     /** Lets requests in progress finish, for `patience` at most. */
     close: (patience?: number) => Promise<void>;
 }
 
-/** Node's own list includes CBC suites. */
-const AEAD_SUITES =
-    'TLS_AES_128_GCM_SHA256:TLS_AES_256_GCM_SHA384:TLS_CHACHA20_POLY1305_SHA256:ECDHE+AESGCM:ECDHE+CHACHA20';
-
-/** Longer than phones and proxies keep an idle connection, so that none sends into one that is closing. */
-const KEEP_ALIVE = 75 * SECOND;
-
-export async function certificateFor({
-    certificate,
-    dataDir,
-    publicUrl,
-}: TSettings): Promise<ICertificateFiles & { caFile?: string }> {
-    const publicName = publicUrl && urlToHttpOptions(new URL(publicUrl)).hostname;
-    return certificate ?? ensureLocalCertificate(join(dataDir, 'tls'), publicName ? [publicName] : []);
-}
+/** The same for a TLS socket as for the connection beneath it. */
+const endsOf = ({ localAddress, remoteAddress, remotePort }: Socket): string =>
+    [localAddress, remoteAddress, remotePort].join();
 
 export async function listenSecurely(
-    { certFile, keyFile }: ICertificateFiles,
-    address: { host: string; port: number },
+    files: ICertificateFiles,
+    { host, port }: { host: string; port: number },
 ): Promise<IListener> {
+    const identity = readIdentity(files);
     let server: Server;
     try {
-        server = createServer({
-            cert: readFileSync(certFile),
-            key: readFileSync(keyFile),
-            minVersion: 'TLSv1.2',
-            ciphers: AEAD_SUITES,
-            keepAliveTimeout: KEEP_ALIVE,
-        });
-        await once(server.listen(address.port, address.host), 'listening');
+        server = createServer({ ...identity.options, ...CONNECTION_LIMITS });
+        await once(server.listen(port, host), 'listening');
     } catch (error) {
-        throw new SetupError(
-            `Leeward cannot serve ${certFile} on ${address.host}, port ${address.port}. ${String(error)}`,
-        );
+        throw new SetupError(`Leeward cannot serve ${files.certFile} on ${host}, port ${port}. ${String(error)}`);
     }
 
-    // closeAllConnections misses sockets that are still shaking hands, and those that were upgraded.
-    const sockets = new Set<Socket>();
-    server.on('connection', (socket: Socket) => sockets.add(socket.once('close', () => sockets.delete(socket))));
+    const connections = new Map<string, Socket>();
+    server.on('connection', (connection: Socket) => {
+        const ends = endsOf(connection);
+        connections.set(ends, connection);
+        connection.once('close', () => connections.delete(ends));
+    });
+    // Ahead of Node's own listener, which closes the connection.
+    server.prependListener('tlsClientError', (error, socket) =>
+        answerPlainHttp(error, connections.get(endsOf(socket))),
+    );
 
     return {
         server,
         port: (server.address() as AddressInfo).port,
+        identity,
         async close(patience = OUTGOING_TIMEOUT + SECOND) {
             const idleSweep = setInterval(() => server.closeIdleConnections(), SECOND / 20);
-            const deadline = setTimeout(() => sockets.forEach((socket) => socket.destroy()), patience);
+            // closeAllConnections misses sockets that are still shaking hands, and those that were upgraded.
+            const deadline = setTimeout(() => connections.forEach((connection) => connection.destroy()), patience);
             await once(server.close(), 'close');
             clearInterval(idleSweep);
             clearTimeout(deadline);

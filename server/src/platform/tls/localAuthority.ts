@@ -84,13 +84,17 @@ async function issue(authority: ICertificateFiles, files: ICertificateFiles, nam
     save(files, certificate, keys);
 }
 
+export function isIssuedTo(certificate: X509Certificate, host: string): boolean {
+    return (isIP(host) ? certificate.checkIP(host) : certificate.checkHost(host)) !== undefined;
+}
+
 function stillServes({ certFile }: ICertificateFiles, authority: ICertificateFiles, names: string[]): boolean {
     if (!existsSync(certFile)) return false;
     const certificate = new X509Certificate(readFileSync(certFile));
     return (
         certificate.checkIssued(new X509Certificate(readFileSync(authority.certFile))) &&
         Date.parse(certificate.validTo) > systemClock.now() + RENEWAL_MARGIN &&
-        names.every((name) => (isIP(name) ? certificate.checkIP(name) : certificate.checkHost(name)))
+        names.every((name) => isIssuedTo(certificate, name))
     );
 }
 
