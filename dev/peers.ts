@@ -1,7 +1,8 @@
-import { ensureLocalCertificate } from '@leeward/server/platform/tls/localAuthority';
-import { listenSecurely } from '@leeward/server/platform/tls/listener';
-import express, { type RequestHandler } from 'express';
 import { join } from 'node:path';
+
+import { listenSecurely } from '@leeward/server/platform/tls/listener';
+import { ensureLocalCertificate } from '@leeward/server/platform/tls/localAuthority';
+import express, { type RequestHandler } from 'express';
 
 import { GATEWAY_KEY } from './cardGateway';
 import { type ICaughtMail, startMailCatcher } from './mailCatcher';

@@ -10,7 +10,6 @@ import { SetupError } from '@leeward/server/platform/setupError';
 import { startServer } from '@leeward/server/server';
 import express from 'express';
 
-import { buildWebApp } from '../scripts/webApp';
 import { createCardGateway, TEST_CARDS } from './cardGateway';
 import { checkoutAssets, ROOT } from './checkout';
 import { createHeldClock } from './heldClock';
@@ -18,6 +17,7 @@ import { findLanAddress, phoneAdvice } from './lan';
 import { type ICaughtMail } from './mailCatcher';
 import { createMetroProxy } from './metro';
 import { startPeers } from './peers';
+import { buildWebApp } from '../scripts/webApp';
 import { PEOPLE } from './sample/people';
 import { topUpSampleClinic } from './sample/topUp';
 

@@ -7,6 +7,8 @@ import { sessionAt, type TAppointmentType } from '@leeward/core/scheduling/polic
 import { findSlots } from '@leeward/core/scheduling/slots';
 import { type IInterval } from '@leeward/core/time/intervals';
 import { DAY } from '@leeward/core/time/units';
+import { readBilling } from '@leeward/server/payments/billing';
+import { Refusal } from '@leeward/server/platform/refusal';
 import { inTransaction, type ITransaction } from '@leeward/server/platform/transaction';
 import { type IAppointmentRecord } from '@leeward/server/scheduling/appointments/records';
 import { lockAndCatchUp } from '@leeward/server/scheduling/lifecycle/catchUp';
@@ -15,8 +17,6 @@ import { awaitCharge, holdForPayment } from '@leeward/server/scheduling/money/ch
 import { recordJoin } from '@leeward/server/scheduling/sessions/recordJoin';
 import { type TSession } from '@leeward/server/scheduling/time/claims';
 import { readSlotRules } from '@leeward/server/scheduling/time/slotRules';
-import { readBilling } from '@leeward/server/payments/billing';
-import { Refusal } from '@leeward/server/platform/refusal';
 
 import { type IStage } from './stage';
 

@@ -2,8 +2,8 @@
 
 import { stopSignal } from '@leeward/server/cli/lifetime';
 
-import { buildWebApp } from '../../scripts/webApp';
 import { startStandIn } from './standIn';
+import { buildWebApp } from '../../scripts/webApp';
 
 let webApp: Promise<void> | undefined;
 

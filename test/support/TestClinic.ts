@@ -7,10 +7,10 @@ import { type ICaughtMail } from '@leeward/dev/mailCatcher';
 import { type IContext } from '@leeward/server/platform/context';
 import { type z } from 'zod';
 
+import { createApi, type TApi } from './api';
 import { addAppointment, addUser, type INewUser, issueTokens, setClock } from '../stand-in/controls';
 import { faultSchema } from '../stand-in/faults';
 import { type IStandIn } from '../stand-in/standIn';
-import { createApi, type TApi } from './api';
 
 /** Someone who is signed in, whatever the clock does. */
 export type TPerson = TApi & { id: string; email: string };

@@ -1,8 +1,8 @@
 import { afterAll, afterEach, beforeEach, expect, inject } from 'vitest';
 
-import { startStandIn } from '../stand-in/standIn';
-import { createDatabase } from './postgres';
 import { TestClinic } from './TestClinic';
+import { createDatabase } from './postgres';
+import { startStandIn } from '../stand-in/standIn';
 
 /** A Monday, 7:00 in New York. Every test starts here. */
 export const START = Date.parse('2027-02-01T12:00:00Z');

@@ -5,11 +5,11 @@ import { readSettings } from '@leeward/server/platform/settings';
 import { startServer } from '@leeward/server/server';
 import { afterAll } from 'vitest';
 
-import { addUser, type INewUser, issueTokens } from '../stand-in/controls';
-import { type IWorld, startWorld } from '../stand-in/world';
 import { createApi, type TApi } from './api';
 import { databaseUrlUnderTest } from './clinic';
 import { type IServerProcess, startServerProcess } from './command';
+import { addUser, type INewUser, issueTokens } from '../stand-in/controls';
+import { type IWorld, startWorld } from '../stand-in/world';
 
 export interface ISignedUp {
     id: string;

@@ -1,8 +1,8 @@
 import { rmSync } from 'node:fs';
 
+import { COMMAND_DIR } from './command';
 import { buildCommand } from '../../scripts/command';
 import { emptySnapshot } from '../stand-in/memoryDatabase';
-import { COMMAND_DIR } from './command';
 
 /** Makes once what every test file would otherwise make for itself. */
 export async function setup(): Promise<void> {

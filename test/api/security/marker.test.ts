@@ -1,12 +1,12 @@
 import { sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 
-import { openClinic } from '../../support/clinic';
-import { holdsMarker, MARKER } from '../../support/marker';
-import { feb } from '../../support/scheduling';
 import { allCases } from './allCases';
 import { fieldsOf, valueAt } from './fields';
 import { attempt, setStage } from './stage';
+import { openClinic } from '../../support/clinic';
+import { holdsMarker, MARKER } from '../../support/marker';
+import { feb } from '../../support/scheduling';
 
 const clinic = await openClinic();
 const { db } = clinic.context;

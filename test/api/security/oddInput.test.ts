@@ -2,11 +2,11 @@ import { IDEMPOTENCY_HEADER } from '@leeward/core/api/route';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { openClinic } from '../../support/clinic';
 import { allCases } from './allCases';
 import { fieldsOf, valueAt, withValueAt } from './fields';
 import { oddHeader, oddValueFor, UNSTORABLE_TEXT } from './oddValues';
 import { attempt, setStage } from './stage';
+import { openClinic } from '../../support/clinic';
 
 const clinic = await openClinic();
 

@@ -3,11 +3,11 @@ import { auditLog } from '@leeward/server/platform/audit/tables';
 import { gt, max } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 
-import { openClinic } from '../../support/clinic';
-import { holdsMarker } from '../../support/marker';
 import { allCases } from './allCases';
 import { EVERYONE } from './routeCase';
 import { attempt, setStage } from './stage';
+import { openClinic } from '../../support/clinic';
+import { holdsMarker } from '../../support/marker';
 
 const clinic = await openClinic();
 const { db } = clinic.context;

@@ -3,11 +3,11 @@ import { text } from 'node:stream/consumers';
 
 import { type IRoute, pathTo } from '@leeward/core/api/route';
 
+import { type IRouteCase, type ISampleRequest, type IScene, type TActor } from './routeCase';
+import { type TestClinic } from '../../support/TestClinic';
 import { type TApi } from '../../support/api';
 import { START } from '../../support/clinic';
 import { practice } from '../../support/scheduling';
-import { type TestClinic } from '../../support/TestClinic';
-import { type IRouteCase, type ISampleRequest, type IScene, type TActor } from './routeCase';
 
 export interface IStage extends IScene {
     request: ISampleRequest;
