@@ -2,11 +2,13 @@
 
 import { createClient, createProvider } from '@leeward/server/accounts/createAccount';
 import { saveClinic } from '@leeward/server/clinic/clinic';
+import { publishConsent } from '@leeward/server/clinic/consent';
 import { cards } from '@leeward/server/payments/tables';
 import { type IContext } from '@leeward/server/platform/context';
 import { inTransaction } from '@leeward/server/platform/transaction';
 
 import { workingCard } from '../cardGateway';
+import { SAMPLE_CONSENT } from './consent';
 
 export interface ISamplePerson {
     email: string;
@@ -14,11 +16,19 @@ export interface ISamplePerson {
     timeZone: string;
 }
 
+export const SAMPLE_CLINIC = {
+    name: 'Harbor Light Counseling',
+    phone: '+12125550100',
+    coordinatorEmail: 'coordinator@example.com',
+    onCallEmail: 'on-call@example.com',
+    onCallPhone: null,
+    prices: { insurance: { therapy50: 2500, checkin25: 1500 }, self_pay: { therapy50: 14000, checkin25: 7500 } },
+};
+
 export function setUpClinic(context: IContext): Promise<void> {
-    return saveClinic(context, {
-        name: 'Harbor Light Counseling',
-        phone: '+12125550100',
-        prices: { insurance: { therapy50: 2500, checkin25: 1500 }, self_pay: { therapy50: 14000, checkin25: 7500 } },
+    return inTransaction(context, async (tx) => {
+        await saveClinic(tx, SAMPLE_CLINIC);
+        await publishConsent(tx, SAMPLE_CONSENT);
     });
 }
 

@@ -12,7 +12,8 @@ CREATE TABLE "provider_profiles" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"credentials" text NOT NULL,
 	"licensed_states" text[] NOT NULL,
-	"bio" text DEFAULT '' NOT NULL
+	"bio" text DEFAULT '' NOT NULL,
+	"retired_at" timestamp with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "users" (
@@ -65,8 +66,18 @@ CREATE TABLE "clinic" (
 	"is_only_row" boolean PRIMARY KEY DEFAULT true NOT NULL,
 	"name" text NOT NULL,
 	"phone" text NOT NULL,
+	"coordinator_email" text NOT NULL,
+	"on_call_email" text,
+	"on_call_phone" text,
 	"prices" jsonb NOT NULL,
-	CONSTRAINT "clinic_has_one_row" CHECK ("clinic"."is_only_row")
+	CONSTRAINT "clinic_has_one_row" CHECK ("clinic"."is_only_row"),
+	CONSTRAINT "clinic_has_on_call" CHECK (num_nonnulls("clinic"."on_call_email", "clinic"."on_call_phone") > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "consent_versions" (
+	"version" integer PRIMARY KEY NOT NULL,
+	"texts" jsonb NOT NULL,
+	"published_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "insurance_cards" (

@@ -30,6 +30,8 @@ export const providerProfiles = pgTable('provider_profiles', {
     credentials: text().notNull(),
     licensedStates: text().array().notNull(),
     bio: text().notNull().default(''),
+    /** From then on they take no clients, and their licences cover no state. */
+    retiredAt: instant(),
 });
 
 export const clientProfiles = pgTable(

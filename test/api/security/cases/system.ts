@@ -4,5 +4,6 @@ export const cases: TRouteCases = {
     getHealth: { allowed: EVERYONE },
     getOpenApi: { allowed: EVERYONE },
     getClinic: { allowed: EVERYONE },
+    getConsent: { allowed: EVERYONE },
     streamEvents: { allowed: ANY_USER },
 };

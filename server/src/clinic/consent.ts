@@ -1,0 +1,47 @@
+import { isDeepStrictEqual } from 'node:util';
+
+import { type TConsent, type TConsentTexts } from '@leeward/core/clinic/schemas';
+import { type TLanguage } from '@leeward/core/text/languages';
+import { toIso } from '@leeward/core/time/units';
+import { desc, eq } from 'drizzle-orm';
+
+import { type IContext } from '@/platform/context';
+import { Refusal } from '@/platform/refusal';
+import { type ITransaction } from '@/platform/transaction';
+
+import { consentVersions } from './tables';
+
+/** The present version, unless another is named. */
+export async function findConsentVersion(
+    { db }: IContext,
+    version?: number,
+): Promise<typeof consentVersions.$inferSelect | undefined> {
+    const [found] = await db
+        .select()
+        .from(consentVersions)
+        .where(version === undefined ? undefined : eq(consentVersions.version, version))
+        .orderBy(desc(consentVersions.version))
+        .limit(1);
+    return found;
+}
+
+export async function readConsent(context: IContext, language: TLanguage, version?: number): Promise<TConsent> {
+    const found = await findConsentVersion(context, version);
+    if (!found) throw new Refusal('not_found');
+    const translation = found.texts[language];
+    return {
+        version: found.version,
+        publishedAt: toIso(found.publishedAt),
+        language: translation ? language : 'en',
+        ...(translation ?? found.texts.en),
+    };
+}
+
+/** Makes a new version, unless the words are unchanged. Save the clinic first: its row is the lock. */
+export async function publishConsent(tx: ITransaction, texts: TConsentTexts): Promise<void> {
+    const present = await findConsentVersion(tx);
+    if (isDeepStrictEqual(present?.texts, texts)) return;
+    await tx.db
+        .insert(consentVersions)
+        .values({ version: (present?.version ?? 0) + 1, texts, publishedAt: tx.clock.now() });
+}
