@@ -1,4 +1,5 @@
 import { accountRoutes } from '../accounts/routes';
+import { agendaRoutes } from '../agenda/routes';
 import { authRoutes } from '../auth/routes';
 import { clinicRoutes } from '../clinic/routes';
 import { liveRoutes } from '../live/routes';
@@ -16,6 +17,7 @@ export const routes = {
     ...liveRoutes,
     ...uploadRoutes,
     ...schedulingRoutes,
+    ...agendaRoutes,
     ...paymentRoutes,
 };
 
