@@ -4,6 +4,7 @@ import House from 'lucide-react-native/icons/house';
 import { AppointmentScreen } from '@/screens/booking/AppointmentScreen';
 import { CalendarScreen } from '@/screens/booking/CalendarScreen';
 import { HomeScreen } from '@/screens/home/HomeScreen';
+import { RateSessionScreen } from '@/screens/rating/RateSessionScreen';
 
 import type { IScreenSet } from './screenSet';
 
@@ -13,6 +14,7 @@ export const clientScreens: IScreenSet = {
         Calendar: { component: CalendarScreen, path: 'calendar', title: 'appointments.calendar', icon: CalendarDays },
     },
     stack: {
+        RateSession: { component: RateSessionScreen, path: 'appointments/:id/rate', title: 'rating.title' },
         Appointment: { component: AppointmentScreen, path: 'appointments/:id', title: 'appointments.title' },
     },
 };

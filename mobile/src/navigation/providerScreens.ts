@@ -1,6 +1,34 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Clock from 'lucide-react-native/icons/clock';
+import Sun from 'lucide-react-native/icons/sun';
+
+import { HoursScreen } from '@/screens/hours/HoursScreen';
+import { OutsideHoursScreen } from '@/screens/hours/OutsideHoursScreen';
+import { ProposeTimeScreen } from '@/screens/provider/ProposeTimeScreen';
+import { ProviderAppointmentScreen } from '@/screens/provider/ProviderAppointmentScreen';
+import { ProviderCalendarScreen } from '@/screens/provider/ProviderCalendarScreen';
+import { TodayScreen } from '@/screens/today/TodayScreen';
+
 import type { IScreenSet } from './screenSet';
 
 export const providerScreens: IScreenSet = {
-    tabs: {},
-    stack: {},
+    tabs: {
+        Today: { component: TodayScreen, path: '', title: 'today.title', icon: Sun },
+        Calendar: {
+            component: ProviderCalendarScreen,
+            path: 'calendar',
+            title: 'appointments.calendar',
+            icon: CalendarDays,
+        },
+        Hours: { component: HoursScreen, path: 'hours', title: 'hours.title', icon: Clock },
+    },
+    stack: {
+        Appointment: { component: ProviderAppointmentScreen, path: 'appointments/:id', title: 'appointments.title' },
+        ProposeTime: {
+            component: ProposeTimeScreen,
+            path: 'appointments/:id/propose',
+            title: 'provider.actions.propose',
+        },
+        OutsideHours: { component: OutsideHoursScreen, path: 'hours/outside', title: 'hours.outside.title' },
+    },
 };

@@ -9,11 +9,16 @@ export interface IStackParams {
     Code: undefined;
     Matching: undefined;
     Appointment: { id: string };
+    ProposeTime: { id: string };
+    RateSession: { id: string };
+    OutsideHours: undefined;
 }
 
 export interface ITabParams {
     Home: undefined;
     Calendar: undefined;
+    Today: undefined;
+    Hours: undefined;
 }
 
 // React Navigation takes type aliases, not interfaces.

@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { AppScreen } from '@/components/app';
 import { AppointmentSummary } from '@/components/appointments';
 import { QueryView } from '@/components/feedback';
+import { ProposalBanner } from '@/components/proposals/ProposalBanner';
+import { RatingPrompt } from '@/components/rating/RatingPrompt';
 import { useAppointment } from '@/hooks/appointments/useAppointments';
 import type { TScreenProps } from '@/navigation/types';
 
@@ -14,6 +16,8 @@ function Appointment({ appointment }: { appointment: TAppointment }): ReactEleme
     return (
         <>
             <AppointmentSummary appointment={appointment}></AppointmentSummary>
+            <ProposalBanner appointment={appointment} />
+            <RatingPrompt appointment={appointment} />
             <AppointmentDetails appointment={appointment} />
         </>
     );

@@ -11,6 +11,7 @@ import { useNow } from '@/hooks/useNow';
 
 import { Greeting } from './Greeting';
 import { NextAppointment } from './NextAppointment';
+import { SessionPrompts } from './SessionPrompts';
 import { UpNext } from './UpNext';
 
 export function HomeScreen(): ReactElement {
@@ -24,6 +25,7 @@ export function HomeScreen(): ReactElement {
             <Greeting now={now} />
             <TimeZoneOffer />
             <UpNext query={appointments} hero={next && <NextAppointment appointment={next} />} />
+            <SessionPrompts appointments={appointments.data ?? []} now={now} />
             <View className="flex-row gap-3"></View>
             {later.length > 0 && <SectionLabel>{t('home.later')}</SectionLabel>}
             {later.length > 0 && <AppointmentList appointments={later} hasDate />}

@@ -1,0 +1,46 @@
+import { SLOT_STEP_MINUTES } from '@leeward/core/scheduling/policy';
+import { MINUTE, MINUTES_PER_DAY } from '@leeward/core/time/units';
+import DateTimePicker from '@react-native-community/datetimepicker';
+import Clock from 'lucide-react-native/icons/clock';
+import { type ReactElement, useState } from 'react';
+import { Platform, View } from 'react-native';
+
+import { cn } from './cn';
+import { useColor } from './colors';
+import { FieldButton } from './FieldButton';
+import type { ITimeFieldProps } from './timeFieldProps';
+
+/** The picker wants an instant. It gets one in UTC, where no clock ever changes. */
+const ANY_MIDNIGHT = Date.UTC(2001, 0);
+
+/** Android opens a dialog. iOS unfolds its wheels under the field, and they need the whole row. */
+export function TimeField({ value, onChange, spell, isEnd, className, ...field }: ITimeFieldProps): ReactElement {
+    const [isOpen, setIsOpen] = useState(false);
+    const textColor = useColor('foreground');
+    const isInline = Platform.OS === 'ios';
+
+    const pick = (picked: Date): void => {
+        const steps = Math.round(picked.getTime() / MINUTE / SLOT_STEP_MINUTES);
+        const minute = (steps * SLOT_STEP_MINUTES) % MINUTES_PER_DAY;
+        setIsOpen(isInline);
+        onChange(isEnd && minute === 0 ? MINUTES_PER_DAY : minute);
+    };
+
+    return (
+        <View className={cn(className, isOpen && isInline && 'basis-full')}>
+            <FieldButton {...field} value={spell(value)} icon={Clock} onPress={() => setIsOpen(!isOpen)} />
+            {isOpen && (
+                <DateTimePicker
+                    mode="time"
+                    display="spinner"
+                    timeZoneName="UTC"
+                    minuteInterval={SLOT_STEP_MINUTES}
+                    textColor={textColor}
+                    value={new Date(ANY_MIDNIGHT + value * MINUTE)}
+                    onValueChange={(_, picked) => pick(picked)}
+                    onDismiss={() => setIsOpen(false)}
+                />
+            )}
+        </View>
+    );
+}

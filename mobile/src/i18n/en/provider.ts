@@ -1,0 +1,38 @@
+export const provider = {
+    actions: {
+        propose: 'Propose new time',
+        markNoShow: 'Mark as no-show',
+        cancel: 'Cancel appointment',
+    },
+    cancel: {
+        title_one: 'Cancel this session?',
+        title_other: 'Cancel {{count}} sessions?',
+        refund: 'Refunded in full',
+        note: 'Note',
+        noteHint_one: 'Your client is told right away, and can read the note in the app.',
+        noteHint_other: 'Each client is told right away, and can read the same note in the app.',
+        confirm_one: 'Cancel session',
+        confirm_other: 'Cancel {{count}} sessions',
+        keep_one: 'Keep it',
+        keep_other: 'Keep them',
+        done_one: 'Session cancelled',
+        done_other: '{{count}} sessions cancelled',
+    },
+    noShow: {
+        title: 'Did {{name}} miss this session?',
+        body: "{{name}} will see it as missed. This can't be undone.",
+        kept: 'The {{amount}} charge is kept. You can refund it afterwards.',
+        refunded: "You didn't join either, so the {{amount}} charge is refunded.",
+        back: 'Not now',
+    },
+    payments: 'Payments',
+    refund: {
+        action: 'Refund {{amount}}',
+        title: 'Refund {{amount}} to {{name}}?',
+        card: "It goes back to the card that paid. This can't be undone.",
+        clinic: "It is credited to their account with the clinic. This can't be undone.",
+        reason: 'Reason',
+        reasonHint: 'Required. It stays in the history, where {{name}} can read it.',
+        done: 'Refund of {{amount}} issued',
+    },
+};

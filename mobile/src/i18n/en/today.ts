@@ -1,0 +1,21 @@
+export const today = {
+    title: 'Today',
+    sessions_one: '1 session',
+    sessions_other: '{{count}} sessions',
+    next: 'Next session',
+    needsYou: 'Needs you',
+    youProposed: 'You proposed {{when}}',
+    answers: {
+        accepted: '{{name}} accepted',
+        declined: '{{name}} declined',
+        expired: "{{name}} didn't answer",
+    },
+    movedTo: 'Now {{when}}',
+    stays: 'Still {{when}}',
+    agenda: "Today's agenda",
+    restOfAgenda: 'Also on your agenda',
+    emptyTitle: 'No sessions today',
+    emptyBody: 'New bookings show up here as they come in.',
+    noHours: 'Set your hours',
+    noHoursBody: "Clients can't book until you do",
+};

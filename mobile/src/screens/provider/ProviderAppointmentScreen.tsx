@@ -1,0 +1,25 @@
+import type { TAppointment } from '@leeward/core/scheduling/schemas';
+import type { ReactElement } from 'react';
+
+import { AppointmentPage } from '@/components/appointments/AppointmentPage';
+import { AppointmentSummary } from '@/components/appointments';
+import type { TScreenProps } from '@/navigation/types';
+
+import { AppointmentActivity } from './AppointmentActivity';
+import { PendingProposal } from './PendingProposal';
+import { ProviderActions } from './ProviderActions';
+
+function Appointment({ appointment }: { appointment: TAppointment }): ReactElement {
+    return (
+        <>
+            <AppointmentSummary appointment={appointment} />
+            <PendingProposal appointment={appointment} />
+            <ProviderActions appointment={appointment} />
+            <AppointmentActivity appointment={appointment} />
+        </>
+    );
+}
+
+export function ProviderAppointmentScreen({ route }: TScreenProps<'Appointment'>): ReactElement {
+    return <AppointmentPage id={route.params.id} title="appointments.title" content={Appointment} />;
+}

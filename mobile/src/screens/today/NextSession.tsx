@@ -1,0 +1,41 @@
+import type { TAppointment } from '@leeward/core/scheduling/schemas';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { CountdownChip, useSessionWords } from '@/components/appointments';
+import { Hero } from '@/components/shell';
+import { Icon, Text, Touchable } from '@/components/ui';
+import { useFormat } from '@/hooks/useFormat';
+import { useNow } from '@/hooks/useNow';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+
+export function NextSession({ appointment, action }: { appointment: TAppointment; action?: ReactNode }): ReactElement {
+    const { t } = useTranslation();
+    const { id, client, startAt, durationMin, type } = appointment;
+    const navigation = useAppNavigation();
+    const words = useSessionWords();
+    const format = useFormat();
+    const day = format.relativeDay(startAt, useNow());
+
+    return (
+        <Hero label={t('today.next')} accessory={<CountdownChip appointment={appointment} />} action={action}>
+            <Touchable onPress={() => navigation.navigate('Appointment', { id })} className="-mb-2 gap-0.5">
+                <View className="flex-row items-center gap-1">
+                    <Text variant="heading" tone="hero-foreground" isHeading={false} className="shrink">
+                        {client.displayName}
+                    </Text>
+                    <Icon icon={ChevronRight} color="hero-muted" />
+                </View>
+                <Text
+                    weight="semibold"
+                    tone="hero-foreground"
+                >{`${day}, ${format.timeRange(startAt, durationMin)}`}</Text>
+                <Text variant="secondary" tone="hero-muted">
+                    {words.typeAndLength(type)}
+                </Text>
+            </Touchable>
+        </Hero>
+    );
+}
