@@ -2,6 +2,9 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import House from 'lucide-react-native/icons/house';
 
 import { AppointmentScreen } from '@/screens/booking/AppointmentScreen';
+import { BookScreen } from '@/screens/booking/BookScreen';
+import { RescheduleScreen } from '@/screens/booking/RescheduleScreen';
+import { PaymentsScreen } from '@/screens/payments/PaymentsScreen';
 import { CalendarScreen } from '@/screens/booking/CalendarScreen';
 import { HomeScreen } from '@/screens/home/HomeScreen';
 import { RateSessionScreen } from '@/screens/rating/RateSessionScreen';
@@ -15,6 +18,9 @@ export const clientScreens: IScreenSet = {
     },
     stack: {
         RateSession: { component: RateSessionScreen, path: 'appointments/:id/rate', title: 'rating.title' },
+        Book: { component: BookScreen, path: 'book', title: 'booking.book.title' },
+        Reschedule: { component: RescheduleScreen, path: 'appointments/:id/reschedule', title: 'booking.move.title' },
+        Payments: { component: PaymentsScreen, path: 'payments', title: 'payments.title' },
         Appointment: { component: AppointmentScreen, path: 'appointments/:id', title: 'appointments.title' },
     },
 };

@@ -12,6 +12,10 @@ export interface IStackParams {
     ProposeTime: { id: string };
     RateSession: { id: string };
     OutsideHours: undefined;
+    Book: { date?: string } | undefined;
+    /** With `to`, the earlier time on offer, it opens on the move to that time. */
+    Reschedule: { id: string; to?: string };
+    Payments: undefined;
 }
 
 export interface ITabParams {

@@ -31,10 +31,12 @@ interface IAppointmentCalendarProps {
     /** Holds at least the month on show. */
     query: UseQueryResult<TAppointment[]>;
     onMonthChange?: (firstOfMonth: string) => void;
+    /** Drawn above the month, for an action that applies to the selected day. */
+    header?: (selected: string) => ReactElement;
 }
 
 /** A month with a dot for each appointment, over the list of the selected day. */
-export function AppointmentCalendar({ query, onMonthChange }: IAppointmentCalendarProps): ReactElement {
+export function AppointmentCalendar({ query, onMonthChange, header }: IAppointmentCalendarProps): ReactElement {
     const { t } = useTranslation();
     const format = useFormat();
     const words = useSessionWords();
@@ -71,6 +73,7 @@ export function AppointmentCalendar({ query, onMonthChange }: IAppointmentCalend
 
     return (
         <>
+            {header?.(selected)}
             <Card>
                 <MonthCalendar
                     today={today}

@@ -48,10 +48,13 @@ interface IChoiceProps {
     preferredDate?: string;
 }
 
-function FreeTimes({ slots, preferredDate = '', ...choice }: IChoiceProps & { slots: TSlots }): ReactElement {
+function FreeTimes({
+    slots,
+    preferredDate = '',
+    ...choice
+}: IChoiceProps & { slots: TSlots; isDisabled: boolean }): ReactElement {
     const { t } = useTranslation();
     const today = useFormat().dateOf(useNow());
-    const isOffline = useIsOffline();
     const freeDates = slots.days.filter(({ count }) => count > 0).map(({ date }) => date);
     const [date, setDate] = useState(freeDates.find((free) => free >= preferredDate) ?? freeDates[0] ?? today);
     const [isMonthOpen, setIsMonthOpen] = useState(false);
@@ -72,7 +75,7 @@ function FreeTimes({ slots, preferredDate = '', ...choice }: IChoiceProps & { sl
                     />
                 }
             />
-            <DayTimes starts={startsOn(date, slots)} isDisabled={isOffline} {...choice} />
+            <DayTimes starts={startsOn(date, slots)} {...choice} />
             <Sheet title={t('appointments.picker.pickDay')} isOpen={isMonthOpen} onClose={() => setIsMonthOpen(false)}>
                 <MonthCalendar
                     today={today}
@@ -99,6 +102,7 @@ interface ITimePickerProps extends IChoiceProps {
 }
 
 export function TimePicker({ query, empty, ...choice }: ITimePickerProps): ReactElement {
+    const isDisabled = useIsOffline() || query.isPlaceholderData;
     return (
         <QueryView
             query={query}
@@ -107,7 +111,7 @@ export function TimePicker({ query, empty, ...choice }: ITimePickerProps): React
             empty={empty}
             errorMessage={query.error?.message}
         >
-            {(slots) => <FreeTimes slots={slots} {...choice} />}
+            {(slots) => <FreeTimes slots={slots} isDisabled={isDisabled} {...choice} />}
         </QueryView>
     );
 }

@@ -1,15 +1,35 @@
 import type { TAppointment } from '@leeward/core/scheduling/schemas';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { History } from '@/components/appointments';
-import { QueryView } from '@/components/feedback';
+import { EarlierTimeBanner, RepeatOffer } from '@/components/booking';
+import { QueryView, SkeletonList } from '@/components/feedback';
+import { Hint } from '@/components/ui';
 import { useActivity } from '@/hooks/appointments/useAppointments';
+import { useIsOffline } from '@/hooks/useIsOffline';
+
+import { AppointmentActions } from './AppointmentActions';
+import { PaymentSummary } from './PaymentSummary';
 
 export function AppointmentDetails({ appointment }: { appointment: TAppointment }): ReactElement {
+    const { t } = useTranslation();
     const activity = useActivity(appointment.id);
+    const isOffline = useIsOffline();
+
     return (
-        <QueryView query={activity}>
-            {({ history }) => <History appointment={appointment} entries={history} />}
-        </QueryView>
+        <>
+            <EarlierTimeBanner appointment={appointment} />
+            <AppointmentActions appointment={appointment} />
+            <PaymentSummary appointment={appointment} activity={activity.data} />
+            <RepeatOffer appointment={appointment} />
+            {isOffline && !activity.data ? (
+                <Hint isCentered>{t('booking.historyOffline')}</Hint>
+            ) : (
+                <QueryView query={activity} skeleton={<SkeletonList rows={2} />}>
+                    {({ history }) => <History appointment={appointment} entries={history} />}
+                </QueryView>
+            )}
+        </>
     );
 }

@@ -1,0 +1,5 @@
+export { CardForm } from './CardForm';
+export { CardOnFile } from './CardOnFile';
+export { CardSheet } from './CardSheet';
+export { PaymentMethodRow } from './PaymentMethodRow';
+export { usePriceName } from './usePriceName';

@@ -1,0 +1,81 @@
+import type { TAppointment } from '@leeward/core/scheduling/schemas';
+import { useEffect, useEffectEvent, useRef } from 'react';
+
+import type { ApiError, IApiMutation } from '@/hooks/useApiMutation';
+import { toast } from '@/stores/toastStore';
+
+/** What the owner of a picked time tells the sheet that confirms it. */
+export interface IPickProps {
+    startAt: string;
+    isOpen: boolean;
+    /** The times on offer now, once they are known. */
+    offered: readonly string[] | undefined;
+    isRefreshing: boolean;
+    onClose: () => void;
+    onDone: (appointment: TAppointment) => void;
+}
+
+export interface IConfirmation {
+    isPending: boolean;
+    isConfirming: boolean;
+    /** The picked time is no longer free. */
+    isGone: boolean;
+    isDismissable: boolean;
+    error: ApiError | null;
+    confirm: () => void;
+    clearError: () => void;
+    close: () => void;
+}
+
+interface IRequest<TVariables> {
+    change: IApiMutation<TVariables, TAppointment>;
+    variables: TVariables;
+    /** The appointment, once a fetch shows it at the picked time. That settles a request whose reply was lost. */
+    landed: TAppointment | undefined;
+    doneMessage: string;
+}
+
+/** Sees a booking or a move through, from the tap to the one moment at which it is known to have happened. */
+export function useConfirmation<TVariables>(
+    { startAt, offered, isRefreshing, onClose, onDone }: IPickProps,
+    { change, variables, landed, doneMessage }: IRequest<TVariables>,
+): IConfirmation {
+    const { isPending, isConfirming, error } = change;
+    const isAwaited = useRef(false);
+
+    const close = (): void => {
+        isAwaited.current = false;
+        change.reset();
+        onClose();
+    };
+    const finish = (appointment: TAppointment): void => {
+        if (!isAwaited.current) return;
+        close();
+        toast.success(doneMessage);
+        onDone(appointment);
+    };
+
+    const onLanded = useEffectEvent(finish);
+    useEffect(() => {
+        if (landed) onLanded(landed);
+    }, [landed]);
+
+    // The user's own request takes the time off the list too, until it has failed and the list is fetched again.
+    const mayBeOwnClaim = isPending || (error !== null && (!error.isDefinite || isRefreshing));
+    const isRefused = error?.code.startsWith('slot_') ?? false;
+
+    return {
+        isPending,
+        isConfirming,
+        isGone: isRefused || (offered?.includes(startAt) === false && !mayBeOwnClaim),
+        // A slow gateway must not keep anyone from the rest of the app, least of all from Get help now.
+        isDismissable: !isPending || isConfirming,
+        error,
+        confirm() {
+            isAwaited.current = true;
+            change.mutate(variables, { onSuccess: finish });
+        },
+        clearError: change.reset,
+        close,
+    };
+}

@@ -1,0 +1,87 @@
+import type { TAppointment } from '@leeward/core/scheduling/schemas';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppScreen } from '@/components/app';
+import { TimePicker, useSessionWords } from '@/components/appointments';
+import { BookingBlocked, MoveSheet, NoTimes } from '@/components/booking';
+import { EmptyState, QueryView, useToast } from '@/components/feedback';
+import { Button, IconTile, ListRow, RowGroup } from '@/components/ui';
+import { useAppointmentClock } from '@/hooks/appointments/useAppointmentClock';
+import { useAppointment } from '@/hooks/appointments/useAppointments';
+import { useSlots } from '@/hooks/appointments/useFreeTimes';
+import { usePickedTime } from '@/hooks/appointments/usePickedTime';
+import { useFormat } from '@/hooks/useFormat';
+import { useUser } from '@/hooks/useUser';
+import type { TScreenProps } from '@/navigation/types';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+
+function NewTime({ appointment, to }: { appointment: TAppointment; to?: string }): ReactElement {
+    const { t } = useTranslation();
+    const format = useFormat();
+    const toast = useToast();
+    const navigation = useAppNavigation();
+    const { typeAndLength } = useSessionWords();
+    const { bookingBlock } = useUser();
+    const { can } = useAppointmentClock(appointment);
+    const { id, type, startAt: current, earlierAlert } = appointment;
+    const slots = useSlots(type, id);
+    // A link can hold anything, so it counts only if it names the time that is on offer.
+    const { startAt, isOpen, pick, close } = usePickedTime(to === earlierAlert?.startAt ? to : undefined);
+    const showAppointment = (): void => navigation.popTo('Appointment', { id });
+
+    if (bookingBlock) return <BookingBlocked block={bookingBlock} />;
+    if (!can('move')) {
+        return (
+            <EmptyState
+                icon={CalendarClock}
+                title={t('booking.move.closedTitle')}
+                body={t('booking.move.closedBody')}
+                action={<Button label={t('home.details')} onPress={showAppointment} />}
+            />
+        );
+    }
+    return (
+        <>
+            <RowGroup>
+                <ListRow
+                    leading={<IconTile icon={CalendarClock} />}
+                    title={t('booking.move.moving', { when: format.dayAndTime(current) })}
+                    subtitle={typeAndLength(type)}
+                />
+            </RowGroup>
+            <TimePicker
+                query={slots}
+                preferredDate={format.dateOf(current)}
+                selected={isOpen ? startAt : current}
+                onPick={(picked) => (picked === current ? toast.info(t('booking.move.sameTime')) : pick(picked))}
+                empty={<NoTimes />}
+            />
+            {!!startAt && (
+                <MoveSheet
+                    key={startAt}
+                    appointment={appointment}
+                    startAt={startAt}
+                    isOpen={isOpen}
+                    offered={slots.data?.slots}
+                    isRefreshing={slots.isFetching}
+                    onClose={close}
+                    onDone={showAppointment}
+                />
+            )}
+        </>
+    );
+}
+
+export function RescheduleScreen({ route }: TScreenProps<'Reschedule'>): ReactElement {
+    const { t } = useTranslation();
+    const query = useAppointment(route.params.id);
+    return (
+        <AppScreen title={t('booking.move.title')} offlineMessage={t('booking.offline')}>
+            <QueryView query={query} errorMessage={query.error?.message}>
+                {(appointment) => <NewTime appointment={appointment} to={route.params.to} />}
+            </QueryView>
+        </AppScreen>
+    );
+}
