@@ -1,12 +1,28 @@
 import { accounts } from '@/accounts/routes';
 import { agenda } from '@/agenda/routes';
+import { assessments } from '@/assessments/routes';
 import { auth } from '@/auth/routes';
+import { charts } from '@/charts/routes';
 import { clinic } from '@/clinic/routes';
 import { live } from '@/live/routes';
 import { payments } from '@/payments/routes';
 import { type IFeature } from '@/platform/feature';
+import { safety } from '@/safety/routes';
 import { scheduling } from '@/scheduling/routes';
 import { system } from '@/system/routes';
 import { uploads } from '@/uploads/routes';
 
-export const features: IFeature[] = [system, clinic, auth, accounts, live, uploads, scheduling, agenda, payments];
+export const features: IFeature[] = [
+    system,
+    clinic,
+    auth,
+    accounts,
+    live,
+    uploads,
+    assessments,
+    safety,
+    charts,
+    scheduling,
+    agenda,
+    payments,
+];

@@ -1,9 +1,12 @@
 import { accountRoutes } from '../accounts/routes';
 import { agendaRoutes } from '../agenda/routes';
+import { assessmentRoutes } from '../assessments/routes';
 import { authRoutes } from '../auth/routes';
+import { chartRoutes } from '../charts/routes';
 import { clinicRoutes } from '../clinic/routes';
 import { liveRoutes } from '../live/routes';
 import { paymentRoutes } from '../payments/routes';
+import { safetyRoutes } from '../safety/routes';
 import { schedulingRoutes } from '../scheduling/routes';
 import { systemRoutes } from '../system/routes';
 import { uploadRoutes } from '../uploads/routes';
@@ -16,6 +19,9 @@ export const routes = {
     ...accountRoutes,
     ...liveRoutes,
     ...uploadRoutes,
+    ...assessmentRoutes,
+    ...safetyRoutes,
+    ...chartRoutes,
     ...schedulingRoutes,
     ...agendaRoutes,
     ...paymentRoutes,

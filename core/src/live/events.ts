@@ -3,7 +3,15 @@ import { z } from 'zod';
 import { id } from '../api/fields';
 
 /** What changed. The app's query keys start with these, so an event names the queries to fetch again. */
-export const LIVE_TOPICS = ['me', 'appointments', 'slots', 'availability', 'billing'] as const;
+export const LIVE_TOPICS = [
+    'me',
+    'appointments',
+    'slots',
+    'availability',
+    'billing',
+    'assessments',
+    'clients',
+] as const;
 
 export const liveEventSchema = z.object({ topic: z.enum(LIVE_TOPICS), id: id.optional() });
 

@@ -40,6 +40,11 @@ const environmentSchema = z.object({
     LEEWARD_SMS_KEY: z.string().optional(),
     LEEWARD_GATEWAY_URL: httpsUrl.optional(),
     LEEWARD_GATEWAY_KEY: z.string().optional(),
+    LEEWARD_ESCALATION_MINUTES: z
+        .string()
+        .refine((minutes) => /^[1-9]\d*$/.test(minutes) && Number(minutes) <= 1440, expecting('from 1 to 1440 minutes'))
+        .transform(Number)
+        .default(60),
     LEEWARD_MASTER_KEY_FILE: z.string().optional(),
     LEEWARD_OPERATOR_KEY_FILE: z.string().optional(),
     LEEWARD_LOG_LEVEL: z
@@ -78,6 +83,7 @@ const settingsSchema = environmentSchema.transform((env) => {
         mailFrom: env.LEEWARD_MAIL_FROM,
         sms: smsUrl && smsKey ? { url: smsUrl, key: smsKey } : undefined,
         gateway: gatewayUrl && gatewayKey ? { url: gatewayUrl, key: gatewayKey } : undefined,
+        escalationMinutes: env.LEEWARD_ESCALATION_MINUTES,
         masterKeyFile: env.LEEWARD_MASTER_KEY_FILE ?? join(dataDir, 'master.key'),
         operatorKeyFile: env.LEEWARD_OPERATOR_KEY_FILE ?? join(dataDir, 'operator.key'),
         logLevel: env.LEEWARD_LOG_LEVEL,

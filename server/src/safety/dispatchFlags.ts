@@ -1,0 +1,33 @@
+import { isDayOff } from '@leeward/core/safety/dayOff';
+import { type TEscalationReason } from '@leeward/core/safety/schemas';
+import { NO_HOURS } from '@leeward/core/scheduling/hours';
+import { eq } from 'drizzle-orm';
+
+import { announceChart } from '@/charts/announceChart';
+import { findCareTeam, type ICareTeam } from '@/charts/careTeam';
+import { type IContext } from '@/platform/context';
+import { type ITransaction } from '@/platform/transaction';
+import { availability } from '@/scheduling/tables';
+
+import { alertProviderJob } from './alertProvider';
+import { escalateNow } from './escalate';
+
+async function gapInCover(
+    { db, clock }: IContext,
+    { provider, isInCare }: ICareTeam,
+): Promise<TEscalationReason | null> {
+    if (!provider || !isInCare) return 'no_provider';
+    const [stored] = await db.select().from(availability).where(eq(availability.providerId, provider.id));
+    return isDayOff({ hours: stored?.hours ?? NO_HOURS, timeZone: provider.timeZone }, clock.now()) ? 'day_off' : null;
+}
+
+/** Sends flags to the client's provider, and at once to the on-call clinician too if no provider is at work. */
+export async function dispatchFlags(tx: ITransaction, clientId: string, flagIds: string[]): Promise<void> {
+    const team = await findCareTeam(tx, clientId);
+    const gap = await gapInCover(tx, team);
+    for (const flagId of flagIds) {
+        if (team.provider) tx.enqueue(alertProviderJob, { flagId, providerId: team.provider.id });
+        if (gap) await escalateNow(tx, flagId, gap);
+    }
+    await announceChart(tx, clientId);
+}

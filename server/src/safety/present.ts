@@ -1,0 +1,44 @@
+import { type TChartFlag, type TFlag } from '@leeward/core/safety/schemas';
+import { toIso } from '@leeward/core/time/units';
+
+import { type TResultRow } from '@/assessments/tables';
+import { type IContext } from '@/platform/context';
+import { type ICipher } from '@/platform/keys/cipher';
+
+import { type IFlaggedItem, type TFlagRow } from './tables';
+
+export type TNamedFlag = TFlagRow & { clientName: string };
+
+export function openItem({ id, sealedItem }: TFlagRow, recordCipher: ICipher): IFlaggedItem | null {
+    return sealedItem && (recordCipher.openJson(sealedItem, id) as IFlaggedItem);
+}
+
+export function presentFlag({ clock }: IContext, flag: TNamedFlag): TFlag {
+    const isEscalated = flag.escalatesAt <= (flag.acknowledgedAt ?? clock.now());
+    return {
+        id: flag.id,
+        client: { id: flag.clientId, displayName: flag.clientName },
+        cause: flag.cause,
+        raisedAt: toIso(flag.raisedAt),
+        escalation: isEscalated ? { at: toIso(flag.escalatesAt), reason: flag.escalationReason } : null,
+    };
+}
+
+export function presentChartFlag(
+    context: IContext,
+    flag: TNamedFlag,
+    results: TResultRow[],
+    recordCipher: ICipher,
+): TChartFlag {
+    const { acknowledgedAt: at, acknowledgedBy: by } = flag;
+    const item = openItem(flag, recordCipher);
+    return {
+        ...presentFlag(context, flag),
+        acknowledgement: at && by ? { at: toIso(at), by } : null,
+        item: item && {
+            answer: item.answer,
+            answeredAt: toIso(item.answeredAt),
+            resultId: results.find(({ sittingId }) => sittingId === flag.sittingId)?.id ?? null,
+        },
+    };
+}
