@@ -1,10 +1,10 @@
-import { Agent } from 'node:https';
-
-import { type IRoute, pathTo, type TReply, type TRequest } from '@leeward/core/api/route';
-import { routes, type TRouteName, type TRoutes } from '@leeward/core/api/routes';
+import { type IRoute } from '@leeward/core/api/route';
+import { type TRouteName } from '@leeward/core/api/routes';
 import { type TTokens } from '@leeward/core/auth/schemas';
 import { type TAppointment } from '@leeward/core/scheduling/schemas';
-import axios, { type AxiosInstance, type AxiosRequestConfig } from 'axios';
+import { type AxiosInstance } from 'axios';
+
+import { createApi, type IServerAddress, type TApi } from '../../support/api';
 
 const ZONE = 'America/New_York';
 
@@ -30,8 +30,8 @@ interface IFault {
 export class Clinic {
     private readonly http: AxiosInstance;
 
-    constructor({ url, ca }: { url: string; ca: string }) {
-        this.http = axios.create({ baseURL: url, httpsAgent: new Agent({ ca }), proxy: false, validateStatus: null });
+    constructor(private readonly address: IServerAddress) {
+        this.http = createApi(address).http;
     }
 
     setClock(now: string): Promise<void> {
@@ -71,27 +71,16 @@ export class Clinic {
     async callAs<TName extends TRouteName>(
         user: IPerson,
         name: TName,
-        request?: TRequest<TRoutes[TName]>,
-    ): Promise<TReply<TRoutes[TName]>> {
-        const route: IRoute = routes[name];
-        const { params, query, body } = { ...request } as Record<string, Record<string, unknown> | undefined>;
+        request?: Parameters<TApi[TName]>[0],
+    ): Promise<Awaited<ReturnType<TApi[TName]>>> {
         const { accessToken } = await this.control<TTokens>('post', 'tokens', { userId: user.id });
-        return this.send({
-            method: route.method,
-            url: pathTo(route, params),
-            params: query,
-            data: body,
-            headers: { Authorization: `Bearer ${accessToken}` },
-        });
+        return (await createApi(this.address, accessToken)[name](request as never)) as Awaited<ReturnType<TApi[TName]>>;
     }
 
-    control<TResult>(method: IRoute['method'], name: string, input: object): Promise<TResult> {
-        return this.send({ method, url: `/__test/${name}`, [method === 'get' ? 'params' : 'data']: input });
-    }
-
-    private async send<TResult>(request: AxiosRequestConfig & { url: string }): Promise<TResult> {
+    async control<TResult>(method: IRoute['method'], name: string, input: object): Promise<TResult> {
+        const request = { method, url: `/__test/${name}`, [method === 'get' ? 'params' : 'data']: input };
         const { status, data } = await this.http.request<TResult>(request);
-        if (status >= 300) throw new Error(`${request.url} answered ${status}: ${JSON.stringify(data)}`);
+        if (status >= 300) throw new Error(`The ${name} control answered ${status}: ${JSON.stringify(data)}`);
         return data;
     }
 }

@@ -5,10 +5,10 @@ import { readFile } from 'node:fs/promises';
 import { createInterface } from 'node:readline';
 import { connect } from 'node:tls';
 
-export interface IStandInProcess {
-    url: string;
-    ca: string;
-    /** The one that it serves, verified against `ca`. */
+import { type IServerAddress } from '../../support/api';
+
+export interface IStandInProcess extends IServerAddress {
+    /** The one that it serves, verified against its CA. */
     certificate: X509Certificate;
     stop: () => Promise<void>;
 }
@@ -37,7 +37,7 @@ export async function spawnStandIn(): Promise<IStandInProcess> {
         const ca = await readFile(caFile, 'utf8');
         return {
             url,
-            ca,
+            caFile,
             certificate: await certificateAt(url, ca),
             async stop() {
                 if (child.pid && child.exitCode === null) process.kill(-child.pid);
