@@ -9,6 +9,7 @@ import { inTransaction } from '@leeward/server/platform/transaction';
 
 import { workingCard } from '../cardGateway';
 import { SAMPLE_CONSENT } from './consent';
+import { addFinishedIntake } from './intakes';
 
 export interface ISamplePerson {
     email: string;
@@ -47,6 +48,7 @@ export function addClient(context: IContext, person: ISamplePerson, providerId: 
             assignedProviderId: providerId,
         });
         await tx.db.insert(cards).values({ ...workingCard(), clientId });
+        await addFinishedIntake(tx, clientId, person.displayName);
         return clientId;
     });
 }

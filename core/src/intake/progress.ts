@@ -1,4 +1,4 @@
-import { CARD_SIDES, type TCardSide, type TInsuranceCard } from './schemas';
+import { CARD_SIDES, type TCardSide, type TInsuranceCard, type TOwnIntake } from './schemas';
 import { type TIntakeStatus } from '../accounts/schemas';
 
 export function isSubmitted(status: TIntakeStatus | null): boolean {
@@ -7,4 +7,12 @@ export function isSubmitted(status: TIntakeStatus | null): boolean {
 
 export function missingSides(card: TInsuranceCard): TCardSide[] {
     return CARD_SIDES.filter((side) => card[`${side}ImageUrl`] === null);
+}
+
+/** Only a newcomer is turned away. A client who has moved must be able to say where they really live. */
+export function isTurnedAway(
+    state: string,
+    { intakeStatus, coveredStates }: Pick<TOwnIntake, 'intakeStatus' | 'coveredStates'>,
+): boolean {
+    return !isSubmitted(intakeStatus) && !coveredStates.includes(state);
 }

@@ -4,7 +4,7 @@ import { stateCode } from './states';
 import { typedDate } from './typedDate';
 import { INTAKE_STATUSES } from '../accounts/schemas';
 import { instant, line, prose } from '../api/fields';
-import { PAYMENT_MODES } from '../payments/schemas';
+import { PAYMENT_MODES, priceListSchema } from '../payments/schemas';
 import { phone } from '../phone/phone';
 
 export const INTAKE_STEPS = ['personal', 'emergency', 'reasons', 'payment', 'consent', 'baseline'] as const;
@@ -116,12 +116,24 @@ export const insuranceCardSchema = z
 /** The client's own view: their answers, and what the forms need beside them. */
 export const ownIntakeSchema = intakeSchema.extend({
     insuranceCard: insuranceCardSchema,
+    /** What this client would pay, either way. */
+    prices: priceListSchema,
     /** Where at least one working provider is licensed. */
-    servedStates: z.array(z.string()),
+    coveredStates: z.array(z.string()),
     /** Where the client's own provider is licensed; null without one. */
     providerStates: z.array(z.string()).nullable(),
 });
 
+/** What the form of each step holds. The last step has none: its questionnaires are assessments like any other. */
+export interface IStepValues {
+    personal: z.input<typeof personalDetailsSchema>;
+    emergency: z.input<typeof emergencyContactSchema>;
+    reasons: z.input<typeof reasonsSchema>;
+    payment: z.input<typeof paymentChoiceSchema>;
+    consent: z.input<typeof agreementSchema>;
+}
+
+export type TFormStep = keyof IStepValues;
 export type TIntakeStep = (typeof INTAKE_STEPS)[number];
 export type TCardSide = (typeof CARD_SIDES)[number];
 export type TReason = (typeof REASONS)[number];

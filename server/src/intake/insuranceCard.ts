@@ -1,8 +1,11 @@
+import { isSubmitted } from '@leeward/core/intake/progress';
 import { type TCardSide, type TInsuranceCard } from '@leeward/core/intake/schemas';
 import { toIso } from '@leeward/core/time/units';
 import { uploadUrl } from '@leeward/core/uploads/schemas';
 import { eq, sql } from 'drizzle-orm';
 
+import { readCare } from '@/accounts/care';
+import { tellCoordinator } from '@/clinic/coordinator';
 import { type IContext } from '@/platform/context';
 import { prepared } from '@/platform/database/queries';
 import { toUser } from '@/platform/live/channels';
@@ -47,4 +50,5 @@ export async function setCardSide(
         .onConflictDoUpdate({ target: insuranceCards.clientId, set: change });
 
     tx.publish(toUser(clientId), { topic: 'me' });
+    if (isSubmitted((await readCare(tx, clientId)).intakeStatus)) tellCoordinator(tx, 'insuranceChanged', clientId);
 }

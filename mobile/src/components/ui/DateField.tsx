@@ -31,6 +31,7 @@ export function DateField({
     maxDate,
     startDate,
     hint,
+    error,
     className,
     ...field
 }: IDateFieldProps): ReactElement {
@@ -46,6 +47,8 @@ export function DateField({
     const echo = spelled === text ? undefined : spelled;
     useAnnouncement(echo);
     const isAmbiguous = readings.length > 1;
+    // One line either way, so that the choices stay under the finger when leaving the field turns it red.
+    const question = { [error ? 'error' : 'hint']: t('dateField.which') };
     const picker = useDatePicker({ date: date ?? startDate ?? minDate, minDate, maxDate, onPick: onChange });
 
     const type = (typed: string): void => {
@@ -75,7 +78,7 @@ export function DateField({
                         </Text>
                     )
                 }
-                hint={isAmbiguous ? t('dateField.which') : hint}
+                {...(isAmbiguous ? question : { hint, error })}
                 trailing={
                     <IconButton icon={Calendar} color="muted" label={t('dateField.pick')} onPress={picker.open} />
                 }

@@ -16,6 +16,7 @@ export function useValidationMessage(): (error: IFieldError | undefined) => stri
     const { t } = useTranslation();
     return (error) => {
         if (!error) return undefined;
+        if (error.type === 'server') return error.message;
         if (isValidationKey(error.message)) return t(`validation.${error.message}`);
         return t(error.type === 'too_big' ? 'validation.tooLong' : 'validation.invalid');
     };

@@ -7,6 +7,12 @@ export const app = {
     insecureTitle: "Leeward can't start",
     insecureBody:
         'This copy has no secure server address. Build it again with EXPO_PUBLIC_API_URL set to an https:// address.',
+    unsaved: {
+        title: 'Leave without saving?',
+        body: 'Your changes here will be lost.',
+        stay: 'Keep editing',
+        leave: 'Discard changes',
+    },
     dayAtTime: '{{day}} at {{time}}',
     dayAtOne: '{{day}} at {{time}}',
     minutes: '{{minutes}} min',

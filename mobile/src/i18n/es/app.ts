@@ -10,6 +10,12 @@ export const app: TTranslation<typeof english> = {
     insecureTitle: 'Leeward no puede iniciarse',
     insecureBody:
         'Esta copia no tiene una dirección de servidor segura. Vuelva a compilarla con una dirección https:// en EXPO_PUBLIC_API_URL.',
+    unsaved: {
+        title: '¿Salir sin guardar?',
+        body: 'Se perderán sus cambios.',
+        stay: 'Seguir editando',
+        leave: 'Descartar cambios',
+    },
     dayAtTime: '{{day}} a las {{time}}',
     dayAtOne: '{{day}} a la {{time}}',
     minutes: '{{minutes}} min',
