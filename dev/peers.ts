@@ -6,10 +6,12 @@ import express, { type RequestHandler } from 'express';
 
 import { GATEWAY_KEY } from './cardGateway';
 import { type ICaughtMail, startMailCatcher } from './mailCatcher';
+import { createSmsCatcher, SMS_KEY, type TCaughtSms } from './smsCatcher';
 
 interface IPeerOptions {
     dataDir: string;
     onMail: (mail: ICaughtMail) => void;
+    onSms: (sms: TCaughtSms) => void;
     gateway: RequestHandler[];
     /** This machine's network address, when a phone must reach the gateway too. */
     lanAddress?: string;
@@ -23,11 +25,13 @@ export interface IPeers {
 }
 
 /** Starts the services that a clinic's server talks to, here and over TLS. They share the server's certificate. */
-export async function startPeers({ dataDir, onMail, gateway, lanAddress }: IPeerOptions): Promise<IPeers> {
+export async function startPeers({ dataDir, onMail, onSms, gateway, lanAddress }: IPeerOptions): Promise<IPeers> {
     const certificate = await ensureLocalCertificate(join(dataDir, 'tls'), lanAddress ? [lanAddress] : []);
     const mail = await startMailCatcher(certificate, onMail);
     const cards = await listenSecurely(certificate, { host: lanAddress ?? '127.0.0.1', port: 0 });
     cards.server.on('request', express().use(gateway));
+    const texts = await listenSecurely(certificate, { host: '127.0.0.1', port: 0 });
+    texts.server.on('request', express().use(createSmsCatcher(onSms)));
 
     return {
         environment: {
@@ -35,12 +39,14 @@ export async function startPeers({ dataDir, onMail, gateway, lanAddress }: IPeer
             LEEWARD_EXTRA_CA_FILE: certificate.caFile,
             LEEWARD_SMTP_URL: mail.url,
             LEEWARD_MAIL_FROM: 'care@example.com',
+            LEEWARD_SMS_URL: `https://localhost:${texts.port}`,
+            LEEWARD_SMS_KEY: SMS_KEY,
             LEEWARD_GATEWAY_URL: `https://${lanAddress ?? 'localhost'}:${cards.port}`,
             LEEWARD_GATEWAY_KEY: GATEWAY_KEY,
         },
         caFile: certificate.caFile,
         async close() {
-            await Promise.all([mail.close(), cards.close(0)]);
+            await Promise.all([mail.close(), cards.close(0), texts.close(0)]);
         },
     };
 }

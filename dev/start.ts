@@ -14,16 +14,15 @@ import { createCardGateway, TEST_CARDS } from './cardGateway';
 import { checkoutAssets, ROOT } from './checkout';
 import { createHeldClock } from './heldClock';
 import { findLanAddress, phoneAdvice } from './lan';
-import { type ICaughtMail } from './mailCatcher';
 import { createMetroProxy } from './metro';
 import { startPeers } from './peers';
 import { buildWebApp } from '../scripts/webApp';
 import { PEOPLE } from './sample/people';
 import { topUpSampleClinic } from './sample/topUp';
 
-function printMail({ to, subject, text }: ICaughtMail): void {
+function print(to: string, text: string, summary: string): void {
     const code = /^\d{6}\b/.exec(text)?.[0];
-    console.log(code ? `Code for ${to}: ${styleText('bold', code)}` : `Mail to ${to}: ${subject}`);
+    console.log(code ? `Code for ${to}: ${styleText('bold', code)}` : summary);
 }
 
 function welcome(url: string): string {
@@ -31,7 +30,7 @@ function welcome(url: string): string {
         `Leeward is running at ${styleText('bold', url)}`,
         `  Client    ${PEOPLE.sam.email}`,
         `  Provider  ${PEOPLE.maya.email}`,
-        '  Any other address signs up as a new client. Codes are printed here.',
+        '  Any other address or phone number signs up as a new client. Codes are printed here.',
         `  Card ${TEST_CARDS.working} works, and ${TEST_CARDS.declined} is declined.`,
     ].join('\n');
 }
@@ -50,7 +49,8 @@ async function start(): Promise<void> {
         dataDir,
         lanAddress,
         gateway: [gateway.router],
-        onMail: (mail) => isReady && printMail(mail),
+        onMail: ({ to, subject, text }) => isReady && print(to, text, `Mail to ${to}: ${subject}`),
+        onSms: ({ to, text }) => isReady && print(to, text, `Text to ${to}: ${text}`),
     });
     const reach = lanAddress && {
         LEEWARD_HOST: '0.0.0.0',

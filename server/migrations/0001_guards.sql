@@ -19,3 +19,5 @@ $$;
 --> statement-breakpoint
 CREATE TRIGGER "audit_log_is_append_only" BEFORE UPDATE OR DELETE OR TRUNCATE ON "audit_log"
     FOR EACH STATEMENT EXECUTE FUNCTION "refuse_audit_change"();
+--> statement-breakpoint
+ALTER TABLE "rate_limits" SET UNLOGGED;

@@ -5,6 +5,7 @@ import { auth } from '@/auth/routes';
 import { charts } from '@/charts/routes';
 import { clinic } from '@/clinic/routes';
 import { live } from '@/live/routes';
+import { notifications } from '@/notifications/routes';
 import { payments } from '@/payments/routes';
 import { type IFeature } from '@/platform/feature';
 import { safety } from '@/safety/routes';
@@ -17,6 +18,7 @@ export const features: IFeature[] = [
     clinic,
     auth,
     accounts,
+    notifications,
     live,
     uploads,
     assessments,

@@ -13,6 +13,7 @@ export function aProvider(changes: Partial<TUser> = {}): TUser {
         phone: null,
         timeZone: 'America/New_York',
         language: 'en',
+        isLanguageChosen: true,
         notifications: { reminders: true, messages: true, questionnaires: true },
         createdAt: '2026-11-02T15:00:00.000Z',
         intakeStatus: null,

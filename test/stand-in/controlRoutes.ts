@@ -1,6 +1,7 @@
 import { ROLES } from '@leeward/core/accounts/schemas';
 import { id, instant, timeZone } from '@leeward/core/api/fields';
 import { refusalStatuses } from '@leeward/core/api/refusals';
+import { phone } from '@leeward/core/phone/phone';
 import { appointmentType } from '@leeward/core/scheduling/schemas';
 import { type IHeldClock } from '@leeward/dev/heldClock';
 import { Refusal } from '@leeward/server/platform/refusal';
@@ -64,6 +65,10 @@ export function controlRoutes(
             control(z.object({ to: z.string().trim().toLowerCase() }), ({ to }) => ({
                 items: world.mail.filter((mail) => mail.to === to),
             })),
+        )
+        .get(
+            '/sms',
+            control(z.object({ to: phone }), ({ to }) => ({ items: world.texts.filter((sms) => sms.to === to) })),
         )
         .get(
             '/gateway',

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { notificationsSchema, userSchema } from './schemas';
+import { displayName, notificationsSchema, userSchema } from './schemas';
 import { timeZone } from '../api/fields';
 import { type TRouteTable } from '../api/route';
 import { LANGUAGES } from '../text/languages';
@@ -17,12 +17,16 @@ export const accountRoutes = {
     updateMe: {
         method: 'patch',
         path: '/me',
-        summary: 'Change the time zone, language or notifications of the signed-in user',
+        summary: 'Change the name, time zone, language or notifications of the signed-in user',
         roles: ['client', 'provider'],
         audited: true,
         body: z.object({
+            displayName: displayName.optional(),
             timeZone: timeZone.optional(),
-            language: z.enum(LANGUAGES).optional(),
+            /** The user's choice. Null goes back to following the phone. */
+            language: z.enum(LANGUAGES).nullish(),
+            /** Counts only while no language is chosen. */
+            phoneLanguage: z.enum(LANGUAGES).optional(),
             notifications: notificationsSchema.partial().optional(),
         }),
         reply: userSchema,

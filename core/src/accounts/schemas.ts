@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { id, instant } from '../api/fields';
+import { id, instant, line } from '../api/fields';
 import { LANGUAGES } from '../text/languages';
 
 export const ROLES = ['client', 'provider'] as const;
@@ -16,6 +16,7 @@ export const notificationsSchema = z.object({
     questionnaires: z.boolean(),
 });
 
+export const displayName = line(100);
 export const personSchema = z.object({ id, displayName: z.string() });
 export const providerSummarySchema = personSchema.extend({ credentials: z.string() });
 
@@ -26,6 +27,8 @@ export const userSchema = personSchema
         phone: z.string().nullable(),
         timeZone: z.string(),
         language: z.enum(LANGUAGES),
+        /** Until it is, the language is that of the phone that was used last. */
+        isLanguageChosen: z.boolean(),
         notifications: notificationsSchema,
         createdAt: instant,
         /** This and the fields below are null for a provider. */

@@ -17,6 +17,8 @@ export interface IRoute {
     audited: boolean;
     /** Takes an `Idempotency-Key`. */
     idempotent?: true;
+    /** Every change counts against its user's limit. This names one for its network too, or exempts it from all. */
+    limit?: 'codes' | 'guesses' | 'none';
     params?: z.ZodObject;
     query?: z.ZodObject;
     body?: z.ZodType;

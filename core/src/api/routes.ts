@@ -5,6 +5,7 @@ import { authRoutes } from '../auth/routes';
 import { chartRoutes } from '../charts/routes';
 import { clinicRoutes } from '../clinic/routes';
 import { liveRoutes } from '../live/routes';
+import { notificationRoutes } from '../notifications/routes';
 import { paymentRoutes } from '../payments/routes';
 import { safetyRoutes } from '../safety/routes';
 import { schedulingRoutes } from '../scheduling/routes';
@@ -17,6 +18,7 @@ export const routes = {
     ...clinicRoutes,
     ...authRoutes,
     ...accountRoutes,
+    ...notificationRoutes,
     ...liveRoutes,
     ...uploadRoutes,
     ...assessmentRoutes,

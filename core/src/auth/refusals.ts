@@ -6,6 +6,10 @@ export const authRefusals = {
     sign_up_closed: 403,
     too_many_tries: 429,
     too_many_codes: 429,
+    address_in_use: 409,
+    last_address: 409,
     address_refused: 422,
+    number_refused: 422,
+    texts_unavailable: 422,
     code_not_sent: 503,
 } as const;

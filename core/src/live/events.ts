@@ -13,7 +13,12 @@ export const LIVE_TOPICS = [
     'clients',
 ] as const;
 
-export const liveEventSchema = z.object({ topic: z.enum(LIVE_TOPICS), id: id.optional() });
+export const liveEventSchema = z.object({
+    topic: z.enum([...LIVE_TOPICS, 'news']),
+    id: id.optional(),
+    /** With `news`, which names no query: the notification to show. */
+    kind: z.string().optional(),
+});
 
 export type TLiveEvent = z.infer<typeof liveEventSchema>;
 export type TLiveTopic = TLiveEvent['topic'];

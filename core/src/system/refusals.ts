@@ -6,5 +6,6 @@ export const systemRefusals = {
     not_found: 404,
     too_large: 413,
     idempotency_key_reused: 422,
+    too_many_requests: 429,
     internal_error: 500,
 } as const;

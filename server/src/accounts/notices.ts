@@ -10,7 +10,7 @@ import { sendSms } from '@/platform/sms';
 import { users } from './tables';
 
 export type TRecipient = typeof users.$inferSelect;
-type TAddresses = Pick<TRecipient, 'email' | 'phone'>;
+export type TAddresses = Pick<TRecipient, 'email' | 'phone'>;
 
 const recipient = prepared('recipient', (db) =>
     db

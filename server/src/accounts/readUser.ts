@@ -36,6 +36,7 @@ export async function readUser({ db }: IContext, id: string): Promise<TUser> {
         displayName: user.displayName,
         timeZone: user.timeZone,
         language: user.language,
+        isLanguageChosen: user.isLanguageChosen,
         notifications: user.notifications,
         createdAt: toIso(user.createdAt),
         intakeStatus: client?.intakeStatus ?? null,

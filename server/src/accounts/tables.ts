@@ -1,7 +1,7 @@
 import { INTAKE_STATUSES, ROLES, type TNotifications } from '@leeward/core/accounts/schemas';
 import { PAYMENT_MODES } from '@leeward/core/payments/schemas';
 import { LANGUAGES } from '@leeward/core/text/languages';
-import { index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 import { instant } from '@/platform/database/columns';
 
@@ -14,6 +14,7 @@ export const users = pgTable('users', {
     displayName: text().notNull().default(''),
     timeZone: text().notNull(),
     language: text({ enum: LANGUAGES }).notNull().default('en'),
+    isLanguageChosen: boolean().notNull().default(false),
     notifications: jsonb()
         .$type<TNotifications>()
         .notNull()

@@ -1,26 +1,40 @@
 import { type TUser } from '@leeward/core/accounts/schemas';
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
+import { only } from '@/platform/database/queries';
 import { type TCall } from '@/platform/http/call';
 import { toClientsOf, toUser } from '@/platform/live/channels';
 
+import { type TRecipient } from './notices';
 import { readUser } from './readUser';
 import { users } from './tables';
 
+function languageAfter(
+    user: TRecipient,
+    { language, phoneLanguage = user.language }: TCall<'updateMe'>['body'],
+): Pick<TRecipient, 'language' | 'isLanguageChosen'> {
+    const chosen = language === undefined && user.isLanguageChosen ? user.language : language;
+    return { language: chosen ?? phoneLanguage, isLanguageChosen: !!chosen };
+}
+
 export async function updateMe(call: TCall<'updateMe'>): Promise<TUser> {
     const { id } = call.caller;
-    const { timeZone, language, notifications = {} } = call.body;
+    const { displayName, timeZone, notifications } = call.body;
 
     await call.transaction(async (tx) => {
+        const user = only(await tx.db.select().from(users).where(eq(users.id, id)).for('no key update'));
         await tx.db
             .update(users)
             .set({
+                displayName,
                 timeZone,
-                language,
-                notifications: sql`${users.notifications} || ${sql.param(notifications, users.notifications)}`,
+                notifications: { ...user.notifications, ...notifications },
+                ...languageAfter(user, call.body),
             })
             .where(eq(users.id, id));
+
         tx.publish(toUser(id), { topic: 'me' });
+        if (displayName) tx.publish(toClientsOf(id), { topic: 'me' });
         if (!timeZone) return;
         // Days are counted in the user's zone, and a provider's hours follow their wall clock.
         for (const topic of ['appointments', 'slots', 'availability'] as const) tx.publish(toUser(id), { topic });

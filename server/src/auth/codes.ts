@@ -8,6 +8,7 @@ import {
     MAX_WRONG_CODES,
     wrongCodeMemory,
 } from '@leeward/core/auth/policy';
+import { type TAddress } from '@leeward/core/auth/schemas';
 import { MINUTE } from '@leeward/core/time/units';
 import { eq } from 'drizzle-orm';
 
@@ -18,15 +19,27 @@ import { inTransaction, type ITransaction } from '@/platform/transaction';
 
 import { signInCodes } from './tables';
 
+/**
+ * What a code is good for: signing in at an address or, with `userId`, giving that address to that account. The limits
+ * belong to the address, whatever its codes are for.
+ */
+type TPurpose = TAddress & { userId?: string };
+
+const digestOfAddress = ({ keyring }: IContext, { email, phone = '' }: TAddress): Buffer =>
+    keyring.digest('address', email ?? phone);
+
+const digestOfCode = ({ keyring }: IContext, { email, phone, userId }: TPurpose, code: string): Buffer =>
+    keyring.digest('code', JSON.stringify([email, phone, userId, code]));
+
 const waitUntil = (instant: number, now: number): { waitMinutes: number } => ({
     waitMinutes: Math.ceil((instant - now) / MINUTE),
 });
 
 /** Makes a code for an address, in place of its last one. Wrong tries go on counting. */
-export function issueCode(context: IContext, address: string): Promise<string> {
-    return inTransaction(context, async ({ db, clock, keyring }) => {
+export function issueCode(context: IContext, purpose: TPurpose): Promise<string> {
+    return inTransaction(context, async ({ db, clock }) => {
         const now = clock.now();
-        const addressDigest = keyring.digest('address', address);
+        const addressDigest = digestOfAddress(context, purpose);
         const held = only(
             await db
                 .insert(signInCodes)
@@ -43,7 +56,7 @@ export function issueCode(context: IContext, address: string): Promise<string> {
         await db
             .update(signInCodes)
             .set({
-                codeDigest: keyring.digest(`code for ${address}`, code),
+                codeDigest: digestOfCode(context, purpose, code),
                 expiresAt: now + CODE_LIFETIME,
                 codesSent: codesSent + 1,
                 codesSentClearAt,
@@ -54,9 +67,10 @@ export function issueCode(context: IContext, address: string): Promise<string> {
 }
 
 /** Returns its refusal instead of throwing it, since a wrong try must be committed. */
-async function tryCode({ db, clock, keyring }: ITransaction, address: string, code: string): Promise<Refusal | null> {
+async function tryCode(tx: ITransaction, purpose: TPurpose, code: string): Promise<Refusal | null> {
+    const { db, clock } = tx;
     const now = clock.now();
-    const thisAddress = eq(signInCodes.addressDigest, keyring.digest('address', address));
+    const thisAddress = eq(signInCodes.addressDigest, digestOfAddress(tx, purpose));
     const [held] = await db.select().from(signInCodes).where(thisAddress).for('update');
     if (!held?.codeDigest) return new Refusal('code_expired');
 
@@ -66,7 +80,7 @@ async function tryCode({ db, clock, keyring }: ITransaction, address: string, co
         return new Refusal('too_many_tries', waitUntil(clearAt, now));
     if (now >= held.expiresAt) return new Refusal('code_expired');
 
-    if (timingSafeEqual(held.codeDigest, keyring.digest(`code for ${address}`, code))) {
+    if (timingSafeEqual(held.codeDigest, digestOfCode(tx, purpose, code))) {
         await db.delete(signInCodes).where(thisAddress);
         return null;
     }
@@ -81,7 +95,7 @@ async function tryCode({ db, clock, keyring }: ITransaction, address: string, co
 }
 
 /** Uses up the code that was sent to an address, or refuses. */
-export async function spendCode(context: IContext, address: string, code: string): Promise<void> {
-    const refusal = await inTransaction(context, (tx) => tryCode(tx, address, code));
+export async function spendCode(context: IContext, purpose: TPurpose, code: string): Promise<void> {
+    const refusal = await inTransaction(context, (tx) => tryCode(tx, purpose, code));
     if (refusal) throw refusal;
 }

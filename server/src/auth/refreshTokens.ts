@@ -3,6 +3,7 @@ import { type TTokens } from '@leeward/core/auth/schemas';
 import { eq } from 'drizzle-orm';
 
 import { users } from '@/accounts/tables';
+import { writeAudit } from '@/platform/audit/entry';
 import { type TCall } from '@/platform/http/call';
 import { Refusal } from '@/platform/refusal';
 
@@ -31,6 +32,7 @@ export async function refreshTokens(call: TCall<'refreshTokens'>): Promise<TToke
 
         if (signIn.lastSpentPairId !== pair.parentId && signIn.lastSpentPairId !== pair.id) {
             await endSignIns(tx, eq(signIns.id, signIn.id));
+            await writeAudit(tx, { ...call.audit, action: 'refreshReplayed', targetId: signIn.userId });
             return null;
         }
         await tx.db

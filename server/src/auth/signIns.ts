@@ -10,7 +10,7 @@ import { and, isNull, type SQL } from 'drizzle-orm';
 
 import { type IContext } from '@/platform/context';
 import { only } from '@/platform/database/queries';
-import { toSignIn } from '@/platform/live/channels';
+import { toSignIn, toUser } from '@/platform/live/channels';
 import { type ITransaction } from '@/platform/transaction';
 
 import { signIns, tokenPairs } from './tables';
@@ -33,17 +33,22 @@ export async function issueTokens(tx: ITransaction, signInId: string, parentId: 
     return tokens;
 }
 
-export async function startSignIn(tx: ITransaction, userId: string): Promise<TTokens> {
+export async function startSignIn(tx: ITransaction, userId: string, deviceName?: string): Promise<TTokens> {
     const now = tx.clock.now();
-    const signIn = only(await tx.db.insert(signIns).values({ userId, createdAt: now, refreshedAt: now }).returning());
+    const signIn = only(
+        await tx.db.insert(signIns).values({ userId, deviceName, createdAt: now, refreshedAt: now }).returning(),
+    );
     return issueTokens(tx, signIn.id, null);
 }
 
 export async function endSignIns(tx: ITransaction, which: SQL): Promise<void> {
     const ended = await tx.db
         .update(signIns)
-        .set({ endedAt: tx.clock.now() })
+        .set({ endedAt: tx.clock.now(), pushToken: null, pushPlatform: null })
         .where(and(which, isNull(signIns.endedAt)))
         .returning();
-    for (const { id } of ended) tx.publish(toSignIn(id), 'ended');
+    for (const { id, userId } of ended) {
+        tx.publish(toSignIn(id), 'ended');
+        tx.publish(toUser(userId), { topic: 'me' });
+    }
 }

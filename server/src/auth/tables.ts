@@ -1,4 +1,4 @@
-import { index, integer, pgTable, uuid } from 'drizzle-orm/pg-core';
+import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 import { users } from '@/accounts/tables';
 import { bytes, instant } from '@/platform/database/columns';
@@ -23,6 +23,10 @@ export const signIns = pgTable(
         userId: uuid()
             .notNull()
             .references(() => users.id),
+        /** A model or a browser, never a name that its owner gave it. */
+        deviceName: text(),
+        pushToken: text(),
+        pushPlatform: text(),
         createdAt: instant().notNull(),
         refreshedAt: instant().notNull(),
         /** The pair whose refresh token was spent last. */
@@ -31,6 +35,16 @@ export const signIns = pgTable(
     },
     (table) => [index('sign_ins_user').on(table.userId)],
 );
+
+/** An address that must still be warned that its account's sign-in changed. The row goes once it has been. */
+export const addressNotices = pgTable('address_notices', {
+    id: uuid().primaryKey().defaultRandom(),
+    userId: uuid()
+        .notNull()
+        .references(() => users.id),
+    email: text(),
+    phone: text(),
+});
 
 export const tokenPairs = pgTable(
     'token_pairs',

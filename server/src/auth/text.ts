@@ -13,6 +13,10 @@ export const refusals: TTranslations<keyof typeof authRefusals> = {
         too_many_tries: 'That was too many wrong codes. Try again {{waitMinutes, relativetime(minute)}}.',
         too_many_codes: 'We’ve sent several codes already. Ask again {{waitMinutes, relativetime(minute)}}.',
         address_refused: 'We couldn’t deliver to that address. Check it and try again.',
+        number_refused: 'We couldn’t text that number. Check that it’s a mobile number, or use your email.',
+        texts_unavailable: 'This clinic doesn’t send text messages. Please use your email address.',
+        address_in_use: 'That already signs in to another Leeward account. Use a different one.',
+        last_address: 'That’s your only way to sign in. Add another one first.',
         code_not_sent: 'We couldn’t send your code just now. Please try again in a moment.',
     },
     es: {
@@ -24,17 +28,33 @@ export const refusals: TTranslations<keyof typeof authRefusals> = {
         too_many_tries: 'Fueron demasiados códigos incorrectos. Inténtelo {{waitMinutes, relativetime(minute)}}.',
         too_many_codes: 'Ya enviamos varios códigos. Pida otro {{waitMinutes, relativetime(minute)}}.',
         address_refused: 'No pudimos entregarlo en esa dirección. Revísela e inténtelo de nuevo.',
+        number_refused: 'No pudimos enviar un mensaje a ese número. Revise que sea un celular, o use su correo.',
+        texts_unavailable: 'Esta clínica no envía mensajes de texto. Use su correo electrónico.',
+        address_in_use: 'Ese dato ya abre otra cuenta de Leeward. Use uno distinto.',
+        last_address: 'Es su única forma de iniciar sesión. Agregue otra primero.',
         code_not_sent: 'No pudimos enviar su código. Inténtelo de nuevo en un momento.',
     },
 };
 
 export const mailText = createCatalogue({
     en: {
-        subject: 'Your Leeward code',
-        body: '{{code}} is your Leeward code. It works once, for {{minutes}} minutes.\n\nIf you didn’t ask for it, you can ignore this message.',
+        codeSubject: 'Your Leeward code',
+        signInCode:
+            '{{code}} is your Leeward code. It works once, for {{minutes}} minutes.\n\nIf you didn’t ask for it, you can ignore this message.',
+        addressCode:
+            '{{code}} confirms this as a new way to sign in to your Leeward account. It works once, for {{minutes}} minutes.\n\nIf you didn’t ask for it, don’t give it to anyone.',
+        changedSubject: 'Your Leeward sign-in changed',
+        changed:
+            'The email or phone number that signs in to your Leeward account was just changed.\n\nIf that wasn’t you, call us now: {{number}}',
     },
     es: {
-        subject: 'Su código de Leeward',
-        body: '{{code}} es su código de Leeward. Sirve una vez, durante {{minutes}} minutos.\n\nSi no lo pidió, puede ignorar este mensaje.',
+        codeSubject: 'Su código de Leeward',
+        signInCode:
+            '{{code}} es su código de Leeward. Sirve una vez, durante {{minutes}} minutos.\n\nSi no lo pidió, puede ignorar este mensaje.',
+        addressCode:
+            '{{code}} confirma esta nueva forma de entrar en su cuenta de Leeward. Sirve una vez, durante {{minutes}} minutos.\n\nSi no lo pidió, no se lo dé a nadie.',
+        changedSubject: 'Su acceso a Leeward cambió',
+        changed:
+            'Se acaba de cambiar el correo o el teléfono con que se entra en su cuenta de Leeward.\n\nSi no fue usted, llámenos ahora: {{number}}',
     },
 });

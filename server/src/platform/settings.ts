@@ -16,6 +16,19 @@ const httpsUrl = z
 const existingFile = z
     .string()
     .refine((path) => existsSync(path) && statSync(path).isFile(), expecting('a file that exists'));
+const limit = z
+    .string()
+    .toLowerCase()
+    .regex(/^(off|[1-9]\d{0,8})$/, expecting('a whole number above 0, or off'))
+    .transform((given) => (given === 'off' ? given : Number(given)));
+const addressRange = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]).refine((range) => !range.endsWith('/0'));
+const addressRanges = z
+    .string()
+    .transform((list) => list.split(/[\s,]+/).filter(Boolean))
+    .refine(
+        (ranges) => ranges.every((range) => addressRange.safeParse(range).success),
+        expecting('the proxies’ own addresses or ranges, like 10.0.0.5, 10.1.0.0/16'),
+    );
 
 const environmentSchema = z.object({
     PORT: z
@@ -36,6 +49,10 @@ const environmentSchema = z.object({
         ...expecting('a mail server, like smtps://user:password@mail.example.com'),
     }),
     LEEWARD_MAIL_FROM: z.email(expecting('the sender’s address, like care@example.com')),
+    LEEWARD_TRUSTED_PROXIES: addressRanges.default([]),
+    LEEWARD_LIMIT_CODES: limit.default(60),
+    LEEWARD_LIMIT_GUESSES: limit.default(200),
+    LEEWARD_LIMIT_WRITES: limit.default(600),
     LEEWARD_SMS_URL: httpsUrl.optional(),
     LEEWARD_SMS_KEY: z.string().optional(),
     LEEWARD_GATEWAY_URL: httpsUrl.optional(),
@@ -81,6 +98,12 @@ const settingsSchema = environmentSchema.transform((env) => {
         extraCaFile: env.LEEWARD_EXTRA_CA_FILE,
         smtpUrl: env.LEEWARD_SMTP_URL,
         mailFrom: env.LEEWARD_MAIL_FROM,
+        trustedProxies: env.LEEWARD_TRUSTED_PROXIES,
+        limits: {
+            codes: env.LEEWARD_LIMIT_CODES,
+            guesses: env.LEEWARD_LIMIT_GUESSES,
+            writes: env.LEEWARD_LIMIT_WRITES,
+        },
         sms: smsUrl && smsKey ? { url: smsUrl, key: smsKey } : undefined,
         gateway: gatewayUrl && gatewayKey ? { url: gatewayUrl, key: gatewayKey } : undefined,
         escalationMinutes: env.LEEWARD_ESCALATION_MINUTES,

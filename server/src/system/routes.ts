@@ -2,6 +2,7 @@ import { type systemRoutes } from '@leeward/core/system/routes';
 
 import { type IFeature } from '@/platform/feature';
 import { forgetOldKeys } from '@/platform/idempotency/keys';
+import { forgetOldCounts } from '@/platform/limits/limits';
 
 import { getOpenApi } from './getOpenApi';
 import { refusals } from './text';
@@ -9,5 +10,8 @@ import { refusals } from './text';
 export const system: IFeature<typeof systemRoutes> = {
     handlers: { getHealth: () => ({ status: 'ok' }), getOpenApi },
     refusals,
-    tidy: forgetOldKeys,
+    async tidy(context) {
+        await forgetOldKeys(context);
+        await forgetOldCounts(context);
+    },
 };

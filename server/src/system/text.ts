@@ -10,6 +10,7 @@ export const refusals: TTranslations<keyof typeof systemRefusals> = {
         not_found: 'We couldn’t find that.',
         too_large: 'That is too large to send.',
         idempotency_key_reused: 'That Idempotency-Key was already used for a different request.',
+        too_many_requests: 'That was a lot in a short time. Try again {{waitMinutes, relativetime(minute)}}.',
         internal_error: 'Something went wrong on our side. Please try again.',
     },
     es: {
@@ -20,6 +21,7 @@ export const refusals: TTranslations<keyof typeof systemRefusals> = {
         not_found: 'No pudimos encontrarlo.',
         too_large: 'Es demasiado grande para enviarlo.',
         idempotency_key_reused: 'Esa Idempotency-Key ya se usó para otra solicitud.',
+        too_many_requests: 'Fueron muchos intentos en poco tiempo. Inténtelo {{waitMinutes, relativetime(minute)}}.',
         internal_error: 'Algo falló de nuestro lado. Inténtelo de nuevo.',
     },
 };

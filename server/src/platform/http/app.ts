@@ -13,6 +13,7 @@ import { WEB_APP_PATH, webApp } from './webApp';
 export function createApp(context: IContext, features: IFeature[], authenticate: TAuthenticate): Express {
     return express()
         .disable('etag')
+        .set('trust proxy', context.settings.trustedProxies)
         .use(standardHeaders(context))
         .use(createRouter(context, features, authenticate))
         .get('/', (_request, response) => response.redirect(`${WEB_APP_PATH}/`))

@@ -2,6 +2,7 @@ import { BOOKING_LEAD } from '@leeward/core/scheduling/policy';
 import { eq } from 'drizzle-orm';
 
 import { sendNotice } from '@/accounts/notices';
+import { publishNews } from '@/notifications/news';
 import { type IJob } from '@/platform/jobs/job';
 import { toUser } from '@/platform/live/channels';
 import { inTransaction, type ITransaction } from '@/platform/transaction';
@@ -43,8 +44,9 @@ async function renewOffer(
 
     if (offeredStartAt === alert.offeredStartAt) return;
     tx.publish(toUser(appointment.clientId), { topic: 'appointments', id: appointment.id });
-    if (offeredStartAt !== null)
-        tx.enqueue(sendEarlierOfferJob, { appointmentId: appointment.id, otherStartAt: offeredStartAt });
+    if (offeredStartAt === null) return;
+    publishNews(tx, appointment.clientId, 'earlier', appointment.id);
+    tx.enqueue(sendEarlierOfferJob, { appointmentId: appointment.id, otherStartAt: offeredStartAt });
 }
 
 export const offerEarlierTimesJob: IJob<{ providerId: string }> = {

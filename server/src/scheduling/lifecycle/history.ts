@@ -41,7 +41,7 @@ export async function record(tx: ITransaction, appointment: TAppointmentRow, hap
     await append(tx.db).execute({ id, kind, actor, at, startAt, amountCents, sealedNote });
 
     announce(tx, appointment);
-    queueChangeNotices(tx, appointment, kind, startAt);
+    queueChangeNotices(tx, appointment, happening, startAt);
 }
 
 /** Changes an appointment together with its history. */

@@ -1,8 +1,10 @@
 import { type TRole } from '@leeward/core/accounts/schemas';
+import { type TNewsKind } from '@leeward/core/notifications/news';
 import { sessionAt } from '@leeward/core/scheduling/policy';
 import { type THistoryEntry } from '@leeward/core/scheduling/schemas';
 
 import { sendNotice } from '@/accounts/notices';
+import { publishNews } from '@/notifications/news';
 import { type IJob } from '@/platform/jobs/job';
 import { type ITransaction } from '@/platform/transaction';
 import { type TAppointmentRow } from '@/scheduling/tables';
@@ -16,7 +18,7 @@ interface IChangeNotice extends TCalendarEvent {
     otherStartAt: number | null;
 }
 
-const NOTICES: Partial<Record<THistoryEntry['kind'], { kind: TNoticeKind; to: TRole[] }>> = {
+const NOTICES: Partial<Record<THistoryEntry['kind'], { kind: TNoticeKind & TNewsKind; to: TRole[] }>> = {
     booked: { kind: 'booked', to: ['client', 'provider'] },
     moved: { kind: 'moved', to: ['client', 'provider'] },
     proposal_accepted: { kind: 'moved', to: ['client', 'provider'] },
@@ -45,15 +47,16 @@ export const sendChangeNoticeJob: IJob<IChangeNotice> = {
 export function queueChangeNotices(
     tx: ITransaction,
     appointment: TAppointmentRow,
-    happened: THistoryEntry['kind'],
+    happened: Pick<THistoryEntry, 'kind' | 'actor'>,
     otherStartAt: number | null,
 ): void {
-    const notice = NOTICES[happened];
+    const notice = NOTICES[happened.kind];
     if (!notice) return;
 
     const { id, type, startAt, revision, cancelledAt } = appointment;
     for (const role of notice.to) {
         const userId = appointment[`${role}Id`];
+        if (role !== happened.actor) publishNews(tx, userId, notice.kind, id);
         // One lane, so that the last mail that someone gets is the one that is true.
         tx.enqueue(
             sendChangeNoticeJob,
