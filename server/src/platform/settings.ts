@@ -20,7 +20,7 @@ const limit = z
     .string()
     .toLowerCase()
     .regex(/^(off|[1-9]\d{0,8})$/, expecting('a whole number above 0, or off'))
-    .transform((given) => (given === 'off' ? given : Number(given)));
+    .transform((given) => (given === 'off' ? Infinity : Number(given)));
 const addressRange = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]).refine((range) => !range.endsWith('/0'));
 const addressRanges = z
     .string()

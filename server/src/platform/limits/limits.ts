@@ -21,7 +21,7 @@ function createCounter(
     name: keyof typeof WINDOWS,
 ): (who: string) => Promise<void> {
     const points = settings.limits[name];
-    if (points === 'off') return () => Promise.resolve();
+    if (points === Infinity) return () => Promise.resolve();
 
     const limiter = new RateLimiterDrizzle({
         storeClient: db,
