@@ -1,5 +1,4 @@
 import { accounts } from '@/accounts/routes';
-import { agenda } from '@/agenda/routes';
 import { assessments } from '@/assessments/routes';
 import { auth } from '@/auth/routes';
 import { charts } from '@/charts/routes';
@@ -25,6 +24,5 @@ export const features: IFeature[] = [
     safety,
     charts,
     scheduling,
-    agenda,
     payments,
 ];

@@ -1,5 +1,4 @@
 import { accountRoutes } from '../accounts/routes';
-import { agendaRoutes } from '../agenda/routes';
 import { assessmentRoutes } from '../assessments/routes';
 import { authRoutes } from '../auth/routes';
 import { chartRoutes } from '../charts/routes';
@@ -25,7 +24,6 @@ export const routes = {
     ...safetyRoutes,
     ...chartRoutes,
     ...schedulingRoutes,
-    ...agendaRoutes,
     ...paymentRoutes,
 };
 

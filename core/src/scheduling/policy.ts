@@ -17,6 +17,8 @@ export const FREE_CHANGE_NOTICE = 24 * HOUR;
 
 export const PROPOSAL_LEAD = 2 * HOUR;
 export const PROPOSAL_CUTOFF = 2 * HOUR;
+/** Long enough for an answer given on Friday to be there on Monday. */
+export const ANSWER_SHOWN_FOR = 4 * DAY;
 
 export const JOIN_LEAD = 10 * MINUTE;
 export const COMPLETION_GRACE = 15 * MINUTE;

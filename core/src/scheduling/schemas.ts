@@ -49,6 +49,15 @@ export const proposalSchema = z
     })
     .meta({ id: 'RescheduleProposal' });
 
+export const proposalAnswerSchema = z.object({
+    appointmentId: id,
+    client: personSchema,
+    outcome: z.enum(PROPOSAL_STATUSES).exclude(['pending']),
+    /** Where the answer left the appointment. */
+    startAt: instant,
+    clientNote: z.string().nullable(),
+});
+
 export const appointmentSchema = z
     .object({
         id,
@@ -116,6 +125,7 @@ export const availabilitySchema = hoursSchema.extend({
 export type TAppointment = z.infer<typeof appointmentSchema>;
 export type TAppointmentStatus = TAppointment['status'];
 export type TProposal = z.infer<typeof proposalSchema>;
+export type TProposalAnswer = z.infer<typeof proposalAnswerSchema>;
 export type TRating = z.infer<typeof ratingSchema>;
 export type THistoryEntry = z.infer<typeof historyEntrySchema>;
 export type TActivity = z.infer<typeof activitySchema>;

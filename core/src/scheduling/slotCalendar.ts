@@ -26,10 +26,11 @@ function toIsoList(starts: readonly number[]): string[] {
 }
 
 /** The slots on some days of the asking user's calendar. A slot belongs to the day on which it starts. */
-export function slotCalendar(rules: ISlotRules, { timeZone, date, days }: IDateSpan): TSlots {
+export function slotCalendar(rules: ISlotRules, { timeZone, date, days }: IDateSpan, exceptStart?: number): TSlots {
     const zone = zoneNamed(timeZone);
     const firstDay = dateToDay(date);
-    const starts = findSlots(rules, { start: zone.instantAt(firstDay, 0), end: zone.instantAt(firstDay + days, 0) });
+    const span = { start: zone.instantAt(firstDay, 0), end: zone.instantAt(firstDay + days, 0) };
+    const starts = findSlots(rules, span).filter((start) => start !== exceptStart);
 
     let counted = 0;
     const counts = Array.from({ length: days }, (_, index) => {

@@ -17,6 +17,7 @@ import { sendChangeNoticeJob } from './notices/changeNotices';
 import { getCalendarFile } from './notices/getCalendarFile';
 import { sendReminderJob } from './notices/reminders';
 import { acceptProposal, declineProposal, withdrawProposal } from './proposals/answer';
+import { listProposalAnswers } from './proposals/listAnswers';
 import { listProposalTimes, proposeTime } from './proposals/propose';
 import { endSession } from './sessions/endSession';
 import { markNoShow } from './sessions/markNoShow';
@@ -46,6 +47,7 @@ export const scheduling: IFeature<typeof schedulingRoutes> = {
         acceptProposal,
         declineProposal,
         withdrawProposal,
+        listProposalAnswers,
         endSession,
         markNoShow,
         rateSession,

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { idParams, instant } from '../../api/fields';
 import { type TRouteTable } from '../../api/route';
-import { appointmentSchema, note, proposalSchema } from '../schemas';
+import { appointmentSchema, note, proposalAnswerSchema, proposalSchema } from '../schemas';
 
 const change = { method: 'post', audited: true, idempotent: true, params: idParams } as const;
 const answer = {
@@ -30,5 +30,13 @@ export const proposalRoutes = {
         summary: 'Take a proposal back',
         roles: ['provider'],
         reply: appointmentSchema,
+    },
+    listProposalAnswers: {
+        method: 'get',
+        path: '/proposal-answers',
+        summary: 'List how the provider’s recent proposals ended, newest first, for appointments still to come',
+        roles: ['provider'],
+        audited: true,
+        reply: z.object({ items: z.array(proposalAnswerSchema) }),
     },
 } as const satisfies TRouteTable;

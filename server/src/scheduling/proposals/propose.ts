@@ -30,8 +30,9 @@ async function readProposalRules(
 }
 
 export async function listProposalTimes(call: TCall<'listProposalTimes'>): Promise<TSlots> {
-    const rules = await readProposalRules(call, await readAppointment(call, call.params.id), call.query.hours);
-    return slotCalendar(rules, { ...call.query, timeZone: call.caller.timeZone });
+    const appointment = await readAppointment(call, call.params.id);
+    const rules = await readProposalRules(call, appointment, call.query.hours);
+    return slotCalendar(rules, { ...call.query, timeZone: call.caller.timeZone }, appointment.startAt);
 }
 
 export async function openProposal(

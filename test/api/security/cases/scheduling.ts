@@ -1,4 +1,4 @@
-import { type TAppointment } from '@leeward/core/scheduling/schemas';
+import { type TAppointment, type TProposal } from '@leeward/core/scheduling/schemas';
 
 import { MARKER } from '../../../support/marker';
 import { book, feb, join, OFFICE_HOURS } from '../../../support/scheduling';
@@ -11,7 +11,7 @@ const BOTH = ['owner', 'provider'] as const;
 
 const booked = ({ owner }: IScene): Promise<TAppointment> => book(owner, feb(8));
 
-const proposed: TMakeRecord = async (scene) =>
+const proposed = async (scene: IScene): Promise<TProposal> =>
     scene.provider.proposeTime({ params: await booked(scene), body: { proposedStartAt: feb(9) } });
 
 async function underWay(scene: IScene): Promise<TAppointment> {
@@ -66,6 +66,14 @@ export const cases: TRouteCases = {
     acceptProposal: { allowed: ['owner'], arrange: about(proposed, { body: { clientNote: MARKER } }) },
     declineProposal: { allowed: ['owner'], arrange: about(proposed, { body: { clientNote: MARKER } }) },
     withdrawProposal: { allowed: ['provider'], arrange: about(proposed) },
+    listProposalAnswers: {
+        allowed: ANY_PROVIDER,
+        async arrange(scene) {
+            const { id } = await proposed(scene);
+            await scene.owner.declineProposal({ params: { id }, body: { clientNote: MARKER } });
+            return {};
+        },
+    },
 
     endSession: { allowed: ['provider'], arrange: about(underWay) },
     markNoShow: { allowed: ['provider'], arrange: about(underWay) },

@@ -1,5 +1,5 @@
-import { ANSWER_SHOWN_FOR, type TProposalAnswer } from '@leeward/core/agenda/routes';
-import { type THistoryEntry } from '@leeward/core/scheduling/schemas';
+import { ANSWER_SHOWN_FOR } from '@leeward/core/scheduling/policy';
+import { type THistoryEntry, type TProposalAnswer } from '@leeward/core/scheduling/schemas';
 import { toIso } from '@leeward/core/time/units';
 import { and, desc, gt, inArray } from 'drizzle-orm';
 

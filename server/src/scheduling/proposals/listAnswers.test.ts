@@ -1,4 +1,4 @@
-import { ANSWER_SHOWN_FOR } from '@leeward/core/agenda/routes';
+import { ANSWER_SHOWN_FOR } from '@leeward/core/scheduling/policy';
 import { toIso } from '@leeward/core/time/units';
 import { openClinic } from '@leeward/test/support/clinic';
 import { book, bookedPractice, feb } from '@leeward/test/support/scheduling';
