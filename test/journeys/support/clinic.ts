@@ -74,7 +74,7 @@ export class Clinic {
         request?: Parameters<TApi[TName]>[0],
     ): Promise<Awaited<ReturnType<TApi[TName]>>> {
         const { accessToken } = await this.control<TTokens>('post', 'tokens', { userId: user.id });
-        return (await createApi(this.address, accessToken)[name](request as never)) as Awaited<ReturnType<TApi[TName]>>;
+        return (await createApi(this.address, accessToken)[name](request)) as Awaited<ReturnType<TApi[TName]>>;
     }
 
     async control<TResult>(method: IRoute['method'], name: string, input: object): Promise<TResult> {
