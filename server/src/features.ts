@@ -3,6 +3,7 @@ import { assessments } from '@/assessments/routes';
 import { auth } from '@/auth/routes';
 import { charts } from '@/charts/routes';
 import { clinic } from '@/clinic/routes';
+import { intake } from '@/intake/routes';
 import { live } from '@/live/routes';
 import { notifications } from '@/notifications/routes';
 import { payments } from '@/payments/routes';
@@ -20,6 +21,7 @@ export const features: IFeature[] = [
     notifications,
     live,
     uploads,
+    intake,
     assessments,
     safety,
     charts,

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { authRefusals } from '../auth/refusals';
+import { intakeRefusals } from '../intake/refusals';
 import { paymentRefusals } from '../payments/refusals';
 import { schedulingRefusals } from '../scheduling/refusals';
 import { systemRefusals } from '../system/refusals';
@@ -11,6 +12,7 @@ export const refusalStatuses = {
     ...systemRefusals,
     ...authRefusals,
     ...uploadRefusals,
+    ...intakeRefusals,
     ...schedulingRefusals,
     ...paymentRefusals,
 };

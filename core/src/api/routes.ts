@@ -3,6 +3,7 @@ import { assessmentRoutes } from '../assessments/routes';
 import { authRoutes } from '../auth/routes';
 import { chartRoutes } from '../charts/routes';
 import { clinicRoutes } from '../clinic/routes';
+import { intakeRoutes } from '../intake/routes';
 import { liveRoutes } from '../live/routes';
 import { notificationRoutes } from '../notifications/routes';
 import { paymentRoutes } from '../payments/routes';
@@ -20,6 +21,7 @@ export const routes = {
     ...notificationRoutes,
     ...liveRoutes,
     ...uploadRoutes,
+    ...intakeRoutes,
     ...assessmentRoutes,
     ...safetyRoutes,
     ...chartRoutes,
