@@ -15,7 +15,5 @@ export { provider } from './provider';
 export { rating } from './rating';
 export { today } from './today';
 export { validation } from './validation';
-export { dateField } from './dateField';
 export { payments } from './payments';
 export { photos } from './photos';
-export { validation } from './validation';
