@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { UiProvider } from '@/components/shell';
-import { hasSecureApi } from '@/config/settings';
+import { insecureSetting } from '@/config/settings';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { AppProviders } from '@/providers/AppProviders';
 import { StoppedScreen } from '@/screens/StoppedScreen';
@@ -13,14 +13,15 @@ void preventAutoHideAsync();
 
 export function App(): ReactElement {
     const { t } = useTranslation();
+    const setting = insecureSetting();
     return (
         <UiProvider>
-            {hasSecureApi ? (
+            {setting === null ? (
                 <AppProviders>
                     <RootNavigator />
                 </AppProviders>
             ) : (
-                <StoppedScreen title={t('app.insecureTitle')} body={t('app.insecureBody')} />
+                <StoppedScreen title={t('app.insecureTitle')} body={t('app.insecureBody', { setting })} />
             )}
         </UiProvider>
     );

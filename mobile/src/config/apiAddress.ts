@@ -1,2 +1,2 @@
-/** The app's one setting, read when it is built. */
+/** Read when the app is built. */
 export const apiAddress = process.env.EXPO_PUBLIC_API_URL ?? '';

@@ -1,4 +1,5 @@
 import { apiAddress } from './apiAddress';
+import { crashReportAddress } from './crashReportAddress';
 
 /** The address without a closing slash, or null unless it is an https one. */
 export function secureUrlOf(address: string): string | null {
@@ -12,7 +13,11 @@ export function secureUrlOf(address: string): string | null {
 
 const checkedUrl = secureUrlOf(apiAddress);
 
-export const hasSecureApi = checkedUrl !== null;
+/** The setting, if any, that stops the app because it is not an https address. */
+export function insecureSetting(): string | null {
+    if (checkedUrl === null) return 'EXPO_PUBLIC_API_URL';
+    return crashReportAddress && !secureUrlOf(crashReportAddress) ? 'EXPO_PUBLIC_SENTRY_DSN' : null;
+}
 
 export function apiUrl(path: string): string {
     if (checkedUrl === null) throw new Error('EXPO_PUBLIC_API_URL must be an https:// address.');

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui';
 import { StoppedScreen } from '@/screens/StoppedScreen';
+import { reportCrash } from '@/services/crashReports/crashReports';
 import { isOffline } from '@/stores/connectionStore';
 
 function Crashed({ onReopen }: { onReopen: () => void }): ReactElement {
@@ -32,6 +33,10 @@ export class CrashBoundary extends Component<{ children: ReactNode }, ICrashStat
 
     static getDerivedStateFromError(): ICrashState {
         return { hasCrashed: true };
+    }
+
+    override componentDidCatch(error: unknown): void {
+        void reportCrash(error);
     }
 
     override render(): ReactNode {

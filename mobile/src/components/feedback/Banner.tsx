@@ -1,9 +1,9 @@
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { cn, COLUMN, Icon, Strong, Text, type TIcon, useAnnouncement } from '@/components/ui';
+
+import { useOutage } from './useOutage';
 
 interface IBannerProps {
     icon: TIcon;
@@ -49,6 +49,6 @@ export function Banner({
 }
 
 export function OfflineBanner({ message }: { message?: string }): ReactElement {
-    const { t } = useTranslation();
-    return <Banner icon={WifiOff} title={`${t('common.offlineTitle')}${message ? '.' : ''}`} message={message} />;
+    const { icon, title, advice = message } = useOutage();
+    return <Banner icon={icon} title={`${title}${advice ? '.' : ''}`} message={advice} />;
 }

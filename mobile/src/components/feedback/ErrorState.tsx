@@ -1,12 +1,12 @@
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, useAnnouncement } from '@/components/ui';
 
 import { EmptyState } from './EmptyState';
+import { useOutage } from './useOutage';
 
 interface IErrorStateProps {
     onRetry: () => void;
@@ -19,14 +19,18 @@ interface IErrorStateProps {
 
 export function ErrorState({ onRetry, title, message, isOffline, ...layout }: IErrorStateProps): ReactElement {
     const { t } = useTranslation();
-    const heading = title ?? t(isOffline ? 'common.offlineTitle' : 'common.errorTitle');
+    const outage = useOutage();
+    const usual = isOffline
+        ? { ...outage, body: outage.advice ?? t('common.offlineBody') }
+        : { icon: CloudAlert, title: t('common.errorTitle'), body: t('common.errorBody') };
+    const heading = title ?? usual.title;
     useAnnouncement(heading);
 
     return (
         <EmptyState
-            icon={isOffline ? WifiOff : CloudAlert}
+            icon={usual.icon}
             title={heading}
-            body={message ?? t(isOffline ? 'common.offlineBody' : 'common.errorBody')}
+            body={message ?? usual.body}
             action={<Button label={t('common.retry')} icon={RotateCw} variant="soft" onPress={onRetry} />}
             {...layout}
         />

@@ -5,8 +5,7 @@ export const app = {
     crashBody: "It wasn't anything you did. What you saved is safe.",
     reopen: 'Open Leeward again',
     insecureTitle: "Leeward can't start",
-    insecureBody:
-        'This copy has no secure server address. Build it again with EXPO_PUBLIC_API_URL set to an https:// address.',
+    insecureBody: 'This copy has no secure server address. Build it again with {{setting}} set to an https:// address.',
     unsaved: {
         title: 'Leave without saving?',
         body: 'Your changes here will be lost.',

@@ -9,7 +9,7 @@ export const app: TTranslation<typeof english> = {
     reopen: 'Volver a abrir Leeward',
     insecureTitle: 'Leeward no puede iniciarse',
     insecureBody:
-        'Esta copia no tiene una dirección de servidor segura. Vuelva a compilarla con una dirección https:// en EXPO_PUBLIC_API_URL.',
+        'Esta copia no tiene una dirección de servidor segura. Vuelva a compilarla con una dirección https:// en {{setting}}.',
     unsaved: {
         title: '¿Salir sin guardar?',
         body: 'Se perderán sus cambios.',

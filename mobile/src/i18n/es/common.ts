@@ -29,6 +29,9 @@ export const common: TTranslation<typeof english> = {
     tabWithBadge_other: '{{label}}, {{count}} nuevos',
     errorTitle: 'No pudimos cargar esto',
     errorBody: 'No se perdió nada. Inténtelo de nuevo.',
+    untrustedTitle: 'Esta conexión no es privada',
+    untrustedBody:
+        'Leeward no la usará. Pruebe otra red y revise la fecha de su teléfono. Si sigue igual, llame a su clínica.',
     offlineTitle: 'No tiene conexión',
     offlineBody: 'Se cargará cuando vuelva a tener conexión.',
 };

@@ -24,6 +24,10 @@ export function offlineError(): ApiError {
     return new ApiError('offline', i18n.t('app.offline'));
 }
 
+export function untrustedError(): ApiError {
+    return new ApiError('offline', `${i18n.t('common.untrustedTitle')}. ${i18n.t('common.untrustedBody')}`);
+}
+
 export function errorOfReply(status: number, body: unknown): ApiError {
     const { data: refusal } = anyRefusal.safeParse(asJson(body));
     const isOurs = refusal !== undefined && refusalStatuses[refusal.code] === status;

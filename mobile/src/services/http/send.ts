@@ -9,8 +9,9 @@ import type { ICallOptions, TCall, TResult } from '@/services/apiTypes';
 import { correctClock } from '@/stores/clockStore';
 import { setOffline } from '@/stores/connectionStore';
 
+import { isCertificateFailure } from './certificateFailure';
 import { httpClient } from './client';
-import { errorOfReply, offlineError } from './failures';
+import { errorOfReply, offlineError, untrustedError } from './failures';
 
 export const READ_TIMEOUT = 6 * SECOND;
 /** Longer than the server waits for the card gateway, so that its answer about a slow charge still arrives. */
@@ -67,8 +68,9 @@ export async function send<TName extends TRouteName>(
     const request = requestOf(routes[name], call, options);
     const { status, headers, data } = await httpClient.request<TResult<TName>>(request).catch((error: unknown) => {
         if (isCancel(error)) throw error;
-        setOffline(true);
-        throw offlineError();
+        const isUntrusted = isCertificateFailure(error);
+        setOffline(true, isUntrusted);
+        throw isUntrusted ? untrustedError() : offlineError();
     });
 
     correctClock(headers[SERVER_TIME_HEADER.toLowerCase()]);
