@@ -2,6 +2,7 @@ import type { TUser } from '@leeward/core/accounts/schemas';
 import { type ReactElement, useEffect } from 'react';
 
 import { ShellProvider } from '@/components/shell';
+import { useSafetyNet } from '@/hooks/assessments/safetyNet';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useUser } from '@/hooks/useUser';
 import { AccountButton } from '@/screens/account/AccountButton';
@@ -22,6 +23,7 @@ function audienceOf({ role, intakeStatus }: TUser): keyof typeof SCREEN_SETS {
 export function SignedInApp(): ReactElement {
     const audience = audienceOf(useUser());
     const isOffline = useIsOffline();
+    useSafetyNet();
     useEffect(forgetHeldLink, []);
 
     return (

@@ -1,4 +1,5 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ChartLine from 'lucide-react-native/icons/chart-line';
 import House from 'lucide-react-native/icons/house';
 
 import { AppointmentScreen } from '@/screens/booking/AppointmentScreen';
@@ -7,6 +8,9 @@ import { RescheduleScreen } from '@/screens/booking/RescheduleScreen';
 import { PaymentsScreen } from '@/screens/payments/PaymentsScreen';
 import { CalendarScreen } from '@/screens/booking/CalendarScreen';
 import { HomeScreen } from '@/screens/home/HomeScreen';
+import { ProgressScreen } from '@/screens/progress/ProgressScreen';
+import { QuestionnaireScreen } from '@/screens/progress/QuestionnaireScreen';
+import { ResultScreen } from '@/screens/progress/ResultScreen';
 import { RateSessionScreen } from '@/screens/rating/RateSessionScreen';
 
 import type { IScreenSet } from './screenSet';
@@ -15,11 +19,18 @@ export const clientScreens: IScreenSet = {
     tabs: {
         Home: { component: HomeScreen, path: '', title: 'home.title', icon: House },
         Calendar: { component: CalendarScreen, path: 'calendar', title: 'appointments.calendar', icon: CalendarDays },
+        Progress: { component: ProgressScreen, path: 'progress', title: 'assessments.title', icon: ChartLine },
     },
     stack: {
         RateSession: { component: RateSessionScreen, path: 'appointments/:id/rate', title: 'rating.title' },
         Book: { component: BookScreen, path: 'book', title: 'booking.book.title' },
         Reschedule: { component: RescheduleScreen, path: 'appointments/:id/reschedule', title: 'booking.move.title' },
+        Questionnaire: {
+            component: QuestionnaireScreen,
+            path: 'questionnaires/:instrument',
+            title: 'assessments.questionnaire',
+        },
+        Result: { component: ResultScreen, path: 'progress/:id', title: 'assessments.result' },
         Payments: { component: PaymentsScreen, path: 'payments', title: 'payments.title' },
         Appointment: { component: AppointmentScreen, path: 'appointments/:id', title: 'appointments.title' },
     },

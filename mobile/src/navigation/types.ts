@@ -12,6 +12,9 @@ export interface IStackParams {
     ProposeTime: { id: string };
     RateSession: { id: string };
     OutsideHours: undefined;
+    Questionnaire: { instrument: string };
+    Result: { id: string };
+    Chart: { id: string };
     Book: { date?: string } | undefined;
     /** With `to`, the earlier time on offer, it opens on the move to that time. */
     Reschedule: { id: string; to?: string };
@@ -21,7 +24,9 @@ export interface IStackParams {
 export interface ITabParams {
     Home: undefined;
     Calendar: undefined;
+    Progress: undefined;
     Today: undefined;
+    Clients: undefined;
     Hours: undefined;
 }
 

@@ -4,6 +4,8 @@ import { View } from 'react-native';
 
 import { AppScreen, TimeZoneOffer } from '@/components/app';
 import { AppointmentList } from '@/components/appointments';
+import { DueQuestionnaires } from '@/components/assessments';
+import { DeliveryNote } from '@/components/safety/DeliveryNote';
 import { SectionLabel } from '@/components/ui';
 import { comingOf } from '@/hooks/appointments/coming';
 import { useAppointments } from '@/hooks/appointments/useAppointments';
@@ -23,9 +25,11 @@ export function HomeScreen(): ReactElement {
     return (
         <AppScreen onRefresh={appointments.refetch} offlineMessage={t('appointments.offline')}>
             <Greeting now={now} />
+            <DeliveryNote isHiddenOnceSent />
             <TimeZoneOffer />
             <UpNext query={appointments} hero={next && <NextAppointment appointment={next} />} />
             <SessionPrompts appointments={appointments.data ?? []} now={now} />
+            <DueQuestionnaires />
             <View className="flex-row gap-3"></View>
             {later.length > 0 && <SectionLabel>{t('home.later')}</SectionLabel>}
             {later.length > 0 && <AppointmentList appointments={later} hasDate />}

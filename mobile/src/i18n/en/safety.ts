@@ -1,0 +1,40 @@
+export const safety = {
+    notice: {
+        sending: 'Sending this to your care team. No one watches Leeward around the clock.',
+        sent: 'This was sent to your care team. No one watches Leeward around the clock.',
+        waiting: 'This has not been sent to your care team yet. No one watches Leeward around the clock.',
+    },
+    delivery: {
+        sending: 'Sending your answer to your care team…',
+        sent: 'Your answer was sent to your care team.',
+        waiting:
+            "Your answer has not been sent to your care team yet. It will go when you're online with Leeward open.",
+    },
+    notWatched: 'No one watches Leeward around the clock. For help right now, call or text 988.',
+    resultSent: 'Your care team was told about your answer to the last question.',
+    talkNow: 'Talk to someone now',
+    lostAtLogOut:
+        'An answer about your safety has not reached your care team. If you log out now, it will not be sent.',
+    flags_one: 'Risk flag',
+    flags_other: '{{count}} risk flags',
+    causes: { questionnaire: 'PHQ-9 item 9', message: 'Message', assistant: 'Care assistant' },
+    explanations: {
+        questionnaire: 'Chose “{{answer}}” on PHQ-9 item 9, about thoughts of death or self-harm.',
+        message: 'Used crisis wording in a message.',
+        assistant: 'Used crisis wording with the care assistant. That conversation is private to the client.',
+    },
+    delayed: 'The phone could not send it when it was chosen ({{time}}).',
+    unfinished: 'Has not finished the questionnaire.',
+    changed: 'Finished with “{{answer}}”.',
+    escalated: 'Passed to on-call · {{time}}',
+    acknowledgedBy: { provider: 'Acknowledged · {{time}}', operator: 'Acknowledged by the clinic · {{time}}' },
+    seeAnswers: 'See answers',
+    earlier: 'Earlier flags',
+    notLoaded: "We couldn't check for risk flags",
+    acknowledge: 'Acknowledge',
+    acknowledgeTitle: 'Will you follow up with {{name}}?',
+    acknowledgeBody: 'Acknowledging records that you have taken this on. The on-call clinician will no longer see it.',
+    acknowledgeConfirm: 'Yes, acknowledge',
+    keepOpen: 'Keep it open',
+    acknowledged: 'Acknowledged',
+};
