@@ -17,7 +17,6 @@ export { today } from './today';
 export { validation } from './validation';
 export { payments } from './payments';
 export { photos } from './photos';
-export { validation } from './validation';
 export { assessments } from './assessments';
 export { clients } from './clients';
 export { safety } from './safety';
