@@ -96,6 +96,37 @@ for (const fault of [{ mode: 'drop' }, { mode: 'refuse' }, { mode: 'delay', ms: 
     });
 }
 
+test('Home follows the server, opens from its cache in an outage, and catches up after', async ({
+    page,
+    clinic,
+    signIn,
+}) => {
+    const client = await clinic.addClient();
+    const later = page.getByText('Tue, Jan 19, 2:00 PM');
+    await signIn(client);
+    const { id } = await clinic.addAppointment(client, '2027-01-19T19:00:00Z');
+    const { id: soonerId } = await clinic.addAppointment(client, '2027-01-12T19:00:00Z');
+    await clinic.callAs(client, 'cancelAppointment', { params: { id: soonerId }, body: {} });
+
+    await later.click();
+    await expect(page).toHaveURL(`/app/appointments/${id}`);
+    await page.goBack();
+    await expect(later).toBeVisible();
+
+    // A second tab has only what is stored, and leaves the first to finish saving.
+    await clinic.setFaults({ api: { mode: 'drop' } });
+    const restarted = await page.context().newPage();
+    await expect(async () => {
+        await restarted.goto('/app/');
+        await expect(offlineBanner(restarted)).toBeVisible();
+        expect(await restarted.getByText('Tue, Jan 19, 2:00 PM').isVisible()).toBe(true);
+    }).toPass({ timeout: 90_000 });
+
+    await clinic.addAppointment(client, '2027-01-14T19:00:00Z');
+    await clinic.setFaults({});
+    await expect(page.getByText('Thu, Jan 14, 2:00 PM')).toBeVisible();
+});
+
 test('Log out wipes the phone without a connection too', async ({ page, context, clinic, signIn }) => {
     const client = await clinic.addClient();
     await signIn(client);
