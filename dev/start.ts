@@ -1,6 +1,6 @@
 /** `npm start`: the real server, with a sample clinic, a mail catcher and a card gateway around it. */
 
-import { join, resolve } from 'node:path';
+import { join } from 'node:path';
 import { parseArgs, styleText } from 'node:util';
 
 import { stopSignal } from '@leeward/server/cli/lifetime';
@@ -11,7 +11,8 @@ import { startServer } from '@leeward/server/server';
 import express from 'express';
 
 import { createCardGateway, TEST_CARDS } from './cardGateway';
-import { checkoutAssets, ROOT } from './checkout';
+import { checkoutAssets, SAMPLE_DATA_DIR as dataDir } from './checkout';
+import { startMatching } from './coordinator';
 import { createHeldClock } from './heldClock';
 import { findLanAddress, phoneAdvice } from './lan';
 import { createMetroProxy } from './metro';
@@ -32,12 +33,14 @@ function welcome(url: string): string {
         `  Provider  ${PEOPLE.maya.email}`,
         '  Any other address or phone number signs up as a new client. Codes are printed here.',
         `  Card ${TEST_CARDS.working} works, and ${TEST_CARDS.declined} is declined.`,
+        '  The coordinator’s command, in another terminal: npm run leeward -- clients list',
     ].join('\n');
 }
 
 async function start(): Promise<void> {
-    const { values: flags } = parseArgs({ options: { lan: { type: 'boolean' }, metro: { type: 'string' } } });
-    const dataDir = resolve(process.env.LEEWARD_DATA_DIR ?? join(ROOT, '.data'));
+    const { values: flags } = parseArgs({
+        options: { lan: { type: 'boolean' }, metro: { type: 'string' }, 'assign-by-hand': { type: 'boolean' } },
+    });
     const lanAddress = flags.lan ? findLanAddress() : undefined;
     const metro = flags.metro ? createMetroProxy(flags.metro) : undefined;
     if (!metro) await buildWebApp();
@@ -70,10 +73,12 @@ async function start(): Promise<void> {
     await topUpSampleClinic(server.context, clock);
     await server.sweep();
     isReady = true;
+    const stopMatching = flags['assign-by-hand'] ? undefined : startMatching(server.context);
 
     const url = server.context.publicUrl;
     console.log(`\n${lanAddress ? phoneAdvice(url, peers.caFile) : trustAdvice(peers.caFile)}\n\n${welcome(url)}\n`);
     await stopped;
+    stopMatching?.();
     await server.stop();
     await peers.close();
 }

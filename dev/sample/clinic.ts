@@ -33,11 +33,13 @@ export function setUpClinic(context: IContext): Promise<void> {
     });
 }
 
-export function addProvider(context: IContext, person: ISamplePerson): Promise<string> {
+export function addProvider(
+    context: IContext,
+    person: ISamplePerson,
+    licensedStates = ['NY', 'NJ', 'CT'],
+): Promise<string> {
     const bio = 'I work with adults on anxiety, low mood and life changes, at a pace that feels right to you.';
-    return inTransaction(context, (tx) =>
-        createProvider(tx, person, { credentials: 'LCSW', licensedStates: ['NY', 'NJ', 'CT'], bio }),
-    );
+    return inTransaction(context, (tx) => createProvider(tx, person, { credentials: 'LCSW', licensedStates, bio }));
 }
 
 export function addClient(context: IContext, person: ISamplePerson, providerId: string): Promise<string> {

@@ -1,3 +1,4 @@
+import { STATE_CODES } from '@leeward/core/intake/states';
 import { type TWeeklyBlock } from '@leeward/core/scheduling/hours';
 import { users } from '@leeward/server/accounts/tables';
 import { findClinic } from '@leeward/server/clinic/clinic';
@@ -45,7 +46,7 @@ export async function ensurePeople(context: IContext): Promise<TSampleIds> {
         (await db.select().from(users).where(eq(users.email, email)))[0]?.id;
 
     if (!(await findClinic(context))) await setUpClinic(context);
-    const maya = (await findId(PEOPLE.maya)) ?? (await addProvider(context, PEOPLE.maya));
+    const maya = (await findId(PEOPLE.maya)) ?? (await addProvider(context, PEOPLE.maya, STATE_CODES));
     await db
         .insert(availability)
         .values({ providerId: maya, hours: { blocks: MAYAS_WEEK, exceptions: [] } })

@@ -6,6 +6,7 @@ import { clinic } from '@/clinic/routes';
 import { intake } from '@/intake/routes';
 import { live } from '@/live/routes';
 import { notifications } from '@/notifications/routes';
+import { operator } from '@/operator/routes';
 import { payments } from '@/payments/routes';
 import { type IFeature } from '@/platform/feature';
 import { safety } from '@/safety/routes';
@@ -27,4 +28,5 @@ export const features: IFeature[] = [
     charts,
     scheduling,
     payments,
+    operator,
 ];

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { authRefusals } from '../auth/refusals';
 import { intakeRefusals } from '../intake/refusals';
+import { operatorRefusals } from '../operator/refusals';
 import { paymentRefusals } from '../payments/refusals';
 import { schedulingRefusals } from '../scheduling/refusals';
 import { systemRefusals } from '../system/refusals';
@@ -15,6 +16,7 @@ export const refusalStatuses = {
     ...intakeRefusals,
     ...schedulingRefusals,
     ...paymentRefusals,
+    ...operatorRefusals,
 };
 
 export type TRefusalCode = keyof typeof refusalStatuses;

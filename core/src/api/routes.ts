@@ -6,6 +6,7 @@ import { clinicRoutes } from '../clinic/routes';
 import { intakeRoutes } from '../intake/routes';
 import { liveRoutes } from '../live/routes';
 import { notificationRoutes } from '../notifications/routes';
+import { operatorRoutes } from '../operator/routes';
 import { paymentRoutes } from '../payments/routes';
 import { safetyRoutes } from '../safety/routes';
 import { schedulingRoutes } from '../scheduling/routes';
@@ -27,6 +28,7 @@ export const routes = {
     ...chartRoutes,
     ...schedulingRoutes,
     ...paymentRoutes,
+    ...operatorRoutes,
 };
 
 export type TRoutes = typeof routes;

@@ -5,6 +5,7 @@ import { id } from '../api/fields';
 /** What changed. The app's query keys start with these, so an event names the queries to fetch again. */
 export const LIVE_TOPICS = [
     'me',
+    'clinic',
     'appointments',
     'slots',
     'availability',

@@ -37,11 +37,11 @@ export async function readConsent(context: IContext, language: TLanguage, versio
     };
 }
 
-/** Makes a new version, unless the words are unchanged. Save the clinic first: its row is the lock. */
-export async function publishConsent(tx: ITransaction, texts: TConsentTexts): Promise<void> {
+/** Resolves to their version, which is new unless the words are unchanged. Save the clinic first: its row is the lock. */
+export async function publishConsent(tx: ITransaction, texts: TConsentTexts): Promise<number> {
     const present = await findConsentVersion(tx);
-    if (isDeepStrictEqual(present?.texts, texts)) return;
-    await tx.db
-        .insert(consentVersions)
-        .values({ version: (present?.version ?? 0) + 1, texts, publishedAt: tx.clock.now() });
+    if (present && isDeepStrictEqual(present.texts, texts)) return present.version;
+    const version = (present?.version ?? 0) + 1;
+    await tx.db.insert(consentVersions).values({ version, texts, publishedAt: tx.clock.now() });
+    return version;
 }

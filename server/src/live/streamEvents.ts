@@ -6,7 +6,7 @@ import { createSession } from 'better-sse';
 import { readCare } from '@/accounts/care';
 import { type TCall } from '@/platform/http/call';
 import { INTERRUPTIONS } from '@/platform/live/bus';
-import { toClientsOf, toSignIn, toUser } from '@/platform/live/channels';
+import { TO_EVERYONE, toClientsOf, toSignIn, toUser } from '@/platform/live/channels';
 
 /** Says what changed, never what it changed to. Whenever a stream ends, the app opens another and catches up. */
 export async function streamEvents(call: TCall<'streamEvents'>): Promise<void> {
@@ -32,6 +32,7 @@ export async function streamEvents(call: TCall<'streamEvents'>): Promise<void> {
     const expiry = setTimeout(end, caller.accessExpiresAt - clock.now());
     const subscriptions = [
         bus.subscribe(toUser(caller.id), relay),
+        bus.subscribe(TO_EVERYONE, relay),
         bus.subscribe(toSignIn(caller.signInId), end),
         bus.subscribe(INTERRUPTIONS, end),
         ...(providerId ? [bus.subscribe(toClientsOf(providerId), relay)] : []),

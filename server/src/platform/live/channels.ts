@@ -2,6 +2,8 @@ import { type TLiveEvent } from '@leeward/core/live/events';
 
 import { type IChannel } from './bus';
 
+export const TO_EVERYONE: IChannel<TLiveEvent> = { name: 'everyone' };
+
 /** Every open app of one user. */
 export const toUser = (userId: string): IChannel<TLiveEvent> => ({ name: `user ${userId}` });
 

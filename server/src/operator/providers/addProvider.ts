@@ -1,0 +1,17 @@
+import { type TProviderEntry } from '@leeward/core/operator/schemas';
+
+import { createProvider } from '@/accounts/createAccount';
+import { tell } from '@/operator/notices';
+import { type TCall } from '@/platform/http/call';
+
+import { refuseAddressInUse } from './addressInUse';
+import { readProvider } from './entries';
+
+export async function addProvider(call: TCall<'addProvider'>): Promise<TProviderEntry> {
+    const { credentials, licensedStates, bio, ...account } = call.body;
+    const providerId = await call.once(async (tx, id) => {
+        await createProvider(tx, { ...account, id }, { credentials, licensedStates, bio }).catch(refuseAddressInUse);
+        tell(tx, id, 'invited');
+    });
+    return readProvider(call, providerId);
+}
