@@ -19,6 +19,8 @@ jest.mock('expo-secure-store', () => {
     };
 });
 
+jest.mock('expo-notifications', () => require('./expoNotifications'));
+
 // No test reaches a network: a call that `fakeApi` does not answer gets no reply.
 jest.mock('@/config/apiAddress', () => ({ apiAddress: 'https://leeward.invalid' }));
 jest.mock('@/services/http/client', () => {

@@ -1,10 +1,17 @@
-import type { TAddress } from '@leeward/core/auth/schemas';
+import type { TAddress, TCodeEntry } from '@leeward/core/auth/schemas';
+import { useQuery } from '@tanstack/react-query';
 
-import { logOut, requestCode, signIn, type TCodeEntry } from '@/services/authService';
+import { fetchSignInMethods, logOut, requestCode, signIn } from '@/services/authService';
 import { serverNow } from '@/stores/clockStore';
 import { useSentCodeStore } from '@/stores/sentCodeStore';
 
 import { type IApiMutation, useApiMutation } from './useApiMutation';
+
+/** Whether the server can send a code by SMS. Undefined until it has said. */
+export function useCanText(): boolean | undefined {
+    return useQuery({ queryKey: ['signInMethods'], queryFn: ({ signal }) => fetchSignInMethods({ signal }) }).data
+        ?.phone;
+}
 
 export function useRequestCode(): IApiMutation<TAddress, undefined> {
     return useApiMutation({
@@ -18,5 +25,5 @@ export function useSignIn(): IApiMutation<TCodeEntry, undefined> {
 }
 
 export function useLogOut(): IApiMutation<undefined, undefined> {
-    return useApiMutation({ mutationFn: logOut });
+    return useApiMutation({ mutationFn: () => logOut() });
 }

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { watchConnection } from '@/services/connectivity';
+import { clearAtSignOut } from '@/services/notifications/notificationService';
 import { restoreSession } from '@/services/session/session';
 import { restoreDeviceState } from '@/services/storage/deviceState';
 
@@ -12,6 +13,7 @@ export function useStartUp(): boolean {
         void Promise.allSettled([restoreDeviceState(), restoreSession()]).then(() => setIsReady(true));
         return watchConnection();
     }, []);
+    useEffect(clearAtSignOut, []);
 
     return isReady;
 }

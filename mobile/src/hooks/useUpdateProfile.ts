@@ -8,6 +8,11 @@ import { type IApiMutation, useApiMutation } from './useApiMutation';
 
 export function useUpdateProfile(): IApiMutation<TBody<'updateMe'>, TUser> {
     const client = useQueryClient();
-    // The server counts days in the profile's zone and writes in its language, so any answer may now differ.
-    return useApiMutation({ mutationFn: updateProfile, onSuccess: () => void client.invalidateQueries() });
+    return useApiMutation({
+        mutationFn: updateProfile,
+        onSuccess(_, { notifications, ...others }) {
+            // The server counts days in the profile's zone and writes in its language, so any answer may now differ.
+            if (Object.keys(others).length > 0) void client.invalidateQueries();
+        },
+    });
 }

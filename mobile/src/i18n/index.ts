@@ -20,6 +20,11 @@ export function phoneLanguage(): TLanguage {
     return preferred.find((code): code is TLanguage => code in resources) ?? 'en';
 }
 
+/** The phone's language, until the user has chosen one. */
+export function languageOf(user: { language: TLanguage; isLanguageChosen: boolean }): TLanguage {
+    return user.isLanguageChosen ? user.language : phoneLanguage();
+}
+
 export const i18n = createInstance();
 
 i18n.on('languageChanged', setPageLanguage);

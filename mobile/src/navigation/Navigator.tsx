@@ -1,7 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { hide as hideSplash } from 'expo-splash-screen';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useNavigationTheme } from '@/components/shell';
@@ -15,9 +15,11 @@ const Stack = createNativeStackNavigator();
 interface INavigatorProps {
     screens: IScreenSet;
     initialPath?: string;
+    /** What is no screen, but needs to navigate. */
+    children?: ReactNode;
 }
 
-export function Navigator({ screens, initialPath }: INavigatorProps): ReactElement {
+export function Navigator({ screens, initialPath, children }: INavigatorProps): ReactElement {
     const { t } = useTranslation();
     const theme = useNavigationTheme();
     const [linking] = useState(() => linkingOf(screens));
@@ -46,6 +48,7 @@ export function Navigator({ screens, initialPath }: INavigatorProps): ReactEleme
                     />
                 ))}
             </Stack.Navigator>
+            {children}
         </NavigationContainer>
     );
 }

@@ -2,12 +2,16 @@ import type { TUser } from '@leeward/core/accounts/schemas';
 import { type ReactElement, useEffect } from 'react';
 
 import { ShellProvider } from '@/components/shell';
+import { usePhoneLanguageReport } from '@/hooks/account/usePhoneLanguageReport';
 import { useSafetyNet } from '@/hooks/assessments/safetyNet';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useUser } from '@/hooks/useUser';
 import { AccountButton } from '@/screens/account/AccountButton';
+import { LockGate } from '@/screens/lock/LockGate';
 
 import { Navigator } from './Navigator';
+import { Notifier } from './Notifier';
+import { withAccountScreens } from './accountScreens';
 import { clientScreens } from './clientScreens';
 import { forgetHeldLink, heldPath } from './links';
 import { onboardingScreens } from './onboardingScreens';
@@ -20,15 +24,27 @@ function audienceOf({ role, intakeStatus }: TUser): keyof typeof SCREEN_SETS {
     return role === 'client' && intakeStatus !== 'complete' ? 'onboarding' : role;
 }
 
-export function SignedInApp(): ReactElement {
+function UnlockedApp(): ReactElement {
     const audience = audienceOf(useUser());
     const isOffline = useIsOffline();
-    useSafetyNet();
     useEffect(forgetHeldLink, []);
+    usePhoneLanguageReport();
 
     return (
         <ShellProvider isOffline={isOffline} accountButton={ACCOUNT_BUTTON} hasHelp={audience !== 'provider'}>
-            <Navigator key={audience} screens={SCREEN_SETS[audience]} initialPath={heldPath()} />
+            <Navigator key={audience} screens={withAccountScreens(SCREEN_SETS[audience])} initialPath={heldPath()}>
+                <Notifier />
+            </Navigator>
         </ShellProvider>
+    );
+}
+
+export function SignedInApp(): ReactElement {
+    // Outside the lock, so that a flag that is waiting goes out before anyone unlocks.
+    useSafetyNet();
+    return (
+        <LockGate>
+            <UnlockedApp />
+        </LockGate>
     );
 }

@@ -7,6 +7,9 @@ export interface IStackParams {
     Tabs: NavigatorScreenParams<TTabParams> | undefined;
     Welcome: undefined;
     Code: undefined;
+    Profile: undefined;
+    SignInAddress: { kind: string };
+    Devices: undefined;
     Matching: undefined;
     Appointment: { id: string };
     ProposeTime: { id: string };

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
+import { useAppearance } from '@/hooks/useAppearance';
 import { useStartUp } from '@/hooks/useStartUp';
 
 import { CrashBoundary } from './CrashBoundary';
@@ -8,6 +9,7 @@ import { QueryProvider } from './QueryProvider';
 /** The start-up order: the phone's own memory, then the user's cached data, then screens. None waits for the network. */
 export function AppProviders({ children }: { children: ReactNode }): ReactElement | null {
     const isReady = useStartUp();
+    useAppearance();
     if (!isReady) return null;
 
     return (

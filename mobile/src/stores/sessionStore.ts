@@ -1,7 +1,7 @@
 import type { TUser } from '@leeward/core/accounts/schemas';
 import { create } from 'zustand';
 
-export type TEndReason = 'loggedOut' | 'expired' | 'deleted';
+export type TEndReason = 'loggedOut' | 'idle' | 'expired' | 'deleted';
 
 interface ISessionState {
     user: TUser | null;

@@ -2,36 +2,18 @@ import Globe from 'lucide-react-native/icons/globe';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import Hospital from 'lucide-react-native/icons/hospital';
 import LogOut from 'lucide-react-native/icons/log-out';
+import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { ListRow, RowGroup, Sheet, Text } from '@/components/ui';
+import { ListRow, RowGroup, Sheet } from '@/components/ui';
 import { useClinic } from '@/hooks/useClinic';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
 import { useUser } from '@/hooks/useUser';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
 
-import { OwnAvatar } from './OwnAvatar';
-
-function Identity(): ReactElement {
-    const { displayName, email, phone } = useUser();
-    // A new client has given no name yet.
-    const [name, address] = [displayName, email ?? phone].filter(Boolean);
-    return (
-        <View className="flex-row items-center gap-3 py-1">
-            <OwnAvatar size="lg" />
-            <View className="flex-1">
-                <Text variant="subheading">{name}</Text>
-                {!!address && (
-                    <Text variant="secondary" tone="muted">
-                        {address}
-                    </Text>
-                )}
-            </View>
-        </View>
-    );
-}
+import { Identity } from './Identity';
 
 function Details(): ReactElement {
     const { t } = useTranslation();
@@ -61,11 +43,17 @@ interface IAccountSheetProps {
 
 export function AccountSheet({ onLogOut, ...sheet }: IAccountSheetProps): ReactElement {
     const { t } = useTranslation();
+    const navigation = useAppNavigation();
+    const openProfile = (): void => {
+        sheet.onClose();
+        navigation.navigate('Profile');
+    };
     return (
         <Sheet title={t('account.title')} {...sheet}>
             <Identity />
             <Details />
             <RowGroup variant="panel">
+                <ListRow icon={Settings} title={t('profile.title')} onPress={openProfile} />
                 <ListRow icon={LogOut} title={t('account.logOut')} isDanger hasChevron={false} onPress={onLogOut} />
             </RowGroup>
         </Sheet>

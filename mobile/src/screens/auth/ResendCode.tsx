@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Text } from '@/components/ui';
-import { useRequestCode } from '@/hooks/useAuth';
+import type { IApiMutation } from '@/hooks/useApiMutation';
 import { useNow } from '@/hooks/useNow';
 import { formatTimer } from '@/i18n/durations';
 import { useSentCodeStore } from '@/stores/sentCodeStore';
@@ -13,12 +13,12 @@ import { toast } from '@/stores/toastStore';
 
 interface IResendCodeProps {
     address: TAddress;
+    request: IApiMutation<TAddress, undefined>;
     onSent: () => void;
 }
 
-export function ResendCode({ address, onSent }: IResendCodeProps): ReactElement {
+export function ResendCode({ address, request, onSent }: IResendCodeProps): ReactElement {
     const { t } = useTranslation();
-    const request = useRequestCode();
     const allowedAt = useSentCodeStore(({ sentAt }) => sentAt + RESEND_PAUSE);
     const wait = allowedAt - useNow({ every: SECOND, wakeAt: [allowedAt] });
 

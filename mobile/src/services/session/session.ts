@@ -2,7 +2,8 @@ import type { TUser } from '@leeward/core/accounts/schemas';
 import type { TTokens } from '@leeward/core/auth/schemas';
 import { replaceEqualDeep } from '@tanstack/react-query';
 
-import { i18n } from '@/i18n';
+import { i18n, languageOf } from '@/i18n';
+import { markActive } from '@/native/activity';
 import { restartOtherTabs } from '@/native/otherTabs';
 import { closeVaults, userVault, wipeVault } from '@/services/storage/vaults';
 import { type TEndReason, useSessionStore } from '@/stores/sessionStore';
@@ -12,12 +13,14 @@ import { eraseCredentials, heldCredentials, holdCredentials, storeCredentials, s
 const PROFILE_KEY = 'profile';
 
 function show(user: TUser): void {
-    if (i18n.language !== user.language) void i18n.changeLanguage(user.language);
+    const language = languageOf(user);
+    if (i18n.language !== language) void i18n.changeLanguage(language);
     useSessionStore.setState({ user, endReason: null });
 }
 
 export async function beginSession(user: TUser, tokens: TTokens): Promise<void> {
     await Promise.all([storeCredentials({ ...tokens, userId: user.id }), userVault(user.id).set(PROFILE_KEY, user)]);
+    markActive();
     show(user);
 }
 
@@ -53,7 +56,7 @@ export async function endSession(reason: TEndReason): Promise<void> {
         await Promise.all([
             eraseCredentials(userId),
             wipeVault('user', userId),
-            ...(reason === 'expired' ? [] : [wipeVault('surviving', userId)]),
+            ...(reason === 'expired' || reason === 'idle' ? [] : [wipeVault('surviving', userId)]),
         ]);
     } finally {
         useSessionStore.setState({ user: null, endReason: reason });

@@ -1,0 +1,29 @@
+import { push } from '@ports/push';
+import { NavigationContainerRefContext, useLinkTo } from '@react-navigation/native';
+import { use, useEffect } from 'react';
+
+import { useIsOffline } from '@/hooks/useIsOffline';
+import { registerDevice, showNews } from '@/services/notifications/notificationService';
+
+/** Shows the server's news as notifications, and opens the screen of whichever notification is tapped. */
+export function useNews(): void {
+    const navigation = use(NavigationContainerRefContext);
+    const linkTo = useLinkTo();
+    const isOffline = useIsOffline();
+
+    useEffect(() => {
+        // Nothing waits on it, and the next start or reconnection tries again.
+        if (!isOffline) registerDevice().catch(() => undefined);
+    }, [isOffline]);
+
+    useEffect(
+        () =>
+            push.onMessage((message) => {
+                const onScreen: { id?: string } = navigation?.getCurrentRoute()?.params ?? {};
+                if (!message.id || message.id !== onScreen.id) void showNews(message);
+            }),
+        [navigation],
+    );
+
+    useEffect(() => push.onOpen((path) => linkTo(`/app/${path}`)), [linkTo]);
+}

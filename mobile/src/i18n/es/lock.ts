@@ -1,0 +1,16 @@
+import type { lock as english } from '@/i18n/en/lock';
+import type { TTranslation } from '@/i18n/types';
+
+export const lock: TTranslation<typeof english> = {
+    title: 'Bloqueo de la app',
+    offer: 'Abrir con rostro, huella o código',
+    needsPasscode: 'Primero cree un código en los Ajustes de su teléfono.',
+    confirm: 'Confirme que es usted',
+    prompt: 'Desbloquear Leeward',
+    locked: 'Leeward está bloqueado',
+    how: 'Ábralo igual que abre su teléfono.',
+    unlock: 'Desbloquear',
+    whenIdle: 'Leeward se bloquea tras {{minutes}} minutos sin uso, nunca durante una videollamada.',
+    whenIdleInBrowser:
+        'En un navegador, su sesión se cierra tras {{minutes}} minutos sin uso, nunca durante una videollamada.',
+};

@@ -1,0 +1,1 @@
+export type TContactOutcome = 'saved' | 'present' | 'denied' | 'unavailable';

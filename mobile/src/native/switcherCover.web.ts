@@ -1,0 +1,3 @@
+export function coverInSwitcher(): () => void {
+    return () => undefined;
+}
