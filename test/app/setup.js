@@ -19,6 +19,16 @@ jest.mock('expo-secure-store', () => {
     };
 });
 
+// An address book and a notification centre, in memory.
+jest.mock('expo-contacts', () => {
+    const addressBook = [];
+    return {
+        addressBook,
+        ContactField: {},
+        Contact: { getAllDetails: async () => addressBook, create: async (contact) => addressBook.push(contact) },
+        requestPermissionsAsync: jest.fn(),
+    };
+});
 jest.mock('expo-notifications', () => require('./expoNotifications'));
 
 // No test reaches a network: a call that `fakeApi` does not answer gets no reply.

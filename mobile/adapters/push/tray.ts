@@ -24,7 +24,8 @@ async function openChannel(): Promise<void> {
     });
 }
 
-function permissionOf({ granted, canAskAgain }: Notifications.NotificationPermissionsStatus): TPushPermission {
+async function permission(): Promise<TPushPermission> {
+    const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
     if (granted) return 'granted';
     return canAskAgain ? 'undecided' : 'denied';
 }
@@ -37,10 +38,10 @@ async function post(
 }
 
 export const tray: Omit<IPushService, 'register' | 'onMessage'> = {
-    permission: async () => permissionOf(await Notifications.getPermissionsAsync()),
+    permission,
     async askPermission() {
         await openChannel();
-        return permissionOf(await Notifications.requestPermissionsAsync());
+        await Notifications.requestPermissionsAsync();
     },
     onOpen(listener) {
         const open = (response: Notifications.NotificationResponse | null): void => {

@@ -30,7 +30,9 @@ function show({ title, body, path }: INotification): void {
 /** A page can notify only while it is open, so its reminders are timers. */
 export const tray: Omit<IPushService, 'register' | 'onMessage'> = {
     permission: () => Promise.resolve(permission()),
-    askPermission: () => Notification.requestPermission().then(permission),
+    async askPermission() {
+        await Notification.requestPermission();
+    },
     onOpen(listener) {
         listeners.add(listener);
         return () => listeners.delete(listener);

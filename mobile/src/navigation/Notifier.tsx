@@ -1,16 +1,28 @@
 import type { ReactElement } from 'react';
 
+import { useAgenda } from '@/hooks/appointments/useAgenda';
+import { useAppointments } from '@/hooks/appointments/useAppointments';
 import { useNews } from '@/hooks/notifications/useNews';
 import { usePushPermission } from '@/hooks/notifications/usePushPermission';
 import { useReminders } from '@/hooks/notifications/useReminders';
+import { useUser } from '@/hooks/useUser';
 
-function Notifying(): null {
+// Each reminds from the list that its first screen fetches anyway.
+function ClientNotifier(): null {
     useNews();
-    useReminders();
+    useReminders(useAppointments());
+    return null;
+}
+
+function ProviderNotifier(): null {
+    useNews();
+    useReminders(useAgenda());
     return null;
 }
 
 /** Draws nothing. It lives inside the navigator, where a tap on a notification can open a screen. */
 export function Notifier(): ReactElement | null {
-    return usePushPermission() === 'granted' ? <Notifying /> : null;
+    const { role } = useUser();
+    if (usePushPermission().permission !== 'granted') return null;
+    return role === 'client' ? <ClientNotifier /> : <ProviderNotifier />;
 }

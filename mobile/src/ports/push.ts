@@ -23,7 +23,7 @@ export interface IReminder extends INotification {
 
 export interface IPushService {
     permission: () => Promise<TPushPermission>;
-    askPermission: () => Promise<TPushPermission>;
+    askPermission: () => Promise<void>;
     /** Gives the token by which the server knows this device. */
     register: () => Promise<{ token: string; platform: string }>;
     /** Returns the function that stops listening, as `onOpen` does. */

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Note } from '@/components/ui';
-import { askPushPermission, usePushPermission } from '@/hooks/notifications/usePushPermission';
+import { usePushPermission } from '@/hooks/notifications/usePushPermission';
 import { usePreference } from '@/hooks/usePreference';
 import { useUser } from '@/hooks/useUser';
 
@@ -11,13 +11,13 @@ import { useUser } from '@/hooks/useUser';
 export function NotificationOffer(): ReactElement | null {
     const { t } = useTranslation();
     const { notifications } = useUser();
-    const permission = usePushPermission();
+    const { permission, ask } = usePushPermission();
     const [isDeclined, setIsDeclined] = usePreference('hasDeclinedNotifications');
     if (permission !== 'undecided' || isDeclined || !notifications.reminders) return null;
 
     const actions = (
         <>
-            <Button label={t('notifications.allow')} size="sm" onPress={askPushPermission} />
+            <Button label={t('notifications.allow')} size="sm" onPress={ask} />
             <Button label={t('notifications.decline')} variant="link" size="sm" onPress={() => setIsDeclined(true)} />
         </>
     );

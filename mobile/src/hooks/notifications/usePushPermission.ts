@@ -1,25 +1,23 @@
 import { push } from '@ports/push';
-import { useEffect } from 'react';
-import { create } from 'zustand';
+import { useQuery } from '@tanstack/react-query';
 
-import { onVisibilityChange } from '@/native/visibility';
 import type { TPushPermission } from '@/ports/push';
 
-const usePermissionStore = create<{ permission?: TPushPermission }>(() => ({}));
-
-const keep = (permission: TPushPermission): void => usePermissionStore.setState({ permission });
-
-/** Only ever from a tap on something that has said what notifications are for. */
-export function askPushPermission(): void {
-    void push.askPermission().then(keep);
+interface IPushPermission {
+    /** Undefined until it has been read. */
+    permission: TPushPermission | undefined;
+    /** Only ever from a tap on something that has said what notifications are for. */
+    ask: () => void;
 }
 
-/** Undefined until it has been read. It is read again on each return to the app, which may be from Settings. */
-export function usePushPermission(): TPushPermission | undefined {
-    useEffect(() => {
-        const read = (): void => void push.permission().then(keep);
-        read();
-        return onVisibilityChange(read);
-    }, []);
-    return usePermissionStore(({ permission }) => permission);
+/** Read again on each return to the app, which may be from Settings. */
+export function usePushPermission(): IPushPermission {
+    const { data, refetch } = useQuery({
+        queryKey: ['pushPermission'],
+        queryFn: push.permission,
+        networkMode: 'always',
+        refetchOnWindowFocus: 'always',
+        meta: { isPersisted: false },
+    });
+    return { permission: data, ask: () => void push.askPermission().then(() => refetch()) };
 }

@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Hint, Note, RowGroup, SectionLabel, SwitchRow, type TIcon } from '@/components/ui';
-import { askPushPermission, usePushPermission } from '@/hooks/notifications/usePushPermission';
+import { usePushPermission } from '@/hooks/notifications/usePushPermission';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useUpdateProfile } from '@/hooks/useUpdateProfile';
 import { useUser } from '@/hooks/useUser';
@@ -36,12 +36,12 @@ function TopicSwitch({ topic, icon }: { topic: TNoticeTopic; icon: TIcon }): Rea
 
 function PermissionNote(): ReactElement | null {
     const { t } = useTranslation();
-    const permission = usePushPermission();
+    const { permission, ask } = usePushPermission();
     if (permission !== 'undecided' && permission !== 'denied') return null;
 
     const action =
         permission === 'undecided' ? (
-            <Button label={t('notifications.allow')} size="sm" onPress={askPushPermission} />
+            <Button label={t('notifications.allow')} size="sm" onPress={ask} />
         ) : (
             openAppSettings && <Button label={t('common.openSettings')} size="sm" onPress={openAppSettings} />
         );

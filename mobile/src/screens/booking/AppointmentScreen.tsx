@@ -1,7 +1,9 @@
 import type { TAppointment } from '@leeward/core/scheduling/schemas';
+import { isOpen } from '@leeward/core/scheduling/states';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { NotificationOffer } from '@/components/account/NotificationOffer';
 import { AppScreen } from '@/components/app';
 import { AppointmentSummary } from '@/components/appointments';
 import { QueryView } from '@/components/feedback';
@@ -18,6 +20,7 @@ function Appointment({ appointment }: { appointment: TAppointment }): ReactEleme
             <AppointmentSummary appointment={appointment}></AppointmentSummary>
             <ProposalBanner appointment={appointment} />
             <RatingPrompt appointment={appointment} />
+            {isOpen(appointment) && <NotificationOffer />}
             <AppointmentDetails appointment={appointment} />
         </>
     );

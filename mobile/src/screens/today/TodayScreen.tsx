@@ -3,6 +3,7 @@ import Sun from 'lucide-react-native/icons/sun';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { NotificationOffer } from '@/components/account/NotificationOffer';
 import { AppScreen, TimeZoneOffer } from '@/components/app';
 import { AppointmentList } from '@/components/appointments';
 import { EmptyState, QueryView } from '@/components/feedback';
@@ -63,6 +64,7 @@ export function TodayScreen(): ReactElement {
                     )
                 }
             </QueryView>
+            {next && <NotificationOffer />}
         </AppScreen>
     );
 }
