@@ -3,12 +3,13 @@ import { type IContext } from '@leeward/server/platform/context';
 
 import { type IHeldClock } from '../heldClock';
 import { topUpAppointments } from './appointments';
+import { topUpAssessments } from './assessments';
 import { topUpInsuranceCards } from './insuranceCards';
 import { ensurePeople } from './people';
 import { type IStage } from './stage';
 
 /** Each adds only what is missing, so that every start has something to try and keeps what was done before. */
-const TOP_UPS: ((stage: IStage) => Promise<void>)[] = [topUpInsuranceCards, topUpAppointments];
+const TOP_UPS: ((stage: IStage) => Promise<void>)[] = [topUpInsuranceCards, topUpAppointments, topUpAssessments];
 
 export async function topUpSampleClinic(context: IContext, clock: IHeldClock): Promise<void> {
     const now = clock.now();

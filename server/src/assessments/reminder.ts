@@ -3,7 +3,7 @@ import { DAY } from '@leeward/core/time/units';
 import { zoneNamed } from '@leeward/core/time/zone';
 
 import { linkTo, sendNotice } from '@/accounts/notices';
-import { findCareTeam } from '@/charts/careTeam';
+import { findAssignedProvider } from '@/charts/assignedProvider';
 import { type IJob } from '@/platform/jobs/job';
 import { type ITransaction } from '@/platform/transaction';
 
@@ -27,7 +27,7 @@ export const sendDueReminderJob: IJob<{ clientId: string; resultId: string }> = 
         // Two questionnaires that were taken together share the second one's reminder.
         if (!due || latest.some(({ sequence, takenAt }) => sequence > due.sequence && takenAt < due.takenAt + DAY))
             return;
-        if (!(await findCareTeam(context, clientId)).isInCare) return;
+        if (!(await findAssignedProvider(context, clientId))) return;
 
         await sendNotice(
             context,

@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 
 import { linkTo } from '@/accounts/notices';
-import { findCareTeam } from '@/charts/careTeam';
+import { findAssignedProvider } from '@/charts/assignedProvider';
 import { type IJob } from '@/platform/jobs/job';
 import { spellInstant } from '@/platform/spellInstant';
 import { inTransaction } from '@/platform/transaction';
@@ -17,7 +17,7 @@ export const alertProviderJob: IJob<{ flagId: string; providerId: string }> = {
     async run(context, { flagId, providerId }) {
         const flag = await findOpenFlag(context, flagId);
         if (!flag) return;
-        const { provider } = await findCareTeam(context, flag.clientId);
+        const provider = await findAssignedProvider(context, flag.clientId);
         if (provider?.id !== providerId) return;
 
         const isSent = await sendAlert(context, provider, {

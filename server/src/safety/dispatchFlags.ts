@@ -3,8 +3,9 @@ import { type TEscalationReason } from '@leeward/core/safety/schemas';
 import { NO_HOURS } from '@leeward/core/scheduling/hours';
 import { eq } from 'drizzle-orm';
 
+import { type TRecipient } from '@/accounts/notices';
 import { announceChart } from '@/charts/announceChart';
-import { findCareTeam, type ICareTeam } from '@/charts/careTeam';
+import { findAssignedProvider } from '@/charts/assignedProvider';
 import { type IContext } from '@/platform/context';
 import { type ITransaction } from '@/platform/transaction';
 import { availability } from '@/scheduling/tables';
@@ -14,19 +15,19 @@ import { escalateNow } from './escalate';
 
 async function gapInCover(
     { db, clock }: IContext,
-    { provider, isInCare }: ICareTeam,
+    provider: TRecipient | undefined,
 ): Promise<TEscalationReason | null> {
-    if (!provider || !isInCare) return 'no_provider';
+    if (!provider) return 'no_provider';
     const [stored] = await db.select().from(availability).where(eq(availability.providerId, provider.id));
     return isDayOff({ hours: stored?.hours ?? NO_HOURS, timeZone: provider.timeZone }, clock.now()) ? 'day_off' : null;
 }
 
 /** Sends flags to the client's provider, and at once to the on-call clinician too if no provider is at work. */
 export async function dispatchFlags(tx: ITransaction, clientId: string, flagIds: string[]): Promise<void> {
-    const team = await findCareTeam(tx, clientId);
-    const gap = await gapInCover(tx, team);
+    const provider = await findAssignedProvider(tx, clientId);
+    const gap = await gapInCover(tx, provider);
     for (const flagId of flagIds) {
-        if (team.provider) tx.enqueue(alertProviderJob, { flagId, providerId: team.provider.id });
+        if (provider) tx.enqueue(alertProviderJob, { flagId, providerId: provider.id });
         if (gap) await escalateNow(tx, flagId, gap);
     }
     await announceChart(tx, clientId);

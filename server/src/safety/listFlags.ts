@@ -4,7 +4,7 @@ import { toIso } from '@leeward/core/time/units';
 import { and, desc, eq, getTableColumns, isNull, lt, lte, sql, type SQL } from 'drizzle-orm';
 
 import { clientProfiles, users } from '@/accounts/tables';
-import { findCareTeam } from '@/charts/careTeam';
+import { findAssignedProvider } from '@/charts/assignedProvider';
 import { openRecord } from '@/intake/record';
 import { sequenceBefore, toPage } from '@/platform/database/pages';
 import { instantPlaceholder, prepared } from '@/platform/database/queries';
@@ -67,7 +67,7 @@ export async function listFlags(call: TCall<'listFlags'>): Promise<IPage<TFlag>>
 export async function listEscalatedFlags(call: TCall<'listEscalatedFlags'>): Promise<IPage<TOnCallFlag>> {
     const { items, nextCursor } = await BY_SCOPE[call.query.scope](call);
     const flags = items.map(async (flag): Promise<TOnCallFlag> => {
-        const { provider } = await findCareTeam(call, flag.clientId);
+        const provider = await findAssignedProvider(call, flag.clientId);
         const { answers } = await openRecord(call, flag.clientId);
         return {
             ...presentFlag(call, flag),

@@ -28,11 +28,12 @@ interface IQuestionProps {
 
 export function Question({ instrument, item, chosen, onChoose, isDisabled }: IQuestionProps): ReactElement {
     const { t } = useTranslation();
-    const { provider } = useUser();
+    const { provider, bookingBlock } = useUser();
     const { firstName } = useSessionWords();
     const { code, stem, items, answers } = useWording()(instrument);
     const question = items[item] ?? '';
     const place = t('assessments.place', { number: item + 1, total: items.length });
+    const withoutProvider = t(bookingBlock === 'discharged' ? 'assessments.seenByNoOne' : 'assessments.seenByTeam');
     useAnnouncement(`${place}. ${question}`);
 
     return (
@@ -59,7 +60,7 @@ export function Question({ instrument, item, chosen, onChoose, isDisabled }: IQu
                 <DeliveryNote />
             ) : (
                 <Hint icon={Eye} isCentered className="mt-auto -mb-3">
-                    {provider ? t('assessments.seenBy', { name: firstName(provider) }) : t('assessments.seenByTeam')}
+                    {provider ? t('assessments.seenBy', { name: firstName(provider) }) : withoutProvider}
                 </Hint>
             )}
         </>

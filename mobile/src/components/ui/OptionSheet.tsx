@@ -7,6 +7,7 @@ import { Hint } from './Hint';
 import { RowGroup } from './RowGroup';
 import { Sheet } from './Sheet';
 import { TextField } from './TextField';
+import { matchesSearch } from './matchesSearch';
 
 const MOST_WITHOUT_SEARCH = 12;
 
@@ -26,9 +27,6 @@ interface IOptionListProps<TValue> extends IOptionsProps<TValue> {
     title: string;
 }
 
-/** Case and accents never decide a match: "mexico" finds "Nuevo México". */
-const fold = (text: string): string => text.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
-
 function OptionList<TValue extends string | number>({
     title,
     options,
@@ -37,11 +35,9 @@ function OptionList<TValue extends string | number>({
 }: IOptionListProps<TValue>): ReactElement {
     const { t } = useTranslation();
     const [search, setSearch] = useState('');
-    const words = fold(search).split(/\s+/);
     const matches = options.filter((option) => {
         const code = typeof option.value === 'string' ? option.value : '';
-        const text = fold([option.label, option.description, code].join(' '));
-        return words.every((word) => text.includes(word));
+        return matchesSearch([option.label, option.description, code].join(' '), search);
     });
 
     return (

@@ -13,6 +13,7 @@ export const assessments = {
     place: 'Question {{number}} of {{total}}',
     seenBy: '{{name}} will see your answers',
     seenByTeam: 'Your care team will see your answers',
+    seenByNoOne: 'No provider is reviewing your answers now',
     offline: "Your answers are kept here. Finish when you're back online.",
     offlineResults: 'Showing your saved results.',
     notSent: "We couldn't get your result",

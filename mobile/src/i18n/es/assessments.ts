@@ -16,6 +16,7 @@ export const assessments: TTranslation<typeof english> = {
     place: 'Pregunta {{number}} de {{total}}',
     seenBy: '{{name}} verá sus respuestas',
     seenByTeam: 'Su equipo de atención verá sus respuestas',
+    seenByNoOne: 'Ningún profesional revisa ahora sus respuestas',
     offline: 'Sus respuestas se guardan aquí. Termine cuando vuelva la conexión.',
     offlineResults: 'Se muestran sus resultados guardados.',
     notSent: 'No pudimos obtener su resultado',
