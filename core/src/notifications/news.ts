@@ -11,6 +11,7 @@ const APPOINTMENT = { path: 'appointments/:id' };
 
 /** Everything that the server can have a phone announce. The app words each kind under `notifications.news`. */
 export const NEWS = {
+    flag: { path: 'clients/:id' },
     booked: APPOINTMENT,
     moved: APPOINTMENT,
     cancelled: APPOINTMENT,

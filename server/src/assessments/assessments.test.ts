@@ -19,7 +19,10 @@ describe('scoring', () => {
         const result = await client.submitAssessment({ body: { ...body, score: 0, band: 'minimal' } });
 
         expect(result).toMatchObject({ score: 12, band: 'moderate', crisis: false, dueAt: toIso(START + 28 * DAY) });
-        const [row] = await clinic.context.db.select().from(assessmentResults).where(eq(assessmentResults.id, result.id));
+        const [row] = await clinic.context.db
+            .select()
+            .from(assessmentResults)
+            .where(eq(assessmentResults.id, result.id));
         const cipher = await clientCipher(clinic.context, client.id, 'record');
         expect(cipher.openJson(row.sealedAnswers, result.id)).toEqual(body.answers);
     });
@@ -37,12 +40,17 @@ describe('scoring', () => {
 
     test('repeats under one key give one result, and the list pages newest first', async () => {
         const client = await clinic.client();
-        const repeats = await Promise.all([1, 2, 3].map(() => client.submitAssessment({ ...answering('1111111'), key: 'a' })));
+        const repeats = await Promise.all(
+            [1, 2, 3].map(() => client.submitAssessment({ ...answering('1111111'), key: 'a' })),
+        );
         const later = await client.submitAssessment(answering('2222222'));
 
         const first = await client.listAssessments({ query: { limit: 1 } });
         expect(first.items).toEqual([later]);
-        expect(await client.listAssessments({ query: { cursor: first.nextCursor } })).toEqual({ items: [repeats[2]], nextCursor: null });
+        expect(await client.listAssessments({ query: { cursor: first.nextCursor } })).toEqual({
+            items: [repeats[2]],
+            nextCursor: null,
+        });
     });
 });
 
@@ -73,7 +81,8 @@ describe('the reminder', () => {
 
         await clinic.advance(19 * DAY);
 
-        const reminders = async ({ email }) => (await clinic.mailTo(email)).filter(({ text }) => text.includes('/progress')).length;
+        const reminders = async ({ email }) =>
+            (await clinic.mailTo(email)).filter(({ text }) => text.includes('/progress')).length;
         expect(await Promise.all(all.map(reminders))).toEqual([0, 0, 0, 1]);
     });
 });

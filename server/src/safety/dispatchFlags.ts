@@ -6,6 +6,7 @@ import { eq } from 'drizzle-orm';
 import { type TRecipient } from '@/accounts/notices';
 import { announceChart } from '@/charts/announceChart';
 import { findAssignedProvider } from '@/charts/assignedProvider';
+import { publishNews } from '@/notifications/news';
 import { type IContext } from '@/platform/context';
 import { type ITransaction } from '@/platform/transaction';
 import { availability } from '@/scheduling/tables';
@@ -27,7 +28,10 @@ export async function dispatchFlags(tx: ITransaction, clientId: string, flagIds:
     const provider = await findAssignedProvider(tx, clientId);
     const gap = await gapInCover(tx, provider);
     for (const flagId of flagIds) {
-        if (provider) tx.enqueue(alertProviderJob, { flagId, providerId: provider.id });
+        if (provider) {
+            tx.enqueue(alertProviderJob, { flagId, providerId: provider.id });
+            publishNews(tx, provider.id, 'flag', clientId);
+        }
         if (gap) await escalateNow(tx, flagId, gap);
     }
     await announceChart(tx, clientId);

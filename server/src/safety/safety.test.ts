@@ -21,11 +21,15 @@ const clinic = await openClinic();
 const { context, operator } = clinic;
 afterEach(() => vi.restoreAllMocks());
 
-const tap = (client, answer = 1, sittingId = randomUUID()) => client.reportCrisisAnswer({ body: { sittingId, answer } });
+const tap = (client, answer = 1, sittingId = randomUUID()) =>
+    client.reportCrisisAnswer({ body: { sittingId, answer } });
 const flagsOf = async ({ provider, client }) => (await provider.getChart({ params: { id: client.id } })).flags;
-const alertsTo = async ({ email }) => (await clinic.mailTo(email)).filter(({ subject }) => subject.startsWith('Urgent'));
-const onCallAlerts = async ({ id }) => (await clinic.mailTo(SAMPLE_CLINIC.onCallEmail)).filter(({ text }) => text.includes(id));
-const escalatedFor = async ({ id }) => (await operator.listEscalatedFlags()).items.filter(({ client }) => client.id === id);
+const alertsTo = async ({ email }) =>
+    (await clinic.mailTo(email)).filter(({ subject }) => subject.startsWith('Urgent'));
+const onCallAlerts = async ({ id }) =>
+    (await clinic.mailTo(SAMPLE_CLINIC.onCallEmail)).filter(({ text }) => text.includes(id));
+const escalatedFor = async ({ id }) =>
+    (await operator.listEscalatedFlags()).items.filter(({ client }) => client.id === id);
 const changeUser = ({ id }, values) => context.db.update(users).set(values).where(eq(users.id, id));
 
 async function flagged(people) {
@@ -43,7 +47,9 @@ async function expectEscalated({ client, flag }, reason) {
 describe('raising a flag', () => {
     test('item 9 alone mails the provider at once, whatever their switches, with nothing clinical', async () => {
         const { provider, client } = await practice(clinic);
-        await provider.updateMe({ body: { notifications: { reminders: false, messages: false, questionnaires: false } } });
+        await provider.updateMe({
+            body: { notifications: { reminders: false, messages: false, questionnaires: false } },
+        });
 
         expect(await client.submitAssessment(answering('000000001'))).toMatchObject({ band: 'minimal', crisis: true });
 
@@ -98,15 +104,26 @@ describe('raising a flag', () => {
     test('an answer that waited offline keeps its time, and a fast clock is not believed', async () => {
         const people = await practice(clinic);
         for (const at of [START - 3 * HOUR, START + DAY])
-            await people.client.reportCrisisAnswer({ body: { sittingId: randomUUID(), answer: 1, answeredAt: toIso(at) } });
-        expect((await flagsOf(people)).map(({ item }) => Date.parse(item.answeredAt))).toEqual([START, START - 3 * HOUR]);
+            await people.client.reportCrisisAnswer({
+                body: { sittingId: randomUUID(), answer: 1, answeredAt: toIso(at) },
+            });
+        expect((await flagsOf(people)).map(({ item }) => Date.parse(item.answeredAt))).toEqual([
+            START,
+            START - 3 * HOUR,
+        ]);
     });
 
     test('one from the assistant’s thread gives only the time and the cause', async () => {
         const people = await practice(clinic);
         await inTransaction(context, (tx) => raiseFlag(tx, { clientId: people.client.id, cause: 'assistant' }));
         const [{ id, client, ...shown }] = await flagsOf(people);
-        expect(shown).toEqual({ cause: 'assistant', raisedAt: toIso(START), item: null, escalation: null, acknowledgement: null });
+        expect(shown).toEqual({
+            cause: 'assistant',
+            raisedAt: toIso(START),
+            item: null,
+            escalation: null,
+            acknowledgement: null,
+        });
     });
 });
 
@@ -164,7 +181,10 @@ describe('escalation', () => {
         await fillIntake(client, 'baseline');
         await tap(client);
         const [flag] = await escalatedFor(client);
-        expect(flag).toMatchObject({ provider: null, contact: { phone: '+12125550142', emergencyName: 'Rami Haddad' } });
+        expect(flag).toMatchObject({
+            provider: null,
+            contact: { phone: '+12125550142', emergencyName: 'Rami Haddad' },
+        });
         await expectEscalated({ client, flag }, 'no_provider');
 
         await fillIntake(client);
@@ -218,7 +238,9 @@ describe('when an alert cannot be delivered', () => {
         await flagged(withNumber);
         const { provider } = await flagged();
         expect(await alertsTo(provider)).toEqual([]);
-        expect(clinic.standIn.world.texts).toMatchObject([{ to: '+12125550190', text: expect.stringMatching(/^Urgent/) }]);
+        expect(clinic.standIn.world.texts).toMatchObject([
+            { to: '+12125550190', text: expect.stringMatching(/^Urgent/) },
+        ]);
 
         outage.mockRestore();
         await clinic.advance(MINUTE);

@@ -3,7 +3,7 @@ export const clients = {
     count_one: '1 client',
     count_other: '{{count}} clients',
     search: 'Search by name',
-    offline: "New risk flags can't reach this screen until you're back online.",
+    offline: "New safety flags can't reach this screen until you're back online.",
     emptyTitle: 'No clients yet',
     emptyBody: 'Clients appear here when the care coordinator assigns them to you.',
     chart: 'Client chart',

@@ -18,6 +18,7 @@ export const notifications = {
     reminderTitle: 'Appointment reminder',
     reminder: 'When Leeward last checked, it was set for {{time}}. Tap for the latest.',
     news: {
+        flag: 'Urgent: a client needs your attention.',
         booked: 'An appointment was booked.',
         moved: 'An appointment has moved.',
         cancelled: 'An appointment was cancelled.',

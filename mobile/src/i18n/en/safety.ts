@@ -15,8 +15,8 @@ export const safety = {
     talkNow: 'Talk to someone now',
     lostAtLogOut:
         'An answer about your safety has not reached your care team. If you log out now, it will not be sent.',
-    flags_one: 'Risk flag',
-    flags_other: '{{count}} risk flags',
+    flags_one: 'Safety flag',
+    flags_other: '{{count}} safety flags',
     causes: { questionnaire: 'PHQ-9 item 9', message: 'Message', assistant: 'Care assistant' },
     explanations: {
         questionnaire: 'Chose “{{answer}}” on PHQ-9 item 9, about thoughts of death or self-harm.',
@@ -30,7 +30,7 @@ export const safety = {
     acknowledgedBy: { provider: 'Acknowledged · {{time}}', operator: 'Acknowledged by the clinic · {{time}}' },
     seeAnswers: 'See answers',
     earlier: 'Earlier flags',
-    notLoaded: "We couldn't check for risk flags",
+    notLoaded: "We couldn't check for safety flags",
     acknowledge: 'Acknowledge',
     acknowledgeTitle: 'Will you follow up with {{name}}?',
     acknowledgeBody: 'Acknowledging records that you have taken this on. The on-call clinician will no longer see it.',

@@ -6,7 +6,7 @@ export const clients: TTranslation<typeof english> = {
     count_one: '1 cliente',
     count_other: '{{count}} clientes',
     search: 'Buscar por nombre',
-    offline: 'Las nuevas alertas de riesgo no llegarán aquí hasta que vuelva la conexión.',
+    offline: 'Las nuevas alertas de seguridad no llegarán aquí hasta que vuelva la conexión.',
     emptyTitle: 'Aún no tiene clientes',
     emptyBody: 'Aparecerán aquí cuando la coordinación de atención se los asigne.',
     chart: 'Expediente',

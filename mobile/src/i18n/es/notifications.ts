@@ -22,6 +22,7 @@ export const notifications: TTranslation<typeof english> = {
     reminderTitle: 'Recordatorio de cita',
     reminder: 'La última vez que Leeward revisó, era el {{time}}. Toque para ver lo más reciente.',
     news: {
+        flag: 'Urgente: un cliente necesita su atención.',
         booked: 'Se reservó una cita.',
         moved: 'Una cita cambió de horario.',
         cancelled: 'Se canceló una cita.',

@@ -18,8 +18,8 @@ export const safety: TTranslation<typeof english> = {
     talkNow: 'Hablar con alguien ahora',
     lostAtLogOut:
         'Una respuesta sobre su seguridad no ha llegado a su equipo de atención. Si cierra la sesión ahora, no se enviará.',
-    flags_one: 'Alerta de riesgo',
-    flags_other: '{{count}} alertas de riesgo',
+    flags_one: 'Alerta de seguridad',
+    flags_other: '{{count}} alertas de seguridad',
     causes: { questionnaire: 'Ítem 9 del PHQ-9', message: 'Mensaje', assistant: 'Asistente' },
     explanations: {
         questionnaire: 'Eligió “{{answer}}” en el ítem 9 del PHQ-9, sobre ideas de muerte o autolesión.',
@@ -33,7 +33,7 @@ export const safety: TTranslation<typeof english> = {
     acknowledgedBy: { provider: 'Asumida · {{time}}', operator: 'Asumida por la clínica · {{time}}' },
     seeAnswers: 'Ver respuestas',
     earlier: 'Alertas anteriores',
-    notLoaded: 'No pudimos comprobar si hay alertas de riesgo',
+    notLoaded: 'No pudimos comprobar si hay alertas de seguridad',
     acknowledge: 'Asumir',
     acknowledgeTitle: '¿Dará seguimiento a {{name}}?',
     acknowledgeBody: 'Quedará registrado que usted se hace cargo. El profesional de guardia ya no verá la alerta.',

@@ -2,6 +2,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { UnsentAnswerWarning } from '@/components/safety/DeliveryNote';
 import { Button, Dialog } from '@/components/ui';
 import { useLogOut } from '@/hooks/useAuth';
 
@@ -32,6 +33,8 @@ export function LogOutDialog({ isOpen, onClose }: ILogOutDialogProps): ReactElem
                     <Button label={t('common.cancel')} variant="outline" onPress={onClose} />
                 </>
             }
-        />
+        >
+            <UnsentAnswerWarning />
+        </Dialog>
     );
 }
