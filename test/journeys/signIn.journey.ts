@@ -34,8 +34,7 @@ test('A newcomer signs in with a mailed code, after a typo and a wrong code', as
     await capture(page, 'code-wrong');
 
     await codeField.fill(`${code.slice(0, 3)} ${code.slice(3)}`);
-    await expect(page.getByRole('heading', { name: /matching you/ })).toBeVisible();
-    await capture(page, 'matching');
+    await expect(page.getByRole('heading', { name: 'About you' })).toBeVisible();
 });
 
 test('A code typed without a connection is kept, and works once it is back', async ({ page, clinic }) => {

@@ -4,7 +4,9 @@ import { refusalStatuses } from '@leeward/core/api/refusals';
 import { phone } from '@leeward/core/phone/phone';
 import { appointmentType } from '@leeward/core/scheduling/schemas';
 import { type IHeldClock } from '@leeward/dev/heldClock';
+import { assign } from '@leeward/server/operator/clients/assignment';
 import { Refusal } from '@leeward/server/platform/refusal';
+import { inTransaction } from '@leeward/server/platform/transaction';
 import { type IRunningServer } from '@leeward/server/server';
 import { json, type RequestHandler, Router } from 'express';
 import { z } from 'zod';
@@ -55,6 +57,12 @@ export function controlRoutes(
         .post(
             '/tokens',
             control(z.object({ userId: id }), ({ userId }) => issueTokens(context, userId)),
+        )
+        .post(
+            '/assignments',
+            control(z.object({ clientId: id, providerId: id }), ({ clientId, providerId }) =>
+                inTransaction(context, (tx) => assign(tx, clientId, providerId)),
+            ),
         )
         .post(
             '/appointments',

@@ -13,6 +13,7 @@ import { QuestionnaireScreen } from '@/screens/progress/QuestionnaireScreen';
 import { ResultScreen } from '@/screens/progress/ResultScreen';
 import { RateSessionScreen } from '@/screens/rating/RateSessionScreen';
 
+import { intakeScreens } from './intakeScreens';
 import type { IScreenSet } from './screenSet';
 
 export const clientScreens: IScreenSet = {
@@ -24,6 +25,7 @@ export const clientScreens: IScreenSet = {
     stack: {
         RateSession: { component: RateSessionScreen, path: 'appointments/:id/rate', title: 'rating.title' },
         Book: { component: BookScreen, path: 'book', title: 'booking.book.title' },
+        ...intakeScreens,
         Reschedule: { component: RescheduleScreen, path: 'appointments/:id/reschedule', title: 'booking.move.title' },
         Questionnaire: {
             component: QuestionnaireScreen,

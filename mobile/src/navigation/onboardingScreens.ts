@@ -1,11 +1,13 @@
-import { MatchingScreen } from '@/screens/intake/MatchingScreen';
+import { IntakeScreen } from '@/screens/intake/IntakeScreen';
 
+import { intakeScreens } from './intakeScreens';
 import type { IScreenSet } from './screenSet';
 
 /** For a client whose intake is not complete. */
 export const onboardingScreens: IScreenSet = {
     tabs: {},
     stack: {
-        Matching: { component: MatchingScreen, path: '', title: 'matching.name' },
+        Intake: { component: IntakeScreen, path: '', title: 'intake.name' },
+        ...intakeScreens,
     },
 };

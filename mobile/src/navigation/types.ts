@@ -11,6 +11,10 @@ export interface IStackParams {
     SignInAddress: { kind: string };
     Devices: undefined;
     Matching: undefined;
+    Intake: undefined;
+    PersonalDetails: undefined;
+    EmergencyContact: undefined;
+    PaymentChoice: undefined;
     Appointment: { id: string };
     ProposeTime: { id: string };
     RateSession: { id: string };

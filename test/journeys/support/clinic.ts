@@ -54,6 +54,11 @@ export class Clinic {
         return this.control('post', 'users', { role: 'client', timeZone, providerId });
     }
 
+    /** As the coordinator does, for a client who has sent their intake. */
+    assign(client: IPerson, provider: IPerson): Promise<void> {
+        return this.control('post', 'assignments', { clientId: client.id, providerId: provider.id });
+    }
+
     /** Past the slot rules, and free of charge. */
     addAppointment(client: IPerson, startAt: string, type: TAppointment['type'] = 'therapy50'): Promise<TAppointment> {
         return this.control('post', 'appointments', { clientId: client.id, type, startAt });

@@ -1,5 +1,5 @@
 import type { TUpload } from '@leeward/core/uploads/schemas';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useApiMutation } from '@/hooks/useApiMutation';
@@ -38,32 +38,45 @@ export function usePhotoUpload({ onUploaded }: IPhotoUploadOptions): IPhotoUploa
     const { status, previewUri } = state;
     const isBusy = status === 'preparing' || status === 'uploading';
 
-    useEffect(() => (previewUri ? () => discardPhoto(previewUri) : undefined), [previewUri]);
+    const heldFile = useRef<string>(undefined);
+    const dropFile = useCallback(() => {
+        if (heldFile.current) discardPhoto(heldFile.current);
+        heldFile.current = undefined;
+    }, []);
+    useEffect(() => dropFile, [dropFile]);
+
+    const dropFileFor = (next: IPhotoState): void => {
+        dropFile();
+        setState(next);
+    };
 
     const sending = useApiMutation({
         async mutationFn(uri: string, options) {
             const onProgress = (progress: number): void => setState((current) => ({ ...current, progress }));
             await onUploaded(await uploadPhoto(uri, { ...options, onProgress }));
         },
-        onSuccess: () => setState(IDLE),
-        // The same photo would only be refused again.
-        onError: ({ message, isDefinite }, uri) =>
-            setState({ status: 'failed', message, previewUri: isDefinite ? undefined : uri }),
+        onSuccess: () => dropFileFor(IDLE),
+        onError({ message, isDefinite }, uri) {
+            // A photo that was refused would only be refused again.
+            if (isDefinite) dropFileFor({ status: 'failed', message });
+            else setState({ status: 'failed', message, previewUri: uri });
+        },
     });
 
     const send = (uri: string): void => {
+        heldFile.current = uri;
         setState({ status: 'uploading', previewUri: uri, progress: 0 });
         sending.mutate(uri);
     };
 
     const pickAndSend = async (source: TPhotoSource): Promise<void> => {
         if (!(await askToUse(source))) {
-            setState({ status: 'denied' });
+            dropFileFor({ status: 'denied' });
             return;
         }
         const original = await choosePhoto(source);
         if (!original) return;
-        setState({ status: 'preparing' });
+        dropFileFor({ status: 'preparing' });
         await shrinkPhoto(original).then(send, () => setState({ status: 'failed', message: t('photos.unreadable') }));
     };
 
@@ -72,13 +85,15 @@ export function usePhotoUpload({ onUploaded }: IPhotoUploadOptions): IPhotoUploa
         isBusy,
         pick(source) {
             if (isBusy) return;
-            pickAndSend(source).catch(() => setState({ status: 'failed', message: t(`photos.cannotOpen.${source}`) }));
+            pickAndSend(source).catch(() =>
+                dropFileFor({ status: 'failed', message: t(`photos.cannotOpen.${source}`) }),
+            );
         },
         retry() {
             if (status === 'failed' && previewUri) send(previewUri);
         },
         dismiss() {
-            if (!isBusy) setState(IDLE);
+            if (!isBusy) dropFileFor(IDLE);
         },
     };
 }

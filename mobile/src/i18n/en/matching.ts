@@ -1,10 +1,13 @@
 export const matching = {
     name: 'Finding your provider',
     title: "We're matching you\nwith a provider",
-    thanks: "Thank you. That was a big first step. We'll let you know as soon as you can book.",
-    signedUp: 'Account created',
-    finding: 'Licensed in your state',
+    thanks: "Thank you, {{name}}. That was a big first step. We'll let you know as soon as you can book.",
+    sent: 'Intake sent',
+    finding: 'Licensed in {{state}}',
     now: 'Now',
     book: 'Book your first session',
     bookDetail: 'Pick a time that suits you',
+    meet: 'Meet your provider',
+    licensedHere: 'Licensed in your state',
+    later: 'Look around first',
 };

@@ -4,10 +4,13 @@ import type { TTranslation } from '@/i18n/types';
 export const matching: TTranslation<typeof english> = {
     name: 'Buscando a su profesional',
     title: 'Le estamos buscando\nun profesional',
-    thanks: 'Gracias. Fue un gran primer paso. Le avisaremos en cuanto pueda reservar.',
-    signedUp: 'Cuenta creada',
-    finding: 'Con licencia en su estado',
+    thanks: 'Gracias, {{name}}. Fue un gran primer paso. Le avisaremos en cuanto pueda reservar.',
+    sent: 'Admisión enviada',
+    finding: 'Con licencia en {{state}}',
     now: 'Ahora',
     book: 'Reserve su primera sesión',
     bookDetail: 'Elija la hora que le convenga',
+    meet: 'Conozca a su profesional',
+    licensedHere: 'Con licencia en su estado',
+    later: 'Primero quiero explorar',
 };

@@ -10,6 +10,7 @@ import { SectionLabel } from '@/components/ui';
 import { comingOf } from '@/hooks/appointments/coming';
 import { useAppointments } from '@/hooks/appointments/useAppointments';
 import { useNow } from '@/hooks/useNow';
+import { ProviderIntroduction } from '@/screens/intake/ProviderIntroduction';
 
 import { Greeting } from './Greeting';
 import { NextAppointment } from './NextAppointment';
@@ -33,6 +34,7 @@ export function HomeScreen(): ReactElement {
             <View className="flex-row gap-3"></View>
             {later.length > 0 && <SectionLabel>{t('home.later')}</SectionLabel>}
             {later.length > 0 && <AppointmentList appointments={later} hasDate />}
+            <ProviderIntroduction />
         </AppScreen>
     );
 }

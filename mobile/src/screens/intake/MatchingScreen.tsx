@@ -1,13 +1,17 @@
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Check from 'lucide-react-native/icons/check';
 import Compass from 'lucide-react-native/icons/compass';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppScreen } from '@/components/app';
+import { useSessionWords } from '@/components/appointments';
 import { MatchingScene } from '@/components/shell';
 import { Chip, IconTile, ListRow, RowGroup, Text } from '@/components/ui';
+import { useIntake } from '@/hooks/intake/useIntake';
+import { useIntakeDraft } from '@/hooks/intake/useIntakeDraft';
+import { useStateName } from '@/hooks/intake/useStateName';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
 import { useUser } from '@/hooks/useUser';
@@ -15,9 +19,14 @@ import { useUser } from '@/hooks/useUser';
 /** It gives way to Home by itself, when the server says that a provider was assigned. */
 export function MatchingScreen(): ReactElement {
     const { t } = useTranslation();
-    const { createdAt } = useUser();
+    const name = useSessionWords().firstName(useUser());
+    const { state, submittedAt } = useIntake().data ?? {};
+    const stateName = useStateName();
     const format = useFormat();
     const now = useNow();
+
+    const { changeDraft } = useIntakeDraft();
+    useEffect(() => changeDraft(() => ({ isAwaitingProvider: true })), [changeDraft]);
 
     return (
         <AppScreen className="gap-5 pt-5">
@@ -27,19 +36,19 @@ export function MatchingScreen(): ReactElement {
                     {t('matching.title')}
                 </Text>
                 <Text tone="muted" className="px-2 text-center">
-                    {t('matching.thanks')}
+                    {t('matching.thanks', { name })}
                 </Text>
             </View>
             <RowGroup>
                 <ListRow
                     leading={<IconTile icon={Check} tone="success" isRound />}
-                    title={t('matching.signedUp')}
-                    subtitle={`${format.relativeDay(createdAt, now)}, ${format.time(createdAt)}`}
+                    title={t('matching.sent')}
+                    subtitle={submittedAt && `${format.relativeDay(submittedAt, now)}, ${format.time(submittedAt)}`}
                 />
                 <ListRow
                     leading={<IconTile icon={Compass} tone="accent-solid" isRound />}
                     title={t('matching.name')}
-                    subtitle={t('matching.finding')}
+                    subtitle={state && t('matching.finding', { state: stateName(state) })}
                     trailing={<Chip label={t('matching.now')} tone="accent" />}
                 />
                 <ListRow

@@ -1,0 +1,74 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { IStepValues, TFormStep } from '@leeward/core/intake/schemas';
+import { useEffect } from 'react';
+import { type Control, type DefaultValues, type Path, useForm } from 'react-hook-form';
+import type { z } from 'zod';
+
+import { useApiMutation } from '@/hooks/useApiMutation';
+import { saveStep } from '@/services/intakeService';
+
+import { useKeepIntake } from './useIntake';
+import type { IWizard } from './useWizard';
+
+interface IIntakeFormOptions<TStep extends TFormStep> {
+    step: TStep;
+    schema: z.ZodType<unknown, IStepValues[TStep]>;
+    /** A draft in the wizard takes their place. */
+    saved: IStepValues[TStep];
+    wizard: IWizard | undefined;
+}
+
+/** All that a frame needs of the form inside it. */
+export interface IFormState {
+    step: TFormStep;
+    isDirty: boolean;
+    isSaving: boolean;
+    /** Why the last save failed. */
+    failure: string | undefined;
+    save: (onSaved?: () => void) => void;
+}
+
+/** One step's form, for the wizard and for later changes alike. */
+export function useIntakeForm<TStep extends TFormStep>({
+    step,
+    schema,
+    saved,
+    wizard,
+}: IIntakeFormOptions<TStep>): IFormState & { control: Control<IStepValues[TStep]> } {
+    type TValues = IStepValues[TStep];
+    const keepIntake = useKeepIntake();
+    const { control, formState, handleSubmit, setError, subscribe } = useForm<TValues>({
+        mode: 'onTouched',
+        resolver: zodResolver(schema, undefined, { raw: true }),
+        defaultValues: (wizard?.drafts[step] ?? saved) as DefaultValues<TValues>,
+    });
+
+    const keepDraft = wizard?.keepDraft;
+    useEffect(
+        () => subscribe({ formState: { values: true }, callback: ({ values }) => keepDraft?.(step, { ...values }) }),
+        [subscribe, keepDraft, step],
+    );
+
+    const saving = useApiMutation({
+        mutationFn: (values: TValues) => saveStep(step, values),
+        invalidates: ['me', 'clinic'],
+        onSuccess(intake) {
+            keepIntake(intake);
+            wizard?.goOn();
+        },
+        onError({ fields }) {
+            for (const [name, message] of Object.entries(fields))
+                setError(name as Path<TValues>, { type: 'server', message }, { shouldFocus: true });
+        },
+    });
+    const isShownAtField = Object.keys(saving.error?.fields ?? {}).length > 0;
+
+    return {
+        step,
+        control,
+        isDirty: formState.isDirty,
+        isSaving: saving.isPending,
+        failure: isShownAtField ? undefined : saving.error?.message,
+        save: (onSaved) => void handleSubmit((values) => saving.mutate(values, { onSuccess: onSaved }))(),
+    };
+}

@@ -1,0 +1,1 @@
+export { US_STATES as usStates } from '@leeward/core/intake/states';
