@@ -1,7 +1,11 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Clock from 'lucide-react-native/icons/clock';
 import Sun from 'lucide-react-native/icons/sun';
+import Users from 'lucide-react-native/icons/users';
 
+import { useOpenFlagCount } from '@/hooks/clients/useFlags';
+import { ChartScreen } from '@/screens/clients/ChartScreen';
+import { ClientsScreen } from '@/screens/clients/ClientsScreen';
 import { HoursScreen } from '@/screens/hours/HoursScreen';
 import { OutsideHoursScreen } from '@/screens/hours/OutsideHoursScreen';
 import { ProposeTimeScreen } from '@/screens/provider/ProposeTimeScreen';
@@ -20,10 +24,18 @@ export const providerScreens: IScreenSet = {
             title: 'appointments.calendar',
             icon: CalendarDays,
         },
+        Clients: {
+            component: ClientsScreen,
+            path: 'clients',
+            title: 'clients.title',
+            icon: Users,
+            useBadge: useOpenFlagCount,
+        },
         Hours: { component: HoursScreen, path: 'hours', title: 'hours.title', icon: Clock },
     },
     stack: {
         Appointment: { component: ProviderAppointmentScreen, path: 'appointments/:id', title: 'appointments.title' },
+        Chart: { component: ChartScreen, path: 'clients/:id', title: 'clients.chart' },
         ProposeTime: {
             component: ProposeTimeScreen,
             path: 'appointments/:id/propose',

@@ -7,6 +7,7 @@ export const clients = {
     emptyTitle: 'No clients yet',
     emptyBody: 'Clients appear here when the care coordinator assigns them to you.',
     chart: 'Client chart',
+    openChart: 'Chart',
     notYoursTitle: "This chart isn't available",
     notYoursBody: 'You can open only the charts of clients who are assigned to you.',
     since: 'since {{month}} {{year}}',

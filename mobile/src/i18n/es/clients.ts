@@ -10,6 +10,7 @@ export const clients: TTranslation<typeof english> = {
     emptyTitle: 'Aún no tiene clientes',
     emptyBody: 'Aparecerán aquí cuando la coordinación de atención se los asigne.',
     chart: 'Expediente',
+    openChart: 'Expediente',
     notYoursTitle: 'Este expediente no está disponible',
     notYoursBody: 'Solo puede abrir los expedientes de los clientes que tiene asignados.',
     since: 'desde {{month}} de {{year}}',

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { AppointmentPage } from '@/components/appointments/AppointmentPage';
 import { AppointmentSummary } from '@/components/appointments';
 import type { TScreenProps } from '@/navigation/types';
+import { ChartButton } from '@/screens/clients/ChartButton';
 
 import { AppointmentActivity } from './AppointmentActivity';
 import { PendingProposal } from './PendingProposal';
@@ -12,7 +13,7 @@ import { ProviderActions } from './ProviderActions';
 function Appointment({ appointment }: { appointment: TAppointment }): ReactElement {
     return (
         <>
-            <AppointmentSummary appointment={appointment} />
+            <AppointmentSummary appointment={appointment} accessory={<ChartButton clientId={appointment.clientId} />} />
             <PendingProposal appointment={appointment} />
             <ProviderActions appointment={appointment} />
             <AppointmentActivity appointment={appointment} />

@@ -7,6 +7,7 @@ import { NotificationOffer } from '@/components/account/NotificationOffer';
 import { AppScreen, TimeZoneOffer } from '@/components/app';
 import { AppointmentList } from '@/components/appointments';
 import { EmptyState, QueryView } from '@/components/feedback';
+import { OpenFlags } from '@/components/safety/OpenFlags';
 import { ScreenTitle } from '@/components/shell';
 import { Hint, SectionLabel } from '@/components/ui';
 import { comingOf } from '@/hooks/appointments/coming';
@@ -38,6 +39,7 @@ export function TodayScreen(): ReactElement {
                 title={t('today.title')}
                 action={<Hint>{count > 0 ? `${day} · ${t('today.sessions', { count })}` : day}</Hint>}
             />
+            <OpenFlags />
             <TimeZoneOffer />
             {next && <NextSession appointment={next} />}
             <NeedsYou />

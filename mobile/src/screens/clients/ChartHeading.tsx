@@ -1,0 +1,36 @@
+import type { TChart } from '@leeward/core/charts/schemas';
+import { ageOn } from '@leeward/core/intake/age';
+import { stateName } from '@leeward/core/intake/states';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Avatar, Text } from '@/components/ui';
+import { useFormat } from '@/hooks/useFormat';
+import { useNow } from '@/hooks/useNow';
+
+export function ChartHeading({ chart: { client, intake } }: { chart: TChart }): ReactElement {
+    const { t } = useTranslation();
+    const format = useFormat(client.timeZone);
+    const today = format.dateOf(useNow());
+    const [year] = format.dateOf(client.createdAt).split('-');
+    const facts = [
+        intake.dateOfBirth && ageOn(intake.dateOfBirth, today),
+        stateName(intake.state),
+        t('clients.since', { month: format.shortMonth(client.createdAt), year }),
+    ];
+
+    return (
+        <View className="flex-row items-center gap-3">
+            <Avatar name={client.displayName} size="lg" />
+            <View className="flex-1">
+                <Text variant="title" aria-level={2} maxFontSizeMultiplier={1.6}>
+                    {client.displayName}
+                </Text>
+                <Text variant="secondary" tone="muted">
+                    {facts.filter(Boolean).join(' · ')}
+                </Text>
+            </View>
+        </View>
+    );
+}

@@ -1,0 +1,83 @@
+import { INSTRUMENTS } from '@leeward/core/assessments/instruments';
+import type { TClientSummary } from '@leeward/core/charts/schemas';
+import Search from 'lucide-react-native/icons/search';
+import Users from 'lucide-react-native/icons/users';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppScreen } from '@/components/app';
+import { useWording } from '@/components/assessments';
+import { EmptyState, QueryView } from '@/components/feedback';
+import { OpenFlags } from '@/components/safety/OpenFlags';
+import { ScreenTitle } from '@/components/shell';
+import { Avatar, Hint, ListRow, matchesSearch, RowGroup, TextField } from '@/components/ui';
+import { useClients } from '@/hooks/clients/useClients';
+import { useOpenFlags } from '@/hooks/clients/useFlags';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+
+function ClientRow({ client: { id, displayName, scores } }: { client: TClientSummary }): ReactElement {
+    const { t } = useTranslation();
+    const navigation = useAppNavigation();
+    const wordingOf = useWording();
+    const summary = INSTRUMENTS.flatMap((each) => scores.filter(({ instrument }) => instrument === each))
+        .map(({ instrument, score }) => `${wordingOf(instrument).code}: ${score}`)
+        .join(' · ');
+
+    return (
+        <ListRow
+            leading={<Avatar name={displayName} tone="accent" />}
+            title={displayName}
+            subtitle={summary || t('clients.noScores')}
+            onPress={() => navigation.navigate('Chart', { id })}
+        />
+    );
+}
+
+function SearchableClients({ clients }: { clients: TClientSummary[] }): ReactElement {
+    const { t } = useTranslation();
+    const [search, setSearch] = useState('');
+    const rows = clients
+        .filter(({ displayName }) => matchesSearch(displayName, search))
+        .sort((a, b) => a.displayName.localeCompare(b.displayName))
+        .map((client) => <ClientRow key={client.id} client={client} />);
+
+    return (
+        <>
+            <TextField
+                label={t('clients.search')}
+                placeholder={t('clients.search')}
+                isLabelHidden
+                icon={Search}
+                inputMode="search"
+                autoCorrect={false}
+                value={search}
+                onChangeText={setSearch}
+            />
+            {rows.length > 0 ? <RowGroup>{rows}</RowGroup> : <Hint isCentered>{t('common.noMatches')}</Hint>}
+        </>
+    );
+}
+
+export function ClientsScreen(): ReactElement {
+    const { t } = useTranslation();
+    const query = useClients();
+    const flags = useOpenFlags();
+    const count = query.data?.length;
+
+    return (
+        <AppScreen
+            onRefresh={() => Promise.all([query.refetch(), flags.refetch()])}
+            offlineMessage={t('clients.offline')}
+        >
+            <ScreenTitle title={t('clients.title')} action={!!count && <Hint>{t('clients.count', { count })}</Hint>} />
+            <OpenFlags />
+            <QueryView
+                query={query}
+                isEmpty={(clients) => clients.length === 0}
+                empty={<EmptyState icon={Users} title={t('clients.emptyTitle')} body={t('clients.emptyBody')} />}
+            >
+                {(clients) => <SearchableClients clients={clients} />}
+            </QueryView>
+        </AppScreen>
+    );
+}

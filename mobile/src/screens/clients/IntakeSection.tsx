@@ -1,0 +1,87 @@
+import type { TChart } from '@leeward/core/charts/schemas';
+import { stateName } from '@leeward/core/intake/states';
+import { spellPhone } from '@leeward/core/phone/phone';
+import Phone from 'lucide-react-native/icons/phone';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useCrisisLines } from '@/components/shell/useCrisisLines';
+import { Card, Chip, IconButton, ListRow, RowGroup, SectionLabel, Text, ValueRow } from '@/components/ui';
+import { useFormat } from '@/hooks/useFormat';
+import { useNow } from '@/hooks/useNow';
+
+interface IContactProps {
+    heading: string;
+    name: string;
+    phone: string;
+    relationship?: string;
+}
+
+function Contact({ heading, name, phone, relationship }: IContactProps): ReactElement | null {
+    const { t } = useTranslation();
+    const { call } = useCrisisLines();
+    if (!phone) return null;
+
+    const button = (
+        <IconButton icon={Phone} tone="accent" label={t('clients.call', { name })} onPress={() => call(phone)} />
+    );
+    return (
+        <>
+            <SectionLabel>{heading}</SectionLabel>
+            <RowGroup>
+                <ListRow
+                    title={name}
+                    subtitle={[relationship, spellPhone(phone)].filter(Boolean).join(' · ')}
+                    trailing={button}
+                />
+            </RowGroup>
+        </>
+    );
+}
+
+export function IntakeSection({ chart: { client, intake } }: { chart: TChart }): ReactElement {
+    const { t } = useTranslation();
+    const format = useFormat();
+    const now = useNow();
+    const details = [
+        ['dateOfBirth', intake.dateOfBirth && format.fullDate(intake.dateOfBirth)],
+        ['state', stateName(intake.state)],
+        ['timeZone', format.zoneName(now, client.timeZone)],
+        ['language', t(`clients.languages.${client.language}`)],
+        ['payment', t(`clients.paymentModes.${intake.paymentMode}`)],
+        ['consent', intake.consentAt && format.fullDate(intake.consentAt)],
+    ] as const;
+
+    return (
+        <>
+            {intake.reasons.length > 0 && (
+                <>
+                    <SectionLabel>{t('clients.reasons')}</SectionLabel>
+                    <Card className="gap-3">
+                        <View className="flex-row flex-wrap gap-2">
+                            {intake.reasons.map((reason) => (
+                                <Chip key={reason} label={t(`intake.reasonNames.${reason}`)} tone="accent" />
+                            ))}
+                        </View>
+                        {!!intake.reasonNote && <Text selectable>{intake.reasonNote}</Text>}
+                    </Card>
+                </>
+            )}
+            <Contact heading={t('clients.contact')} name={intake.legalName} phone={intake.phone} />
+            <Contact
+                heading={t('clients.emergencyContact')}
+                name={intake.emergencyName}
+                phone={intake.emergencyPhone}
+                relationship={intake.emergencyRelationship}
+            />
+            <SectionLabel>{t('clients.details.title')}</SectionLabel>
+            <RowGroup>
+                {details.map(
+                    ([name, value]) =>
+                        !!value && <ValueRow key={name} label={t(`clients.details.${name}`)} value={value} />,
+                )}
+            </RowGroup>
+        </>
+    );
+}
