@@ -1,6 +1,7 @@
 import { accounts } from '@/accounts/routes';
 import { assessments } from '@/assessments/routes';
 import { auth } from '@/auth/routes';
+import { backup } from '@/backup/routes';
 import { charts } from '@/charts/routes';
 import { clinic } from '@/clinic/routes';
 import { intake } from '@/intake/routes';
@@ -29,4 +30,5 @@ export const features: IFeature[] = [
     scheduling,
     payments,
     operator,
+    backup,
 ];

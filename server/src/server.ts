@@ -48,8 +48,9 @@ export interface IRunningServer {
 async function serveFrom(database: IDatabase, log: Logger, options: IServerOptions): Promise<IRunningServer> {
     const { settings, assets, clock = systemClock, wrap } = options;
     await database.migrate(assets.migrations);
-    const keyring = await openKeyring(database, settings);
+    // Listening comes first, since it keeps the master key from being rotated.
     const bus = await openBus(database);
+    const keyring = await openKeyring(database, settings);
     const trust = createTrust(settings.extraCaFile);
     const mailer = createMailer(settings, trust);
     const certificate = await certificateFor(settings);

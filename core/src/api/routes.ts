@@ -1,6 +1,7 @@
 import { accountRoutes } from '../accounts/routes';
 import { assessmentRoutes } from '../assessments/routes';
 import { authRoutes } from '../auth/routes';
+import { backupRoutes } from '../backup/routes';
 import { chartRoutes } from '../charts/routes';
 import { clinicRoutes } from '../clinic/routes';
 import { intakeRoutes } from '../intake/routes';
@@ -29,6 +30,7 @@ export const routes = {
     ...schedulingRoutes,
     ...paymentRoutes,
     ...operatorRoutes,
+    ...backupRoutes,
 };
 
 export type TRoutes = typeof routes;

@@ -8,4 +8,5 @@ export const systemRefusals = {
     idempotency_key_reused: 422,
     too_many_requests: 429,
     internal_error: 500,
+    not_ready: 503,
 } as const;

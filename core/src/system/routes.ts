@@ -11,6 +11,14 @@ export const systemRoutes = {
         audited: false,
         reply: z.object({ status: z.literal('ok') }),
     },
+    getReadiness: {
+        method: 'get',
+        path: '/ready',
+        summary: 'Answer while the database does too, and with 503 otherwise',
+        roles: 'anyone',
+        audited: false,
+        reply: z.object({ status: z.literal('ready') }),
+    },
     getOpenApi: {
         method: 'get',
         path: '/openapi.json',

@@ -83,19 +83,48 @@ const GIVEN_TOGETHER: TName[][] = [
     ['LEEWARD_GATEWAY_URL', 'LEEWARD_GATEWAY_KEY'],
 ];
 
-const settingsSchema = environmentSchema.transform((env) => {
+const locatingSchema = environmentSchema.pick({
+    PORT: true,
+    LEEWARD_PUBLIC_URL: true,
+    LEEWARD_DATA_DIR: true,
+    DATABASE_URL: true,
+    LEEWARD_EXTRA_CA_FILE: true,
+    LEEWARD_MASTER_KEY_FILE: true,
+    LEEWARD_OPERATOR_KEY_FILE: true,
+});
+
+/** Where the server, its database and its keys are. */
+export interface ILocations {
+    port: number;
+    publicUrl: string | undefined;
+    dataDir: string;
+    databaseUrl: string | undefined;
+    extraCaFile: string | undefined;
+    masterKeyFile: string;
+    operatorKeyFile: string;
+}
+
+function locationsIn(env: z.output<typeof locatingSchema>): ILocations {
     const dataDir = resolve(env.LEEWARD_DATA_DIR);
+    return {
+        port: env.PORT,
+        publicUrl: env.LEEWARD_PUBLIC_URL,
+        dataDir,
+        databaseUrl: env.DATABASE_URL,
+        extraCaFile: env.LEEWARD_EXTRA_CA_FILE,
+        masterKeyFile: env.LEEWARD_MASTER_KEY_FILE ?? join(dataDir, 'master.key'),
+        operatorKeyFile: env.LEEWARD_OPERATOR_KEY_FILE ?? join(dataDir, 'operator.key'),
+    };
+}
+
+const settingsSchema = environmentSchema.transform((env) => {
     const { LEEWARD_TLS_CERT_FILE: certFile, LEEWARD_TLS_KEY_FILE: keyFile } = env;
     const { LEEWARD_SMS_URL: smsUrl, LEEWARD_SMS_KEY: smsKey } = env;
     const { LEEWARD_GATEWAY_URL: gatewayUrl, LEEWARD_GATEWAY_KEY: gatewayKey } = env;
     return {
-        port: env.PORT,
+        ...locationsIn(env),
         host: env.LEEWARD_HOST,
-        publicUrl: env.LEEWARD_PUBLIC_URL,
-        dataDir,
-        databaseUrl: env.DATABASE_URL,
         certificate: certFile && keyFile ? { certFile, keyFile } : undefined,
-        extraCaFile: env.LEEWARD_EXTRA_CA_FILE,
         smtpUrl: env.LEEWARD_SMTP_URL,
         mailFrom: env.LEEWARD_MAIL_FROM,
         trustedProxies: env.LEEWARD_TRUSTED_PROXIES,
@@ -107,23 +136,38 @@ const settingsSchema = environmentSchema.transform((env) => {
         sms: smsUrl && smsKey ? { url: smsUrl, key: smsKey } : undefined,
         gateway: gatewayUrl && gatewayKey ? { url: gatewayUrl, key: gatewayKey } : undefined,
         escalationMinutes: env.LEEWARD_ESCALATION_MINUTES,
-        masterKeyFile: env.LEEWARD_MASTER_KEY_FILE ?? join(dataDir, 'master.key'),
-        operatorKeyFile: env.LEEWARD_OPERATOR_KEY_FILE ?? join(dataDir, 'operator.key'),
         logLevel: env.LEEWARD_LOG_LEVEL,
     };
 });
 
 export type TSettings = z.output<typeof settingsSchema>;
 
-/** Checks every setting, and names all that are missing or wrong in one message. It never quotes a value. */
-export function readSettings(environment: NodeJS.ProcessEnv): TSettings {
-    const given = Object.fromEntries(
+function givenIn(environment: NodeJS.ProcessEnv): Record<string, string> {
+    return Object.fromEntries(
         Object.entries(environment).flatMap(([name, value]) => (value?.trim() ? [[name, value.trim()]] : [])),
     );
+}
+
+const faultOf = ({ path, message }: z.core.$ZodIssue): string => `${path.join('.')} ${message}`;
+
+function badSettings(faults: string[]): SetupError {
+    return new SetupError(['Leeward cannot start with these settings:', ...new Set(faults)].join('\n  - '));
+}
+
+/** For the commands that need no mail server or certificate. */
+export function readLocations(environment: NodeJS.ProcessEnv): ILocations {
+    const result = locatingSchema.safeParse(givenIn(environment));
+    if (result.success) return locationsIn(result.data);
+    throw badSettings(result.error.issues.map(faultOf));
+}
+
+/** Checks every setting, and names all that are missing or wrong in one message. It never quotes a value. */
+export function readSettings(environment: NodeJS.ProcessEnv): TSettings {
+    const given = givenIn(environment);
     const result = settingsSchema.safeParse(given);
     const issues = result.error?.issues ?? [];
     const faults = [
-        ...issues.map(({ path, message }) => `${path.join('.')} ${message}`),
+        ...issues.map(faultOf),
         ...SETTING_NAMES.filter(
             (name) => CLEAR_TEXT_ADDRESS.test(given[name] ?? '') && !issues.some(({ path }) => path[0] === name),
         ).map((name) => `${name} must not hold an http:// or ws:// address`),
@@ -135,5 +179,5 @@ export function readSettings(environment: NodeJS.ProcessEnv): TSettings {
         }),
     ];
     if (result.success && faults.length === 0) return result.data;
-    throw new SetupError(['Leeward cannot start with these settings:', ...new Set(faults)].join('\n  - '));
+    throw badSettings(faults);
 }

@@ -12,6 +12,7 @@ export const refusals: TTranslations<keyof typeof systemRefusals> = {
         idempotency_key_reused: 'That Idempotency-Key was already used for a different request.',
         too_many_requests: 'That was a lot in a short time. Try again {{waitMinutes, relativetime(minute)}}.',
         internal_error: 'Something went wrong on our side. Please try again.',
+        not_ready: 'The server can’t reach its database.',
     },
     es: {
         invalid_request: 'Algo no está bien en esa solicitud. {{faults}}',
@@ -23,5 +24,6 @@ export const refusals: TTranslations<keyof typeof systemRefusals> = {
         idempotency_key_reused: 'Esa Idempotency-Key ya se usó para otra solicitud.',
         too_many_requests: 'Fueron muchos intentos en poco tiempo. Inténtelo {{waitMinutes, relativetime(minute)}}.',
         internal_error: 'Algo falló de nuestro lado. Inténtelo de nuevo.',
+        not_ready: 'El servidor no puede acceder a su base de datos.',
     },
 };

@@ -1,5 +1,5 @@
 import { SECOND } from '@leeward/core/time/units';
-import { drizzle } from 'drizzle-orm/node-postgres';
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { Client, escapeIdentifier, Pool, type PoolClient, type PoolConfig } from 'pg';
 import { type Logger } from 'pino';
@@ -8,7 +8,7 @@ import { SetupError } from '@/platform/setupError';
 import { explainFailure } from '@/platform/tls/explainFailure';
 
 import { connectionTo } from './connection';
-import { DRIZZLE_OPTIONS, type IDatabase, type INotificationListener, type TDb } from './database';
+import { DRIZZLE_OPTIONS, type IDatabase, type INotificationListener, SERVING_LOCK, type TDb } from './database';
 
 /** Listens on a connection of its own, and opens another whenever that one ends. Returns what stops it. */
 async function keepListening(
@@ -28,6 +28,7 @@ async function keepListening(
         client.on('error', report).once('end', reconnectSoon);
         client.on('notification', ({ payload = '' }) => listener.onPayload(payload));
         await client.connect();
+        await client.query('select pg_advisory_lock_shared($1)', [SERVING_LOCK]);
         await client.query(`listen ${escapeIdentifier(channel)}`);
     };
 
@@ -62,6 +63,12 @@ export function openPostgres(config: PoolConfig, log: Logger): IDatabase {
     const instances = new WeakMap<PoolClient, TDb>();
     const listeners: (() => Promise<void>)[] = [];
 
+    async function withConnection<TResult>(work: (connection: NodePgDatabase) => Promise<TResult>): Promise<TResult> {
+        const client = await pool.connect();
+        // Closing the connection frees its locks and cursors.
+        return work(drizzle({ client, ...DRIZZLE_OPTIONS })).finally(() => client.release(true));
+    }
+
     return {
         db: drizzle({ client: pool, ...DRIZZLE_OPTIONS }),
         async transaction(work) {
@@ -74,16 +81,12 @@ export function openPostgres(config: PoolConfig, log: Logger): IDatabase {
         async listen(channel, listener) {
             listeners.push(await keepListening(config, channel, listener, report));
         },
-        async migrate(migrationsFolder) {
-            const client = await pool.connect();
-            try {
-                await client.query("select pg_advisory_lock(hashtext('leeward migrations'))");
-                await migrate(drizzle({ client }), { migrationsFolder });
-            } finally {
-                // Closing the connection frees the lock.
-                client.release(true);
-            }
-        },
+        withConnection,
+        migrate: (migrationsFolder) =>
+            withConnection(async (connection) => {
+                await connection.execute("select pg_advisory_lock(hashtext('leeward migrations'))");
+                await migrate(connection, { migrationsFolder });
+            }),
         async close() {
             await Promise.all([pool.end(), ...listeners.map((stop) => stop())]);
         },

@@ -21,6 +21,11 @@ export function instantPlaceholder(name: string): SQL {
     return sql`${sql.param<unknown, string>(sql.placeholder(name), { mapToDriverValue: (value) => toIso(value as number) })}`;
 }
 
+/** For what the query builder cannot say. Both drivers answer with `rows`, which Drizzle's shared type leaves unknown. */
+export async function selectRows<TRow>(db: TDb, query: SQL): Promise<TRow[]> {
+    return ((await db.execute(query)) as { rows: TRow[] }).rows;
+}
+
 /** The row of a query that cannot come back empty. */
 export function only<TRow>([row]: TRow[]): TRow {
     if (row === undefined) throw new Error('The query returned no row.');

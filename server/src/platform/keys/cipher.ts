@@ -6,6 +6,9 @@ const ALGORITHM = 'aes-256-gcm';
 const NONCE_BYTES = 12;
 const TAG_BYTES = 16;
 
+/** How much longer sealing makes a value. */
+export const SEAL_BYTES = NONCE_BYTES + TAG_BYTES;
+
 /** `label` names where a value belongs, usually by its row's id. Copied anywhere else, it does not open. */
 export interface ICipher {
     seal: (plain: Uint8Array, label: string) => Buffer;

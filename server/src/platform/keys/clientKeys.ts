@@ -3,10 +3,13 @@ import { randomBytes } from 'node:crypto';
 import { eq, sql } from 'drizzle-orm';
 
 import { type IContext } from '@/platform/context';
+import { type TDb } from '@/platform/database/database';
 import { prepared } from '@/platform/database/queries';
 import { Refusal } from '@/platform/refusal';
+import { type ITransaction } from '@/platform/transaction';
 
 import { createCipher, type ICipher, KEY_BYTES } from './cipher';
+import { holdMasterKey } from './keyring';
 import { clientKeys } from './tables';
 
 /** `personal` seals what deletion erases. `record` seals the clinical record, which is kept until its purge. */
@@ -21,9 +24,10 @@ const keysOf = prepared('client_keys', (db) =>
 
 const labelOf = (clientId: string, which: TClientKey): string => `${which} key of ${clientId}`;
 
-export async function createClientKeys({ db, keyring }: IContext, clientId: string): Promise<void> {
-    const create = (which: TClientKey): Buffer => keyring.master.seal(randomBytes(KEY_BYTES), labelOf(clientId, which));
-    await db.insert(clientKeys).values({ clientId, personal: create('personal'), record: create('record') });
+export async function createClientKeys(tx: ITransaction, clientId: string): Promise<void> {
+    const master = await holdMasterKey(tx);
+    const create = (which: TClientKey): Buffer => master.seal(randomBytes(KEY_BYTES), labelOf(clientId, which));
+    await tx.db.insert(clientKeys).values({ clientId, personal: create('personal'), record: create('record') });
 }
 
 /** The one way to encrypt or read what a client wrote, or what was written about them. */
@@ -32,4 +36,17 @@ export async function clientCipher({ db, keyring }: IContext, clientId: string, 
     const wrapped = keys?.[which];
     if (!wrapped) throw new Refusal('not_found');
     return createCipher(keyring.master.open(wrapped, labelOf(clientId, which)));
+}
+
+/** A key that was destroyed stays destroyed. */
+export async function rewrapClientKeys(db: TDb, rewrap: (wrapped: Uint8Array, label: string) => Buffer): Promise<void> {
+    for (const { clientId, personal, record } of await db.select().from(clientKeys).for('update')) {
+        await db
+            .update(clientKeys)
+            .set({
+                personal: personal && rewrap(personal, labelOf(clientId, 'personal')),
+                record: record && rewrap(record, labelOf(clientId, 'record')),
+            })
+            .where(eq(clientKeys.clientId, clientId));
+    }
 }

@@ -3,12 +3,12 @@ import { existsSync } from 'node:fs';
 
 import { eq, sql } from 'drizzle-orm';
 
-import { type IDatabase } from '@/platform/database/database';
+import { type IDatabase, type TDb } from '@/platform/database/database';
 import { type TSettings } from '@/platform/settings';
 import { SetupError } from '@/platform/setupError';
 
 import { createCipher, type ICipher, KEY_BYTES } from './cipher';
-import { readOrCreateKeyFile } from './keyFile';
+import { nextKeyFileOf, readOrCreateKeyFile } from './keyFile';
 import { serverKeys } from './tables';
 
 export interface IKeyring {
@@ -22,12 +22,34 @@ export interface IKeyring {
 
 const DIGEST_KEY = 'digest';
 
-function unwrapDigestKey(master: ICipher, wrapped: Uint8Array, masterKeyFile: string): Buffer {
+export function opensServerKey(master: ICipher, { name, wrapped }: typeof serverKeys.$inferSelect): boolean {
     try {
-        return master.open(wrapped, DIGEST_KEY);
+        master.open(wrapped, name);
+        return true;
     } catch {
-        throw new SetupError(`The master key in ${masterKeyFile} is not the one that encrypts this database.`);
+        return false;
     }
+}
+
+export function wrongMasterKey(masterKeyFile: string): SetupError {
+    return new SetupError(`The master key in ${masterKeyFile} is not the one that encrypts this database.`);
+}
+
+function unwrapDigestKey(master: ICipher, wrapped: Uint8Array, masterKeyFile: string): Buffer {
+    if (opensServerKey(master, { name: DIGEST_KEY, wrapped })) return master.open(wrapped, DIGEST_KEY);
+    throw existsSync(nextKeyFileOf(masterKeyFile))
+        ? new SetupError('A change of the master key was cut short. To finish it, run: leeward rotate-key')
+        : wrongMasterKey(masterKeyFile);
+}
+
+/**
+ * The master key, for wrapping a new key. No rotation starts until this transaction ends, and a server that missed
+ * one while it was cut off from the database wraps nothing with the former key.
+ */
+export async function holdMasterKey({ db, keyring }: { db: TDb; keyring: IKeyring }): Promise<ICipher> {
+    await db.execute(sql`lock table ${serverKeys} in row share mode`);
+    if ((await db.select().from(serverKeys)).every((key) => opensServerKey(keyring.master, key))) return keyring.master;
+    throw new Error('The master key has been changed since this server started.');
 }
 
 /** Makes a master key only for a database that never had one. */
