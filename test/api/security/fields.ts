@@ -9,7 +9,12 @@ export interface IField {
 }
 
 function walk(schema: TSchema, path: string[]): IField[] {
-    const children = Object.entries({ ...schema.properties, ...(schema.items && { 0: schema.items }) });
+    const recordKeys = (schema.propertyNames as TSchema | undefined)?.enum ?? [];
+    const children = Object.entries({
+        ...Object.fromEntries(recordKeys.map((key) => [String(key), schema.additionalProperties])),
+        ...schema.properties,
+        ...(schema.items && { 0: schema.items }),
+    });
     const choices = schema.anyOf ?? schema.oneOf ?? schema.allOf ?? [];
     return [
         { path, schema },

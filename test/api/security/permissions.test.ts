@@ -15,9 +15,9 @@ const { db } = clinic.context;
 const ROLES = { owner: 'client', otherClient: 'client', provider: 'provider', otherProvider: 'provider' };
 const STRANGERS = ['otherClient', 'otherProvider'];
 
-function refusalFor(actor, { roles }) {
+function refusalFor(actor, { route: { roles }, strangersGet = 404 }) {
     if (actor === 'nobody') return 401;
-    return roles.includes(ROLES[actor] ?? actor) ? 404 : 403;
+    return roles.includes(ROLES[actor] ?? actor) ? strangersGet : 403;
 }
 
 async function withAudit(call) {
@@ -36,15 +36,18 @@ test('every route has one case in test/api/security/cases', () => {
     expect(allCases.map(({ name }) => name).sort()).toEqual(Object.keys(routes).sort());
 });
 
-test.for(allCases)('$name refuses everyone but $allowed', async (routeCase) => {
-    const { route, allowed } = routeCase;
-    const { cast, request } = await setStage(clinic, routeCase);
+test.for(allCases.filter(({ allowed }) => allowed !== EVERYONE))(
+    '$name refuses everyone but $allowed',
+    async (routeCase) => {
+        const { route, allowed } = routeCase;
+        const { cast, request } = await setStage(clinic, routeCase);
 
-    for (const actor of EVERYONE.filter((each) => !allowed.includes(each))) {
-        const { status, text } = await attempt(await cast(actor), route, request);
-        expect.soft(status, `${actor}: ${text}`).toBe(refusalFor(actor, route));
-    }
-});
+        for (const actor of EVERYONE.filter((each) => !allowed.includes(each))) {
+            const { status, text } = await attempt(await cast(actor), route, request);
+            expect.soft(status, `${actor}: ${text}`).toBe(refusalFor(actor, routeCase));
+        }
+    },
+);
 
 test.for(allCases)('$name serves $allowed, on the record', async (routeCase) => {
     const { name, route, allowed, concernsNoClient } = routeCase;

@@ -29,8 +29,10 @@ export interface ISampleRequest {
 export interface IRouteCase {
     /** Who succeeds. The rest must get 401, 403 or 404, and no stranger's reply may show anything of the owner's. */
     allowed: readonly [TActor, ...TActor[]];
-    /** Prepares a request that succeeds, with `MARKER` in every free-text field. */
+    /** Prepares a request that succeeds. For a read, it first stores a record that holds `MARKER`. */
     arrange?: (scene: IScene) => ISampleRequest | Promise<ISampleRequest>;
+    /** In place of 404, where the request names no record and is refused for another reason. */
+    strangersGet?: 400 | 409;
     /** For an audited route that touches no client's record. */
     concernsNoClient?: true;
     /** Free-text fields that are not confidential, such as a provider's biography, by dotted path. */
