@@ -14,6 +14,7 @@ export interface IStackParams {
     Intake: undefined;
     PersonalDetails: undefined;
     EmergencyContact: undefined;
+    AgreedTexts: undefined;
     PaymentChoice: undefined;
     Appointment: { id: string };
     ProposeTime: { id: string };

@@ -13,11 +13,12 @@ export function useIntake(): UseQueryResult<TOwnIntake> {
     return useQuery({ queryKey: INTAKE_KEY, queryFn: ({ signal }) => fetchIntake({ signal }) });
 }
 
-export function useConsent(): UseQueryResult<TConsent> {
+/** The present texts, unless a version is named. */
+export function useConsent(version?: number): UseQueryResult<TConsent> {
     const { language } = useUser();
     return useQuery({
-        queryKey: ['clinic', 'consent', language],
-        queryFn: ({ signal }) => fetchConsent({ language }, { signal }),
+        queryKey: ['clinic', 'consent', language, version],
+        queryFn: ({ signal }) => fetchConsent({ language, version }, { signal }),
     });
 }
 

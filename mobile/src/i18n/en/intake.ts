@@ -101,6 +101,7 @@ export const intake = {
         purpose: 'How care by video works, and how your information is looked after.',
         read: 'Read',
         changed: 'The clinic has just updated these texts. Please read them again.',
+        agreedOn: 'You agreed to these texts on {{date}}.',
         recorded: 'We record which version you agreed to, and when.',
         telehealth: { name: 'Telehealth consent', agree: 'I agree to receive care by telehealth' },
         privacy: { name: 'Privacy notice', agree: 'I have read the privacy notice' },

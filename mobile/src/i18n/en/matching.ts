@@ -7,6 +7,7 @@ export const matching = {
     now: 'Now',
     book: 'Book your first session',
     bookDetail: 'Pick a time that suits you',
+    whySave: "So you know it's us when we call.",
     meet: 'Meet your provider',
     licensedHere: 'Licensed in your state',
     later: 'Look around first',

@@ -105,6 +105,7 @@ export const intake: TTranslation<typeof english> = {
         purpose: 'Cómo funciona la atención por video y cómo se cuida su información.',
         read: 'Leer',
         changed: 'La clínica acaba de actualizar estos textos. Léalos de nuevo, por favor.',
+        agreedOn: 'Usted aceptó estos textos el {{date}}.',
         recorded: 'Registramos qué versión aceptó y cuándo.',
         telehealth: { name: 'Consentimiento de telesalud', agree: 'Acepto recibir atención por telesalud' },
         privacy: { name: 'Aviso de privacidad', agree: 'He leído el aviso de privacidad' },

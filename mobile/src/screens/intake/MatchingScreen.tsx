@@ -5,10 +5,11 @@ import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { SaveNumberButton } from '@/components/account/SaveNumberButton';
 import { AppScreen } from '@/components/app';
 import { useSessionWords } from '@/components/appointments';
 import { MatchingScene } from '@/components/shell';
-import { Chip, IconTile, ListRow, RowGroup, Text } from '@/components/ui';
+import { Chip, Hint, IconTile, ListRow, RowGroup, Text } from '@/components/ui';
 import { useIntake } from '@/hooks/intake/useIntake';
 import { useIntakeDraft } from '@/hooks/intake/useIntakeDraft';
 import { useStateName } from '@/hooks/intake/useStateName';
@@ -28,8 +29,15 @@ export function MatchingScreen(): ReactElement {
     const { changeDraft } = useIntakeDraft();
     useEffect(() => changeDraft(() => ({ isAwaitingProvider: true })), [changeDraft]);
 
+    const footer = (
+        <>
+            <SaveNumberButton />
+            <Hint isCentered>{t('matching.whySave')}</Hint>
+        </>
+    );
+
     return (
-        <AppScreen className="gap-5 pt-5">
+        <AppScreen footer={footer} className="gap-5 pt-5">
             <View className="items-center gap-2">
                 <MatchingScene />
                 <Text variant="title" className="mt-3 text-center">
