@@ -8,7 +8,7 @@ export interface INewProposal {
     proposedStartAt: string;
 }
 
-export interface IProposalAnswer {
+export interface IAnswerRequest {
     id: string;
     answer: 'accept' | 'decline';
     clientNote: string;
@@ -34,6 +34,6 @@ export function withdrawProposal(id: string, options: ICallOptions): Promise<TAp
     return callApi('withdrawProposal', { params: { id } }, options);
 }
 
-export function answerProposal({ id, answer, ...body }: IProposalAnswer, options: ICallOptions): Promise<TAppointment> {
+export function answerProposal({ id, answer, ...body }: IAnswerRequest, options: ICallOptions): Promise<TAppointment> {
     return callApi(`${answer}Proposal`, { params: { id }, body }, options);
 }

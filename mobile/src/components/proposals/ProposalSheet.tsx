@@ -15,6 +15,7 @@ import { toast } from '@/stores/toastStore';
 
 import { ClosedProposal } from './ClosedProposal';
 import { ExpiryNote } from './ExpiryNote';
+import { ShortNoticeNote } from './ShortNoticeNote';
 import { FailureNote } from '@/components/feedback';
 
 export interface IOffer extends TProposal {
@@ -84,6 +85,7 @@ export function ProposalSheet({ appointment, offer, isPending, isOpen, onClose }
                         editable={!answering.isPending}
                     />
                     <ExpiryNote expiresAt={offer.expiresAt}>{t('proposals.ifDeclined')}</ExpiryNote>
+                    <ShortNoticeNote appointment={appointment} proposedStartAt={offer.proposedStartAt} />
                     <FailureNote error={answering.error} />
                     <View className="flex-row flex-wrap gap-3">
                         <Button

@@ -11,7 +11,7 @@ import {
     fetchProposalAnswers,
     fetchProposalTimes,
     type INewProposal,
-    type IProposalAnswer,
+    type IAnswerRequest,
     proposeTime,
     withdrawProposal,
 } from '@/services/proposalService';
@@ -48,6 +48,6 @@ export function useWithdrawProposal(): IApiMutation<string, TAppointment> {
     return useApiMutation({ mutationFn: withdrawProposal, invalidates, onSuccess: useKeepAppointment() });
 }
 
-export function useAnswerProposal(): IApiMutation<IProposalAnswer, TAppointment> {
+export function useAnswerProposal(): IApiMutation<IAnswerRequest, TAppointment> {
     return useApiMutation({ mutationFn: answerProposal, invalidates, onSuccess: useKeepAppointment() });
 }

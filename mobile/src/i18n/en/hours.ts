@@ -18,7 +18,7 @@ export const hours = {
     copy: 'Copy to other days',
     copyHint: 'This replaces the hours of the days you pick.',
     saved: 'Hours saved',
-    notSaved: "This change wasn't saved",
+    notSaved: "Saving didn't finish",
     dates: {
         section: 'Days off and other hours',
         add: 'Add days off or other hours',

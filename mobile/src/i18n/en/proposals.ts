@@ -5,6 +5,8 @@ export const proposals = {
     noteTo: 'Note to {{name}}',
     expires: 'Expires {{when}}',
     ifDeclined: "If you decline or don't answer, your current time stays. No extra charge either way.",
+    shortNotice:
+        "The new time is under {{hours}} hours away. If you accept and then cancel, your {{amount}} {{price}} isn't refunded.",
     accept: 'Accept',
     decline: 'Decline',
     acceptDone: 'Moved to {{when}}',

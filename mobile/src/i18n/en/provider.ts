@@ -25,7 +25,6 @@ export const provider = {
         refunded: "You didn't join either, so the {{amount}} charge is refunded.",
         back: 'Not now',
     },
-    payments: 'Payments',
     refund: {
         action: 'Refund {{amount}}',
         title: 'Refund {{amount}} to {{name}}?',

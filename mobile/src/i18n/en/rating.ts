@@ -19,10 +19,12 @@ export const rating = {
     commentPlaceholder: 'What helped? What could be better?',
     whoSees: '{{name}} will see this with your name, though maybe not right away. You can send it once.',
     send: 'Send rating',
-    leaveTitle: 'Leave without sending?',
-    leaveBody: "Your comment won't be kept.",
-    stay: 'Keep writing',
-    leave: 'Leave',
+    leaving: {
+        title: 'Leave without sending?',
+        body: "Your comment won't be kept.",
+        stay: 'Keep writing',
+        leave: 'Leave',
+    },
     closed: {
         already_rated: {
             title: 'Thank you',

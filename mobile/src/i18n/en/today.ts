@@ -15,7 +15,7 @@ export const today = {
     agenda: "Today's agenda",
     restOfAgenda: 'Also on your agenda',
     emptyTitle: 'No sessions today',
-    emptyBody: 'New bookings show up here as they come in.',
+    emptyBody: 'New bookings will show up here.',
     noHours: 'Set your hours',
     noHoursBody: "Clients can't book until you do",
 };

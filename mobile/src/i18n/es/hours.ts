@@ -21,7 +21,7 @@ export const hours: TTranslation<typeof english> = {
     copy: 'Copiar a otros días',
     copyHint: 'Esto reemplaza el horario de los días que elija.',
     saved: 'Horario guardado',
-    notSaved: 'Este cambio no se guardó',
+    notSaved: 'No se terminó de guardar',
     dates: {
         section: 'Días libres y otros horarios',
         add: 'Agregar días libres u otro horario',

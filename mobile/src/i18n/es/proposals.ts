@@ -8,6 +8,8 @@ export const proposals: TTranslation<typeof english> = {
     noteTo: 'Nota para {{name}}',
     expires: 'Vence el {{when}}',
     ifDeclined: 'Si la rechaza o no responde, conserva su hora actual. No hay cargo adicional en ningún caso.',
+    shortNotice:
+        'Faltan menos de {{hours}} horas para la nueva hora. Si acepta y luego cancela, no se reembolsa su {{price}} de {{amount}}.',
     accept: 'Aceptar',
     decline: 'Rechazar',
     acceptDone: 'Se pasó al {{when}}',

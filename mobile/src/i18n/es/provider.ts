@@ -28,7 +28,6 @@ export const provider: TTranslation<typeof english> = {
         refunded: 'Usted tampoco entró, así que se reembolsa el cargo de {{amount}}.',
         back: 'Ahora no',
     },
-    payments: 'Pagos',
     refund: {
         action: 'Reembolsar {{amount}}',
         title: '¿Reembolsar {{amount}} a {{name}}?',

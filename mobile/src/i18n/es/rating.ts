@@ -22,10 +22,12 @@ export const rating: TTranslation<typeof english> = {
     commentPlaceholder: '¿Qué le ayudó? ¿Qué podría mejorar?',
     whoSees: '{{name}} verá esto con su nombre, aunque quizá no de inmediato. Solo puede enviarlo una vez.',
     send: 'Enviar calificación',
-    leaveTitle: '¿Salir sin enviar?',
-    leaveBody: 'Su comentario no se guardará.',
-    stay: 'Seguir escribiendo',
-    leave: 'Salir',
+    leaving: {
+        title: '¿Salir sin enviar?',
+        body: 'Su comentario no se guardará.',
+        stay: 'Seguir escribiendo',
+        leave: 'Salir',
+    },
     closed: {
         already_rated: {
             title: 'Gracias',

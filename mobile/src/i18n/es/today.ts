@@ -18,7 +18,7 @@ export const today: TTranslation<typeof english> = {
     agenda: 'Agenda de hoy',
     restOfAgenda: 'También en su agenda',
     emptyTitle: 'Hoy no tiene sesiones',
-    emptyBody: 'Las nuevas reservas aparecen aquí en cuanto llegan.',
+    emptyBody: 'Las nuevas reservas aparecerán aquí.',
     noHours: 'Defina su horario',
     noHoursBody: 'Hasta entonces nadie puede reservar',
 };

@@ -14,8 +14,6 @@ import { useIsOffline } from '@/hooks/useIsOffline';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { CancelSessionsSheet } from '@/screens/provider/CancelSessionsSheet';
 
-import { useDraft } from './useDraft';
-
 interface ISessionChoiceProps {
     appointment: TAppointment;
     isChecked: boolean;
@@ -46,9 +44,11 @@ export function OutsideHoursScreen(): ReactElement {
     const isOffline = useIsOffline();
     const query = useHours();
     const [checkedIds, setCheckedIds] = useState<string[]>([]);
-    const cancelling = useDraft<TAppointment[]>([]);
+    const [isCancelling, setIsCancelling] = useState(false);
     const outside = query.data?.outside ?? [];
     const checked = outside.filter(({ id }) => checkedIds.includes(id));
+    // The sheet follows the live list, so a session that its client has just moved is not cancelled with the rest.
+    if (isCancelling && checked.length === 0) setIsCancelling(false);
 
     const footer =
         checked.length > 0 ? (
@@ -56,7 +56,7 @@ export function OutsideHoursScreen(): ReactElement {
                 variant="danger-soft"
                 label={t('provider.cancel.confirm', { count: checked.length })}
                 isDisabled={isOffline}
-                onPress={() => cancelling.open(checked)}
+                onPress={() => setIsCancelling(true)}
             />
         ) : (
             <Button variant="soft" label={t('common.done')} onPress={() => navigation.goBack()} />
@@ -108,11 +108,7 @@ export function OutsideHoursScreen(): ReactElement {
                     </>
                 )}
             </QueryView>
-            <CancelSessionsSheet
-                appointments={cancelling.value}
-                isOpen={cancelling.isOpen}
-                onClose={cancelling.close}
-            />
+            <CancelSessionsSheet appointments={checked} isOpen={isCancelling} onClose={() => setIsCancelling(false)} />
         </AppScreen>
     );
 }

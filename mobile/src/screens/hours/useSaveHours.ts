@@ -18,8 +18,8 @@ export function useSaveHours(): ISaveHours {
     const navigation = useAppNavigation();
     const { mutate, isPending, error, reset } = useEditHours(({ before, after }) => {
         const known = new Set(before.outside.map(({ id }) => id));
-        toast.success(t('hours.saved'));
         if (after.outside.some(({ id }) => !known.has(id))) navigation.navigate('OutsideHours');
+        else toast.success(t('hours.saved'));
     });
 
     return {

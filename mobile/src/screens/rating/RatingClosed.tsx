@@ -8,6 +8,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSessionWords } from '@/components/appointments';
+import { RepeatOffer } from '@/components/booking';
 import { EmptyState } from '@/components/feedback';
 import { Button, useAnnouncement } from '@/components/ui';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
@@ -31,6 +32,7 @@ export function RatingClosed({ appointment, now }: { appointment: TAppointment; 
                 title={title}
                 body={t(`rating.closed.${reason}.body`, { name, days: RATING_WINDOW / DAY })}
             />
+            {appointment.isRated && <RepeatOffer appointment={appointment} />}
             <Button variant="soft" label={t('common.done')} onPress={() => navigation.goBack()} />
         </>
     );

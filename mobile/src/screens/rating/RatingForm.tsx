@@ -5,6 +5,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { LeaveGuard } from '@/components/app';
 import { useSessionWords } from '@/components/appointments';
 import { DictationField } from '@/components/dictation';
 import { Avatar, Button, Card, Hint, Text } from '@/components/ui';
@@ -13,8 +14,6 @@ import { useRateSession } from '@/hooks/appointments/useOutcomes';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { FailureNote } from '@/components/feedback';
-
-import { UnsentCommentGuard } from './UnsentCommentGuard';
 
 export function RatingForm({ appointment }: { appointment: TAppointment }): ReactElement {
     const { t } = useTranslation();
@@ -57,7 +56,7 @@ export function RatingForm({ appointment }: { appointment: TAppointment }): Reac
                 onPress={() => rating.mutate({ appointmentId: appointment.id, stars, comment })}
                 className="mt-auto"
             />
-            <UnsentCommentGuard isActive={comment.trim() !== ''} />
+            <LeaveGuard words={t('rating.leaving', { returnObjects: true })} isActive={comment.trim() !== ''} />
         </>
     );
 }
