@@ -10,4 +10,5 @@ export const SAMPLE_DATA_DIR = resolve(process.env.LEEWARD_DATA_DIR ?? join(ROOT
 export const checkoutAssets: IAssets = {
     migrations: join(ROOT, 'server/migrations'),
     webApp: join(ROOT, 'mobile/dist'),
+    room: join(CACHE_DIR, 'room'),
 };

@@ -22,7 +22,13 @@ export function createMetroProxy(port: string): IMetroProxy {
     });
     return {
         middleware: (request, response, next) => void proxy(request, response, next),
-        carrySockets: (listener) =>
-            listener.on('upgrade', (request, socket, head) => proxy.upgrade(request, socket as Socket, head)),
+        carrySockets(listener) {
+            // The server refuses a socket that is not its own, so it must never be offered Metro's.
+            const [serve] = listener.listeners('upgrade') as (typeof proxy.upgrade)[];
+            listener.removeAllListeners('upgrade').on('upgrade', (request, socket, head) => {
+                const isMetros = METRO_PATHS.test(new URL(request.url ?? '/', target).pathname);
+                (isMetros ? proxy.upgrade : serve)?.(request, socket as Socket, head);
+            });
+        },
     };
 }

@@ -17,6 +17,7 @@ import { createHeldClock } from './heldClock';
 import { findLanAddress, phoneAdvice } from './lan';
 import { createMetroProxy } from './metro';
 import { startPeers } from './peers';
+import { buildRoom } from '../scripts/room';
 import { buildWebApp } from '../scripts/webApp';
 import { PEOPLE } from './sample/people';
 import { topUpSampleClinic } from './sample/topUp';
@@ -44,6 +45,7 @@ async function start(): Promise<void> {
     const lanAddress = flags.lan ? findLanAddress() : undefined;
     const metro = flags.metro ? createMetroProxy(flags.metro) : undefined;
     if (!metro) await buildWebApp();
+    await buildRoom(checkoutAssets.room);
 
     console.log('Starting the server and the sample clinic…');
     let isReady = false;

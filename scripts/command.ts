@@ -3,6 +3,7 @@ import { join, resolve } from 'node:path';
 
 import { build } from 'esbuild';
 
+import { buildRoom } from './room';
 import manifest from '../package.json' with { type: 'json' };
 
 const ROOT = resolve(import.meta.dirname, '..');
@@ -20,4 +21,5 @@ export async function buildCommand(outdir: string): Promise<void> {
         external: Object.keys(manifest.dependencies),
     });
     cpSync(join(ROOT, 'server/migrations'), join(outdir, 'migrations'), { recursive: true });
+    await buildRoom(join(outdir, 'room'));
 }

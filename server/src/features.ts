@@ -14,6 +14,7 @@ import { safety } from '@/safety/routes';
 import { scheduling } from '@/scheduling/routes';
 import { system } from '@/system/routes';
 import { uploads } from '@/uploads/routes';
+import { video } from '@/video/routes';
 
 export const features: IFeature[] = [
     system,
@@ -29,6 +30,7 @@ export const features: IFeature[] = [
     charts,
     scheduling,
     payments,
+    video,
     operator,
     backup,
 ];

@@ -37,12 +37,16 @@ const newUser = z.object({
 const newAppointment = z.object({ clientId: id, type: appointmentType, startAt: instant });
 const faults = z.object({ api: faultSchema.optional(), gateway: faultSchema.optional() });
 
-export function controlRoutes(
-    server: IRunningServer,
-    world: IWorld,
-    clock: IHeldClock,
-    apiFaults: IFaultSwitch,
-): Router {
+interface IControlled {
+    server: IRunningServer;
+    world: IWorld;
+    clock: IHeldClock;
+    apiFaults: IFaultSwitch;
+    /** Starts a new server on the same port and database, with these settings added. It cuts its own call too. */
+    restart: (environment: NodeJS.ProcessEnv) => Promise<void>;
+}
+
+export function controlRoutes({ server, world, clock, apiFaults, restart }: IControlled): Router {
     const { context } = server;
     return Router()
         .use(json({ type: () => true }))
@@ -82,6 +86,7 @@ export function controlRoutes(
             '/gateway',
             control(z.object({ clientId: id }), ({ clientId }) => world.gateway.totalsFor(clientId)),
         )
+        .post('/restart', control(z.record(z.string(), z.string()), restart))
         .put(
             '/faults',
             control(faults, ({ api, gateway }) => {

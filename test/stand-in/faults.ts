@@ -1,3 +1,6 @@
+import { type IncomingMessage } from 'node:http';
+import { type Duplex } from 'node:stream';
+
 import { type RequestHandler, type Response } from 'express';
 import { z } from 'zod';
 
@@ -12,6 +15,8 @@ type TFault = z.output<typeof faultSchema>;
 
 export interface IFaultSwitch {
     middleware: RequestHandler;
+    /** Goes first among a server's listeners for `upgrade`. A fault of any mode cuts a WebSocket. */
+    onUpgrade: (request: IncomingMessage, socket: Duplex) => void;
     set: (fault: TFault | undefined) => void;
 }
 
@@ -33,18 +38,28 @@ const EFFECTS: Record<TFault['mode'], (response: Response, next: () => void, fau
 /** Delays, drops or refuses the calls whose path starts with the fault's. */
 export function createFaultSwitch(): IFaultSwitch {
     const streams = new Set<Response>();
+    const sockets = new Map<Duplex, string>();
     let fault: TFault | undefined;
     let remaining = 0;
+    const isAimedAt = (path: string): boolean => fault !== undefined && path.startsWith(fault.path ?? '/');
 
     return {
         set(next) {
             fault = next;
             remaining = next?.times ?? Infinity;
             if (next && next.path === undefined) for (const stream of streams) stream.destroy();
+            for (const [socket, path] of sockets) if (isAimedAt(path)) socket.destroy();
+        },
+        onUpgrade({ url = '' }, socket) {
+            sockets.set(
+                socket.once('close', () => sockets.delete(socket)),
+                url,
+            );
+            if (isAimedAt(url) && remaining-- > 0) socket.destroy();
         },
         middleware(request, response, next) {
             if (request.path === '/events') streams.add(response.once('close', () => streams.delete(response)));
-            const isSpared = /^\/(app(\/|$)|$)/.test(request.path) || !request.path.startsWith(fault?.path ?? '/');
+            const isSpared = /^\/(app(\/|$)|$)/.test(request.path) || !isAimedAt(request.path);
             if (!fault || isSpared || remaining-- <= 0) next();
             else EFFECTS[fault.mode](response, next, fault);
         },

@@ -13,6 +13,7 @@ import { safetyRoutes } from '../safety/routes';
 import { schedulingRoutes } from '../scheduling/routes';
 import { systemRoutes } from '../system/routes';
 import { uploadRoutes } from '../uploads/routes';
+import { videoRoutes } from '../video/routes';
 
 /** The whole API. */
 export const routes = {
@@ -29,6 +30,7 @@ export const routes = {
     ...chartRoutes,
     ...schedulingRoutes,
     ...paymentRoutes,
+    ...videoRoutes,
     ...operatorRoutes,
     ...backupRoutes,
 };

@@ -10,4 +10,5 @@ export const { version } = createRequire(import.meta.url)('../package.json') as 
 export const assets: IAssets = {
     migrations: join(import.meta.dirname, 'migrations'),
     webApp: join(import.meta.dirname, 'web'),
+    room: join(import.meta.dirname, 'room'),
 };

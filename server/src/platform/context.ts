@@ -12,6 +12,7 @@ import { type TSettings } from './settings';
 export interface IAssets {
     migrations: string;
     webApp: string;
+    room: string;
 }
 
 /** Everything that an operation can reach. */

@@ -30,6 +30,26 @@ const addressRanges = z
         expecting('the proxies’ own addresses or ranges, like 10.0.0.5, 10.1.0.0/16'),
     );
 
+const RELAY_URL = /^turns:(?:\/\/)?([a-z\d.-]+)(?::([1-9]\d*))?\/?(?:\?transport=tcp)?$/;
+const relayAddress = z
+    .string(expecting('the video relay, like turns:relay.example.com:443'))
+    .toLowerCase()
+    .transform((url) => {
+        const [, host = '', port = '5349'] = RELAY_URL.exec(url) ?? [];
+        return { host, port: Number(port) };
+    })
+    .refine(
+        ({ host, port }) => host && port <= 65_535,
+        expecting('a turns: address, like turns:relay.example.com:443'),
+    );
+
+const relaySchema = z.object({
+    LEEWARD_RELAY_URL: relayAddress,
+    LEEWARD_RELAY_SECRET: z
+        .string(expecting('32 or more random letters and digits, as from openssl rand -hex 32'))
+        .regex(/^[\w+/=-]{32,200}$/),
+});
+
 const environmentSchema = z.object({
     PORT: z
         .string()
@@ -57,6 +77,12 @@ const environmentSchema = z.object({
     LEEWARD_SMS_KEY: z.string().optional(),
     LEEWARD_GATEWAY_URL: httpsUrl.optional(),
     LEEWARD_GATEWAY_KEY: z.string().optional(),
+    ...relaySchema.partial().shape,
+    LEEWARD_RELAY_USE: z
+        .string()
+        .toLowerCase()
+        .pipe(z.enum(['when-needed', 'always'], expecting('when-needed or always')))
+        .default('when-needed'),
     LEEWARD_ESCALATION_MINUTES: z
         .string()
         .refine((minutes) => /^[1-9]\d*$/.test(minutes) && Number(minutes) <= 1440, expecting('from 1 to 1440 minutes'))
@@ -81,6 +107,7 @@ const GIVEN_TOGETHER: TName[][] = [
     ['LEEWARD_TLS_CERT_FILE', 'LEEWARD_TLS_KEY_FILE'],
     ['LEEWARD_SMS_URL', 'LEEWARD_SMS_KEY'],
     ['LEEWARD_GATEWAY_URL', 'LEEWARD_GATEWAY_KEY'],
+    ['LEEWARD_RELAY_URL', 'LEEWARD_RELAY_SECRET'],
 ];
 
 const locatingSchema = environmentSchema.pick({
@@ -121,6 +148,7 @@ const settingsSchema = environmentSchema.transform((env) => {
     const { LEEWARD_TLS_CERT_FILE: certFile, LEEWARD_TLS_KEY_FILE: keyFile } = env;
     const { LEEWARD_SMS_URL: smsUrl, LEEWARD_SMS_KEY: smsKey } = env;
     const { LEEWARD_GATEWAY_URL: gatewayUrl, LEEWARD_GATEWAY_KEY: gatewayKey } = env;
+    const { LEEWARD_RELAY_URL: relay, LEEWARD_RELAY_SECRET: secret } = env;
     return {
         ...locationsIn(env),
         host: env.LEEWARD_HOST,
@@ -135,6 +163,8 @@ const settingsSchema = environmentSchema.transform((env) => {
         },
         sms: smsUrl && smsKey ? { url: smsUrl, key: smsKey } : undefined,
         gateway: gatewayUrl && gatewayKey ? { url: gatewayUrl, key: gatewayKey } : undefined,
+        relay: relay && secret ? { ...relay, secret } : undefined,
+        isAlwaysRelayed: env.LEEWARD_RELAY_USE === 'always',
         escalationMinutes: env.LEEWARD_ESCALATION_MINUTES,
         logLevel: env.LEEWARD_LOG_LEVEL,
     };
@@ -161,6 +191,19 @@ export function readLocations(environment: NodeJS.ProcessEnv): ILocations {
     throw badSettings(result.error.issues.map(faultOf));
 }
 
+export interface IRelay {
+    host: string;
+    port: number;
+    secret: string;
+}
+
+/** For the command that configures the relay, which may run before the server has any other setting. */
+export function readRelay(environment: NodeJS.ProcessEnv): IRelay {
+    const result = relaySchema.safeParse(givenIn(environment));
+    if (result.success) return { ...result.data.LEEWARD_RELAY_URL, secret: result.data.LEEWARD_RELAY_SECRET };
+    throw badSettings(result.error.issues.map(faultOf));
+}
+
 /** Checks every setting, and names all that are missing or wrong in one message. It never quotes a value. */
 export function readSettings(environment: NodeJS.ProcessEnv): TSettings {
     const given = givenIn(environment);
@@ -178,6 +221,8 @@ export function readSettings(environment: NodeJS.ProcessEnv): TSettings {
                 : [];
         }),
     ];
+    if (result.data?.isAlwaysRelayed && !result.data.relay)
+        faults.push('LEEWARD_RELAY_USE is always, which needs LEEWARD_RELAY_URL and LEEWARD_RELAY_SECRET');
     if (result.success && faults.length === 0) return result.data;
     throw badSettings(faults);
 }

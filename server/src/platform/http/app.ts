@@ -18,6 +18,7 @@ export function createApp(context: IContext, features: IFeature[], authenticate:
         .use(createRouter(context, features, authenticate))
         .get('/', (_request, response) => response.redirect(`${WEB_APP_PATH}/`))
         .use(WEB_APP_PATH, webApp(context))
+        .use(features.flatMap(({ pages }) => pages?.(context) ?? []))
         .use((_request, _response, next) => next(new Refusal('not_found')))
         .use(answerErrors(context, features));
 }

@@ -1,0 +1,36 @@
+import { writeFileSync } from 'node:fs';
+import { isIPv4 } from 'node:net';
+
+import { Command, InvalidArgumentError } from 'commander';
+
+import { readRelay } from '@/platform/settings';
+import { SetupError } from '@/platform/setupError';
+import { type IRelayMachine, MEDIA_PORTS, relayConfiguration } from '@/video/relay/configuration';
+
+function address(given: string): string {
+    if (isIPv4(given) && given !== '0.0.0.0') return given;
+    throw new InvalidArgumentError('Give one IPv4 address, like 203.0.113.7.');
+}
+
+function fileOnRelay(given: string): string {
+    if (/^\/[^\n\r]+$/.test(given)) return given;
+    throw new InvalidArgumentError('Give the file’s full path on the relay’s machine.');
+}
+
+export const relayCommand = new Command('relay')
+    .description('Write the configuration of the video relay, coturn, from LEEWARD_RELAY_URL and LEEWARD_RELAY_SECRET')
+    .argument('<file>', 'a new file, to install as turnserver.conf')
+    .requiredOption('--ip <address>', 'the address of the relay machine’s own network interface', address)
+    .option('--public-ip <address>', 'where the internet reaches it, if that is another address', address)
+    .requiredOption('--cert <path>', 'its certificate chain', fileOnRelay)
+    .requiredOption('--key <path>', 'its private key', fileOnRelay)
+    .action((file: string, machine: IRelayMachine) => {
+        const relay = readRelay(process.env);
+        try {
+            writeFileSync(file, relayConfiguration(relay, machine), { mode: 0o600, flag: 'wx' });
+        } catch (cause) {
+            throw new SetupError(`${file} must be a new file, in a folder that you can write to.`, { cause });
+        }
+        const { first, last } = MEDIA_PORTS;
+        console.log(`Wrote ${file}. On the relay, open TCP and UDP port ${relay.port}, and UDP ${first} to ${last}.`);
+    });

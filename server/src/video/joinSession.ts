@@ -1,0 +1,20 @@
+import { ROOM_PATH } from '@leeward/core/video/policy';
+
+import { type TCall, type TReplyTo } from '@/platform/http/call';
+import { holdAppointment, requireAllowed } from '@/scheduling/appointments/access';
+import { recordJoin } from '@/scheduling/sessions/recordJoin';
+
+import { isInProgress, readRoom } from './room';
+import { reserveSeat } from './seats';
+
+export function joinSession(call: TCall<'joinSession'>): Promise<TReplyTo<'joinSession'>> {
+    const { caller, params, publicUrl } = call;
+
+    return call.transaction(async (tx) => {
+        const appointment = await holdAppointment(tx, call, params.id);
+        if (!isInProgress(await readRoom(tx, appointment))) await requireAllowed(tx, call, 'join', appointment);
+
+        await recordJoin(tx, appointment, caller.role);
+        return { roomUrl: publicUrl + ROOM_PATH, token: await reserveSeat(tx, appointment, caller) };
+    });
+}
