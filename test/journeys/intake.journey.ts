@@ -60,7 +60,7 @@ test('Acceptance check 2: quitting at step 3 resumes at step 3, with every answe
     await field(page, 'In your own words').fill('I lie awake going ov');
 
     await clinic.setFaults({ api: { mode: 'drop' } });
-    await expect(text(page, 'What you type is kept on this phone')).toBeVisible();
+    await expect(text(page, 'What you type is kept')).toBeVisible();
     await expect(button(page, 'Next')).toBeDisabled();
     await capture(page, 'intake-offline');
     expect(await storedText(page)).not.toMatch(/awake|Rivera/);
@@ -215,7 +215,11 @@ test('A client changes their emergency contact, how they pay and where they live
     await expect(text(page, 'Your provider isn’t licensed in Texas')).toBeVisible();
     await capture(page, 'profile-moved');
     await button(page, 'Save').click();
-    await expect(button(page, /^Personal details/)).toBeVisible();
+
+    await button(page, 'Your consent').click();
+    await expect(text(page, 'You agreed to these texts on January 7, 2027')).toBeVisible();
+    await expect(heading(page, 'Privacy notice')).toBeVisible();
+    await capture(page, 'profile-consent');
 
     expect(await clinic.callAs(sam, 'getIntake')).toMatchObject({ state: 'TX', paymentMode: 'self_pay' });
     expect((await clinic.callAs(sam, 'getMe')).bookingBlock).toBe('state_not_covered');

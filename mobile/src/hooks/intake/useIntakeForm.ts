@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { IStepValues, TFormStep } from '@leeward/core/intake/schemas';
 import { useEffect } from 'react';
-import { type Control, type DefaultValues, type Path, useForm } from 'react-hook-form';
+import { type DefaultValues, type Path, useForm, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 
 import { useApiMutation } from '@/hooks/useApiMutation';
@@ -34,13 +34,16 @@ export function useIntakeForm<TStep extends TFormStep>({
     schema,
     saved,
     wizard,
-}: IIntakeFormOptions<TStep>): IFormState & { control: Control<IStepValues[TStep]> } {
+}: IIntakeFormOptions<TStep>): IFormState & Pick<UseFormReturn<IStepValues[TStep]>, 'control' | 'setFocus'> {
     type TValues = IStepValues[TStep];
     const keepIntake = useKeepIntake();
-    const { control, formState, handleSubmit, setError, subscribe } = useForm<TValues>({
+    const { control, formState, handleSubmit, setError, setFocus, subscribe } = useForm<TValues>({
         mode: 'onTouched',
         resolver: zodResolver(schema, undefined, { raw: true }),
         defaultValues: (wizard?.drafts[step] ?? saved) as DefaultValues<TValues>,
+        // A form may open on cached answers. Fresher ones replace whatever has not been typed over.
+        values: wizard ? undefined : saved,
+        resetOptions: { keepDirtyValues: true },
     });
 
     const keepDraft = wizard?.keepDraft;
@@ -66,6 +69,7 @@ export function useIntakeForm<TStep extends TFormStep>({
     return {
         step,
         control,
+        setFocus,
         isDirty: formState.isDirty,
         isSaving: saving.isPending,
         failure: isShownAtField ? undefined : saving.error?.message,

@@ -5,7 +5,7 @@ export const intake = {
     lastStep: 'Last step',
     savedAsYouGo: 'Your answers are saved as you go',
     finish: 'Finish',
-    offline: 'What you type is kept on this phone.',
+    offline: 'What you type is kept.',
     draftNotKept: 'This phone couldn’t keep your typing. Finish this step before you close the app.',
     saved: 'Your changes are saved.',
     editOffline: 'You can save once you’re connected.',

@@ -8,7 +8,7 @@ export const intake: TTranslation<typeof english> = {
     lastStep: 'Último paso',
     savedAsYouGo: 'Sus respuestas se guardan al avanzar',
     finish: 'Terminar',
-    offline: 'Lo que escriba se guarda en este teléfono.',
+    offline: 'Lo que escriba se guarda.',
     draftNotKept: 'Este teléfono no pudo guardar lo que escribió. Termine este paso antes de cerrar la aplicación.',
     saved: 'Sus cambios se guardaron.',
     editOffline: 'Podrá guardar cuando tenga conexión.',

@@ -1,8 +1,10 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useQueryClient } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 
 import { IntakeScreen } from './IntakeScreen';
+import { EmergencyContactScreen } from './editScreens';
 import { aBilling } from '../../../../test/app/appointments';
 import { anIntake } from '../../../../test/app/intake';
 import { aClient, fakeApi, refusal, renderSignedIn } from '../../../../test/app/renderSignedIn';
@@ -77,4 +79,21 @@ it('clears both ticks when the texts have changed under them', async () => {
     expect(await screen.findByText('Consent 2')).toBeOnTheScreen();
     expect(screen.getByText(/has just updated these texts/)).toBeOnTheScreen();
     expect(screen.getAllByRole('checkbox', { checked: false })).toHaveLength(2);
+});
+
+it('takes in a change from another phone without losing what is being typed', async () => {
+    let intake = anIntake({ intakeStatus: 'complete' });
+    let client;
+    fakeApi({ getIntake: () => intake });
+    await renderSignedIn(function Subject() {
+        client = useQueryClient();
+        return <EmergencyContactScreen />;
+    });
+    fireEvent.changeText(await screen.findByLabelText('Their name'), 'Elena Cole');
+
+    intake = { ...intake, emergencyPhone: '+12125550199' };
+    await act(() => client.invalidateQueries());
+
+    expect(await screen.findByDisplayValue('(212) 555-0199')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Their name')).toHaveDisplayValue('Elena Cole');
 });

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useValidationMessage } from '@/components/ui';
 import { DateField } from '@/components/ui/DateField';
+import { BIRTH_DATE_AUTOFILL } from '@/native/autofill';
 
 /** Starts the picker within a short scroll of most people's year. */
 const TYPICAL_AGE = 35;
@@ -30,7 +31,7 @@ export function BirthDateField({ control, today, fault }: IBirthDateFieldProps):
                 <DateField
                     {...{ value, onChange, onBlur, ref }}
                     label={t('intake.personal.dateOfBirth')}
-                    autoComplete="birthdate-full"
+                    autoComplete={BIRTH_DATE_AUTOFILL}
                     minDate={yearsAgo(MAXIMUM_AGE)}
                     maxDate={today}
                     startDate={yearsAgo(TYPICAL_AGE)}

@@ -13,7 +13,7 @@ import { NAME_INPUT } from './inputs';
 export function EmergencyForm({ intake, wizard }: IFormProps): ReactElement {
     const { t } = useTranslation();
     const { emergencyName, emergencyRelationship, emergencyPhone } = intake;
-    const { control, ...form } = useIntakeForm({
+    const { control, setFocus, ...form } = useIntakeForm({
         step: 'emergency',
         schema: emergencyContactSchema,
         saved: { emergencyName, emergencyRelationship, emergencyPhone: spellPhone(emergencyPhone) },
@@ -24,7 +24,14 @@ export function EmergencyForm({ intake, wizard }: IFormProps): ReactElement {
 
     return (
         <FormFrame form={form} wizard={wizard}>
-            <FormField name="emergencyName" label={t('intake.emergency.person')} {...someoneElse} {...NAME_INPUT} />
+            <FormField
+                name="emergencyName"
+                label={t('intake.emergency.person')}
+                enterKeyHint="next"
+                onSubmitEditing={() => setFocus('emergencyPhone')}
+                {...someoneElse}
+                {...NAME_INPUT}
+            />
             <FormField name="emergencyPhone" label={t('intake.emergency.phone')} inputMode="tel" {...someoneElse} />
             <FormField
                 name="emergencyRelationship"

@@ -22,7 +22,7 @@ export function PersonalForm({ intake, wizard }: IFormProps): ReactElement {
     const { t } = useTranslation();
     const signInPhone = useUser().phone ?? '';
     const today = useFormat().dateOf(useNow());
-    const { control, ...form } = useIntakeForm({
+    const { control, setFocus, ...form } = useIntakeForm({
         step: 'personal',
         schema: personalDetailsSchema,
         saved: {
@@ -48,6 +48,8 @@ export function PersonalForm({ intake, wizard }: IFormProps): ReactElement {
                 name="legalName"
                 label={t('intake.personal.legalName')}
                 autoComplete="name"
+                enterKeyHint="next"
+                onSubmitEditing={() => setFocus('dateOfBirth')}
                 {...NAME_INPUT}
             />
             <BirthDateField control={control} today={today} fault={birthFault} />

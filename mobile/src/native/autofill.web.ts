@@ -1,0 +1,1 @@
+export const BIRTH_DATE_AUTOFILL = 'bday';
