@@ -42,7 +42,7 @@ test('Acceptance check 1: a new user signs in with a code, and the intake opens 
         /left empty/,
         /isn’t on the calendar/,
         /Choose a US state/,
-        /area code/,
+        /area code/, /marked answers/,
     ]);
     await expect(field(page, 'Legal name')).toBeFocused();
     await capture(page, 'intake-errors');
@@ -167,7 +167,7 @@ test('A newcomer goes from sign-up through photos to matching, and meets their p
     await button(page, 'Done').click();
     await page.getByRole('checkbox', { name: /telehealth/ }).click();
     await button(page, 'Next').click();
-    await expect(page.getByRole('alert')).toHaveText(/We need your agreement/);
+    await expect(page.getByRole('alert')).toHaveText([/We need your agreement/, /marked answers/]);
     await capture(page, 'intake-consent');
     await page.getByRole('checkbox', { name: /privacy/ }).click();
     await goOnTo(page, 'How you’ve been lately');

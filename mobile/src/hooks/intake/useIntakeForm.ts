@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { IStepValues, TFormStep } from '@leeward/core/intake/schemas';
 import { useEffect } from 'react';
 import { type DefaultValues, type Path, useForm, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
 import { useApiMutation } from '@/hooks/useApiMutation';
@@ -28,6 +29,8 @@ export interface IFormState {
     save: (onSaved?: () => void) => void;
 }
 
+const hasAny = (faults: object = {}): boolean => Object.keys(faults).length > 0;
+
 /** One step's form, for the wizard and for later changes alike. */
 export function useIntakeForm<TStep extends TFormStep>({
     step,
@@ -36,6 +39,7 @@ export function useIntakeForm<TStep extends TFormStep>({
     wizard,
 }: IIntakeFormOptions<TStep>): IFormState & Pick<UseFormReturn<IStepValues[TStep]>, 'control' | 'setFocus'> {
     type TValues = IStepValues[TStep];
+    const { t } = useTranslation();
     const keepIntake = useKeepIntake();
     const { control, formState, handleSubmit, setError, setFocus, subscribe } = useForm<TValues>({
         mode: 'onTouched',
@@ -64,7 +68,9 @@ export function useIntakeForm<TStep extends TFormStep>({
                 setError(name as Path<TValues>, { type: 'server', message }, { shouldFocus: true });
         },
     });
-    const isShownAtField = Object.keys(saving.error?.fields ?? {}).length > 0;
+    const generalFailure = hasAny(saving.error?.fields) ? undefined : saving.error?.message;
+    // The field at fault may be scrolled out of sight.
+    const wasStoppedByField = hasAny(formState.errors) && formState.isSubmitted;
 
     return {
         step,
@@ -72,7 +78,7 @@ export function useIntakeForm<TStep extends TFormStep>({
         setFocus,
         isDirty: formState.isDirty,
         isSaving: saving.isPending,
-        failure: isShownAtField ? undefined : saving.error?.message,
+        failure: wasStoppedByField ? t('intake.checkAnswers') : generalFailure,
         save: (onSaved) => void handleSubmit((values) => saving.mutate(values, { onSuccess: onSaved }))(),
     };
 }

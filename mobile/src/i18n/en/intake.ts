@@ -4,6 +4,7 @@ export const intake = {
     following: 'Next: {{name}}',
     lastStep: 'Last step',
     savedAsYouGo: 'Your answers are saved as you go',
+    checkAnswers: 'Please check the marked answers.',
     finish: 'Finish',
     offline: 'What you type is kept.',
     draftNotKept: 'This phone couldn’t keep your typing. Finish this step before you close the app.',

@@ -7,6 +7,7 @@ export const intake: TTranslation<typeof english> = {
     following: 'Sigue: {{name}}',
     lastStep: 'Último paso',
     savedAsYouGo: 'Sus respuestas se guardan al avanzar',
+    checkAnswers: 'Revise las respuestas marcadas.',
     finish: 'Terminar',
     offline: 'Lo que escriba se guarda.',
     draftNotKept: 'Este teléfono no pudo guardar lo que escribió. Termine este paso antes de cerrar la aplicación.',

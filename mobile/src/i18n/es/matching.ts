@@ -10,7 +10,7 @@ export const matching: TTranslation<typeof english> = {
     now: 'Ahora',
     book: 'Reserve su primera sesión',
     bookDetail: 'Elija la hora que le convenga',
-    whySave: 'Así sabrá que somos nosotros cuando llamemos.',
+    whySave: 'Así reconocerá nuestras llamadas.',
     meet: 'Conozca a su profesional',
     licensedHere: 'Con licencia en su estado',
     later: 'Primero quiero explorar',

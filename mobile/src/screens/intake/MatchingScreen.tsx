@@ -26,8 +26,10 @@ export function MatchingScreen(): ReactElement {
     const format = useFormat();
     const now = useNow();
 
-    const { changeDraft } = useIntakeDraft();
-    useEffect(() => changeDraft(() => ({ isAwaitingProvider: true })), [changeDraft]);
+    const { draft, changeDraft } = useIntakeDraft();
+    useEffect(() => {
+        if (draft && !draft.isAwaitingProvider) changeDraft(() => ({ isAwaitingProvider: true }));
+    }, [draft, changeDraft]);
 
     const footer = (
         <>

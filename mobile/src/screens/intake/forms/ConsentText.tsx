@@ -6,7 +6,7 @@ import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, Card, Checkbox, IconTile, Sheet, Text, useValidationMessage } from '@/components/ui';
+import { Button, Card, Checkbox, IconTile, Sheet, Text, useIsCramped, useValidationMessage } from '@/components/ui';
 
 const ICONS = { telehealth: Video, privacy: ShieldCheck };
 
@@ -20,6 +20,7 @@ interface IConsentTextProps {
 export function ConsentText({ control, name, text }: IConsentTextProps): ReactElement {
     const { t } = useTranslation();
     const messageOf = useValidationMessage();
+    const isCramped = useIsCramped();
     const [isReading, setIsReading] = useState(false);
     const { field, fieldState } = useController({ control, name });
     const title = t(`intake.consent.${name}.name`);
@@ -28,7 +29,7 @@ export function ConsentText({ control, name, text }: IConsentTextProps): ReactEl
         <>
             <Card className="gap-2 pb-1.5">
                 <View className="flex-row items-center gap-3">
-                    <IconTile icon={ICONS[name]} />
+                    {!isCramped && <IconTile icon={ICONS[name]} />}
                     <Text variant="subheading" isHeading className="flex-1">
                         {title}
                     </Text>
