@@ -20,7 +20,7 @@ export interface ISignedUp {
 export interface IDeployment {
     world: IWorld;
     environment: NodeJS.ProcessEnv;
-    serve: () => Promise<IServerProcess & { as: (user: ISignedUp) => TApi }>;
+    serve: (otherSettings?: NodeJS.ProcessEnv) => Promise<IServerProcess & { as: (user: ISignedUp) => TApi }>;
     /** Opens the database in this process. On PGlite, no server may be running meanwhile. */
     inside: <TResult>(work: (context: IContext) => Promise<TResult>) => Promise<TResult>;
 }
@@ -42,8 +42,8 @@ export async function openDeployment(): Promise<IDeployment> {
     return {
         world,
         environment,
-        async serve() {
-            const server = await startServerProcess(environment);
+        async serve(otherSettings) {
+            const server = await startServerProcess({ ...environment, ...otherSettings });
             started.push(server);
             return {
                 ...server,

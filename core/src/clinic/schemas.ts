@@ -3,8 +3,6 @@ import { z } from 'zod';
 import { instant } from '../api/fields';
 import { LANGUAGES } from '../text/languages';
 
-export const MAX_CONSENT_LENGTH = 30_000;
-
 /** Paragraphs that the clinic publishes, as any editor may have saved them. */
 export function paragraphs(maxLength: number): z.ZodString {
     return z
@@ -12,13 +10,12 @@ export function paragraphs(maxLength: number): z.ZodString {
         .overwrite((text) => text.replace(/\r\n?|\f/g, '\n'))
         .trim()
         .max(maxLength, 'tooLong')
-        .regex(/^(?:[^\p{Cc}\p{Cs}]|[\n\t])*$/u, 'invalid');
+        .regex(/^(?:[^\p{Cc}\p{Cs}]|[\n\t])*$/u, 'plainText');
 }
 
-const documentsSchema = z.object({
-    telehealth: paragraphs(MAX_CONSENT_LENGTH).min(1, 'required'),
-    privacy: paragraphs(MAX_CONSENT_LENGTH).min(1, 'required'),
-});
+export const consentText = paragraphs(30_000).min(1, 'required');
+
+const documentsSchema = z.object({ telehealth: consentText, privacy: consentText });
 
 /** The telehealth consent and the privacy notice, as plain text with a blank line between paragraphs. */
 export const consentTextsSchema = z.object({ en: documentsSchema, es: documentsSchema.optional() });

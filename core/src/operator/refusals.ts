@@ -10,4 +10,5 @@ export const operatorRefusals = {
     care_changed: 409,
     charge_unsettled: 409,
     no_copay_for_self_pay: 409,
+    on_call_unreachable: 422,
 } as const;

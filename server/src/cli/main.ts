@@ -1,19 +1,30 @@
 #!/usr/bin/env node
-import { Command } from 'commander';
+import { CommanderError } from 'commander';
 
-import { SetupError } from '@/platform/setupError';
+import { asFailure, EXIT_CODES, Failure } from './failure';
+import { program } from './program';
+import { remark } from './terminal/output';
+import { stopAsking } from './terminal/questions';
 
-import { version } from './installation';
-import { serveCommand } from './serve';
+function exitCodeAfter(error: unknown): number {
+    // Commander has printed its help or its complaint by now.
+    const isFromCommander = error instanceof CommanderError;
+    if (isFromCommander && error.exitCode === 0) return 0;
+    // Whatever was reading the output, such as `head`, has seen enough.
+    if ((error as NodeJS.ErrnoException).code === 'EPIPE') return 0;
 
-const program = new Command('leeward')
-    .description('Run a Leeward server, and do the care coordinator’s jobs on it.')
-    .version(version)
-    .addCommand(serveCommand);
+    const failure = isFromCommander ? new Failure('misused', error.message) : asFailure(error);
+    if (!failure) throw error;
+    const { kind, code, message } = failure;
+    if (program.getOptionValue('json')) remark([JSON.stringify({ code, message })]);
+    else if (!isFromCommander) remark(message.split('\n'));
+    return EXIT_CODES[kind];
+}
 
 try {
     await program.parseAsync();
 } catch (error) {
-    if (!(error instanceof SetupError)) throw error;
-    program.error(error.message);
+    process.exitCode = exitCodeAfter(error);
+} finally {
+    stopAsking();
 }

@@ -7,13 +7,15 @@ import { stopSignal } from './lifetime';
 import { trustAdvice } from './trustAdvice';
 
 export const serveCommand = new Command('serve')
-    .description('Serve the API and the web app over HTTPS, with the settings in the environment')
+    .description('Serve the API and the web app over HTTPS')
     .action(async () => {
         const settings = readSettings(process.env);
         // Loaded here, so that the other commands start without the server's libraries.
         const { startServer } = await import('@/server');
+        const { logFatalErrors } = await import('@/platform/log');
         const stopped = stopSignal();
         const server = await startServer({ settings, assets });
+        logFatalErrors(server.context.log);
 
         if (server.caFile) console.log(trustAdvice(server.caFile));
         console.log(`Leeward is serving ${server.context.publicUrl}`);

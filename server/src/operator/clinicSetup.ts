@@ -4,6 +4,7 @@ import { findClinic, saveClinic } from '@/clinic/clinic';
 import { findConsentVersion, publishConsent } from '@/clinic/consent';
 import { type TCall } from '@/platform/http/call';
 import { TO_EVERYONE } from '@/platform/live/channels';
+import { Refusal } from '@/platform/refusal';
 
 export async function getClinicSetup(call: TCall<'getClinicSetup'>): Promise<TSavedSetup | null> {
     const [clinic, consent] = await Promise.all([findClinic(call), findConsentVersion(call)]);
@@ -14,6 +15,7 @@ export async function getClinicSetup(call: TCall<'getClinicSetup'>): Promise<TSa
 
 export function saveClinicSetup(call: TCall<'saveClinicSetup'>): Promise<TSavedSetup> {
     const { consent, ...details } = call.body;
+    if (!details.onCallEmail && !call.settings.sms) throw new Refusal('on_call_unreachable');
     return call.transaction(async (tx) => {
         await saveClinic(tx, details);
         for (const topic of ['clinic', 'billing'] as const) tx.publish(TO_EVERYONE, { topic });

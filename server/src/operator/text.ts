@@ -18,6 +18,8 @@ export const refusals: TTranslations<keyof typeof operatorRefusals> = {
         charge_unsettled:
             'A payment for one of this client’s bookings is still being confirmed, so nothing was done. Try again once the card gateway has answered.',
         no_copay_for_self_pay: 'This client pays without insurance, so a copay wouldn’t apply.',
+        on_call_unreachable:
+            'This server sends no texts, so a safety flag couldn’t reach that phone. Give an on-call email address too, or set LEEWARD_SMS_URL.',
     },
     es: {
         nobody_named: 'Ninguna cuenta de ese tipo tiene «{{who}}» como identificador, correo o teléfono de acceso.',
@@ -33,6 +35,8 @@ export const refusals: TTranslations<keyof typeof operatorRefusals> = {
         charge_unsettled:
             'Aún se está confirmando el pago de una reserva de este cliente, así que no se hizo nada. Inténtelo cuando responda la pasarela de pago.',
         no_copay_for_self_pay: 'Este cliente paga sin seguro, así que no se le aplica un copago.',
+        on_call_unreachable:
+            'Este servidor no envía SMS, así que una alerta no llegaría a ese teléfono. Indique también un correo de guardia o configure LEEWARD_SMS_URL.',
     },
 };
 

@@ -3,7 +3,7 @@
  * falls, one of the two files opens the database, and running this again finishes the job.
  */
 
-import { existsSync, realpathSync } from 'node:fs';
+import { existsSync, realpathSync, rmSync } from 'node:fs';
 
 import { toIso } from '@leeward/core/time/units';
 import { eq, sql } from 'drizzle-orm';
@@ -24,9 +24,13 @@ async function rewrap(tx: TDb, present: ICipher, masterKeyFile: string): Promise
     const isUnder = (master: ICipher): boolean => stored.every((key) => opensServerKey(master, key));
     const nextFile = nextKeyFileOf(masterKeyFile);
 
-    if (existsSync(nextFile) && isUnder(createCipher(readKeyFile(nextFile)))) return;
-    if (!isUnder(present)) throw wrongMasterKey(masterKeyFile);
+    if (!isUnder(present)) {
+        if (existsSync(nextFile) && isUnder(createCipher(readKeyFile(nextFile)))) return;
+        throw wrongMasterKey(masterKeyFile);
+    }
 
+    // One that an earlier try left behind was never used, and may be half written.
+    rmSync(nextFile, { force: true });
     const next = createCipher(readOrCreateKeyFile(nextFile));
     const underNext = (wrapped: Uint8Array, label: string): Buffer => next.seal(present.open(wrapped, label), label);
     for (const { name, wrapped } of stored) {

@@ -1,0 +1,33 @@
+import { Command } from 'commander';
+
+import { remark, report } from '@/cli/terminal/output';
+import { confirm } from '@/cli/terminal/questions';
+import { systemClock } from '@/platform/clock';
+import { readKeyFile } from '@/platform/keys/keyFile';
+import { readLocations } from '@/platform/settings';
+
+import { withDatabase } from './database';
+import { keyAdvice } from './keyAdvice';
+
+export const rotateKeyCommand = new Command('rotate-key')
+    .description('Replace the master key, while every server is stopped')
+    .option('-y, --yes', 'Go ahead without asking')
+    .action(async ({ yes }: { yes?: true }, command: Command) => {
+        const locations = readLocations(process.env);
+        const { masterKeyFile } = locations;
+        // Under the wrong settings, this stops before a new database is made.
+        readKeyFile(masterKeyFile);
+        remark([`${masterKeyFile} will hold a new key. The copy that you keep will no longer open the database.`]);
+        if (!yes) await confirm('Go ahead?');
+
+        const { rotateMasterKey } = await import('@/platform/keys/rotation');
+        const formerKeyFile = await withDatabase(locations, (database) =>
+            rotateMasterKey(database, masterKeyFile, systemClock.now()),
+        );
+        report(command, { masterKeyFile, formerKeyFile }, [
+            'The master key has been replaced.',
+            ...keyAdvice(masterKeyFile),
+            `Earlier backups need the former key. Move ${formerKeyFile} to the same safe place.`,
+            'Give every server the new key, start them, and make a backup.',
+        ]);
+    });
