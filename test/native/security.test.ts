@@ -10,8 +10,8 @@ import { temporaryFolder } from '../support/doubtfulPeers';
 const require = createRequire(new URL('../../mobile/', import.meta.url));
 const { compileModsAsync, withPlugins, XML } = require('expo/config-plugins');
 
-const withoutBackups = require('./plugins/withoutBackups');
 const withTlsOnly = require('./plugins/withTlsOnly');
+const withoutBackups = require('./plugins/withoutBackups');
 
 const apiUrl = 'https://care.example.com:8443';
 const PINS = [1, 2].map((byte) => Buffer.alloc(32, byte).toString('base64'));

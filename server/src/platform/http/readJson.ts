@@ -7,7 +7,7 @@ import { Refusal } from '@/platform/refusal';
 import { MAX_BODY_BYTES, MAX_LIST_LENGTH, MAX_NESTING } from './limits';
 
 /** Whatever its stated type: a body that was passed over could hold the amount that the user agreed to. */
-const parse = promisify(json({ limit: MAX_BODY_BYTES, type: () => true, inflate: false }));
+const parse = promisify<Request, Response>(json({ limit: MAX_BODY_BYTES, type: () => true, inflate: false }));
 
 function fits(value: unknown, levelsLeft: number): boolean {
     if (typeof value !== 'object' || value === null) return true;
