@@ -7,6 +7,8 @@ jest.mock('@react-native-community/netinfo', () => require('@react-native-commun
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 
+jest.mock('expo-calendar/legacy', () => ({ createEventInCalendarAsync: jest.fn() }));
+
 // Real encryption, and a keychain in memory.
 jest.mock('expo-crypto', () => require('./expoCrypto'));
 jest.mock('expo-secure-store', () => {
