@@ -1,7 +1,9 @@
 import { text } from 'node:stream/consumers';
 
 import { capture, expect, test } from './support';
-import { bookTherapy, button, expectText, providerWithHours, tap } from './support/booking';
+import { expectText, providerWithHours, tap, toastGone } from './support/booking';
+import { button } from './support/locators';
+import { bookAndPay } from './support/practice';
 
 const times = (page) => button(page, /^\d+:\d\d [AP]M$/);
 const heading = (page, name) => page.getByRole('heading', { name });
@@ -38,7 +40,7 @@ test('A new client signs in, books in 4 taps, moves in 4, cancels in 2 and logs 
         await expect(heading(page, 'Tuesday, Jan 19')).toBeVisible();
     });
     await expectText(page, '$25 copay paid · Visa 4242');
-    await expect(page.getByText('Your session is booked')).toBeHidden();
+    await toastGone(page);
     await capture(page, 'appointment');
 
     const toMove = await tapsFor(page, async () => {
@@ -57,6 +59,7 @@ test('A new client signs in, books in 4 taps, moves in 4, cancels in 2 and logs 
 
     const toCancel = await tapsFor(page, async () => {
         await tap(page, 'Cancel appointment');
+        await toastGone(page);
         await capture(page, 'cancel');
         await tap(page.getByRole('dialog'), 'Cancel appointment');
         await expectText(page, '$25 refunded · Visa 4242');
@@ -68,6 +71,7 @@ test('A new client signs in, books in 4 taps, moves in 4, cancels in 2 and logs 
         /^Charge of \$25/,
         /^Booked by you.*Today, 9:00 AM.*Tue, Jan 19 at 2:00 PM/,
     ]);
+    await toastGone(page);
     await capture(page, 'appointment-cancelled');
     expect({ toBook, toMove, toCancel }).toEqual({ toBook: 4, toMove: 4, toCancel: 2 });
     expect(await clinic.gatewayTotals(client)).toEqual({ chargedCents: 2500, refundedCents: 2500 });
@@ -124,7 +128,7 @@ test('Acceptance check 5: cancelling 48 h ahead refunds in full and frees the sl
     signIn,
 }) => {
     const client = await clinic.addClient(await providerWithHours(clinic));
-    const { id } = await bookTherapy(clinic, client, '2027-01-11T14:00:00Z');
+    const { id } = await bookAndPay(clinic, client, '2027-01-11T14:00:00Z');
     await clinic.setClock('2027-01-09T14:00:00Z');
     await signIn(client);
 
@@ -156,7 +160,7 @@ test('A time that another client takes is dropped, and is offered when it opens 
     await tap(page, 'Book a session', /^Mon 11 January/, '9:00 AM');
     await expect(button(page, 'Book and pay $25')).toBeVisible();
 
-    const taken = await bookTherapy(clinic, other, '2027-01-11T14:00:00Z');
+    const taken = await bookAndPay(clinic, other, '2027-01-11T14:00:00Z');
     await expectText(page, 'That time is no longer free');
     await expect(button(page, 'Book and pay $25')).toBeHidden();
     await capture(page, 'book-taken');
@@ -171,6 +175,7 @@ test('A time that another client takes is dropped, and is offered when it opens 
     await expect(button(page, /^An earlier time opened/)).toBeVisible();
 
     await tap(page, 'Back');
+    await toastGone(page);
     await capture(page, 'home-earlier-time');
     await tap(page, /^An earlier time opened.*Mon, Jan 11 at 9:00 AM/, 'Confirm new time');
     await expect(heading(page, 'Monday, Jan 11')).toBeVisible();
@@ -202,11 +207,11 @@ test('A client in Phoenix sees New York’s clock change as an hour’s shift, a
 
 test('A full calendar says so early, and can all be read offline', async ({ page, clinic, signIn }) => {
     const client = await clinic.addClient(await providerWithHours(clinic));
-    const dropped = await bookTherapy(clinic, client, '2027-01-14T22:30:00Z');
+    const dropped = await bookAndPay(clinic, client, '2027-01-14T22:30:00Z');
     await clinic.callAs(client, 'cancelAppointment', { params: { id: dropped.id }, body: {} });
     await clinic.addAppointment(client, '2027-01-04T15:00:00Z');
     await clinic.addAppointment(client, '2027-01-07T15:00:00Z');
-    for (const day of ['01-14', '01-19', '02-09']) await bookTherapy(clinic, client, `2027-${day}T15:00:00Z`);
+    for (const day of ['01-14', '01-19', '02-09']) await bookAndPay(clinic, client, `2027-${day}T15:00:00Z`);
     await clinic.setClock('2027-01-07T14:52:00Z');
     await signIn(client);
 

@@ -1,5 +1,7 @@
 import { capture, expect, storedText, test } from './support';
-import { bookTherapy, button, expectText, providerWithHours, tap } from './support/booking';
+import { expectText, providerWithHours, tap, toastGone } from './support/booking';
+import { button } from './support/locators';
+import { bookAndPay } from './support/practice';
 
 async function typeCard(page, number, expiry = '1230') {
     const entries = { 'Card number': number, Expiry: expiry, 'Security code': '123' };
@@ -15,8 +17,8 @@ test('A late move and a late cancel say what they cost, even when the deadline p
     signIn,
 }) => {
     const client = await clinic.addClient(await providerWithHours(clinic));
-    await bookTherapy(clinic, client, '2027-01-08T14:00:00Z');
-    await bookTherapy(clinic, client, '2027-01-08T15:00:00Z');
+    await bookAndPay(clinic, client, '2027-01-08T14:00:00Z');
+    await bookAndPay(clinic, client, '2027-01-08T15:00:00Z');
     await clinic.setClock('2027-01-07T14:55:00Z');
     await signIn(client);
     const dialog = page.getByRole('dialog');
@@ -36,6 +38,7 @@ test('A late move and a late cancel say what they cost, even when the deadline p
 
     await tap(page, 'Back', /^Tomorrow, 9:00 AM/, 'Reschedule', /^Tue 12 January/, '2:00 PM');
     await expectText(dialog, 'Its $25 copay is not refunded, and the new time costs another $25.');
+    await toastGone(page);
     await capture(page, 'reschedule-late');
     await tap(page, 'Move and pay $25');
     await expectText(page, 'Not refunded: rescheduled late');
@@ -45,6 +48,7 @@ test('A late move and a late cancel say what they cost, even when the deadline p
     await tap(page, 'Cancel appointment');
     await tap(dialog, 'Cancel appointment');
     await expectText(page, '$25 refund pending');
+    await toastGone(page);
     await capture(page, 'appointment-refund-pending');
     await tap(page, /^\$25 refund pending/);
     await expect(button(page, /^Refund.*Pending/)).toBeVisible();
@@ -79,6 +83,7 @@ test('A declined card books nothing, and a new one books the same time', async (
     await tap(page, 'Back', 'Book a session', /^Tue 12 January/, '2:00 PM', 'Book and pay $25');
     await expect(button(page, 'Use another card')).toBeVisible();
     await expectText(page, 'Your card was declined, so nothing was charged or changed.');
+    await toastGone(page);
     await capture(page, 'book-declined');
     expect((await clinic.callAs(client, 'listAppointments')).items).toEqual([]);
 
@@ -114,6 +119,7 @@ test('A lost reply and a silent gateway each end as booked and charged once', as
     await tap(page, /^Same time next week/, 'Book and pay $25');
     await expectText(page, 'Still confirming your payment');
     await expect(button(page.getByRole('dialog'), 'Close')).toBeEnabled();
+    await toastGone(page);
     await capture(page, 'book-confirming');
     await clinic.setFaults({});
     await expect(page.getByRole('heading', { name: 'Tuesday, Jan 19' })).toBeVisible();

@@ -1,7 +1,7 @@
-import type { TAppointment } from '@leeward/core/scheduling/schemas';
 import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { Clinic, IPerson } from './clinic';
+import { button, text } from './locators';
 
 const MORNING = { startMinute: 9 * 60, endMinute: 11 * 60 + 15 };
 const AFTERNOON = { startMinute: 13 * 60, endMinute: 15 * 60 + 15 };
@@ -17,17 +17,14 @@ export async function providerWithHours(clinic: Clinic, blocks = WEEKDAYS): Prom
     return provider;
 }
 
-/** Booked by the rules, and paid for. */
-export function bookTherapy(clinic: Clinic, client: IPerson, startAt: string): Promise<TAppointment> {
-    return clinic.callAs(client, 'bookAppointment', { body: { type: 'therapy50', startAt } });
+export function expectText(scope: Page | Locator, words: string | RegExp): Promise<void> {
+    return expect(text(scope, words).first()).toBeVisible();
 }
 
-export const button = (scope: Page | Locator, name: string | RegExp): Locator =>
-    scope.getByRole('button', { name, exact: true });
-
-/** Screens lower in the stack keep their text, so only what can be seen counts. */
-export const expectText = (scope: Page | Locator, text: string | RegExp): Promise<void> =>
-    expect(scope.getByText(text).filter({ visible: true }).first()).toBeVisible();
+/** So that no picture has the toast of an earlier step across it. */
+export function toastGone(page: Page): Promise<void> {
+    return expect(text(page, /^Your (session|card) (is|was) \w+$/)).toHaveCount(0);
+}
 
 /** Taps the buttons with these names, in order. */
 export async function tap(scope: Page | Locator, ...names: (string | RegExp)[]): Promise<void> {

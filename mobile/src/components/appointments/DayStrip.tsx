@@ -33,13 +33,13 @@ const Day = memo(function Day({ date, count, isSelected, onSelect }: IDayProps):
             disabled={!isFree}
             onPress={() => onSelect(date)}
             className={cn(
-                'w-13 items-center rounded-panel border pt-2.5 pb-2.5',
+                'w-13 items-center rounded-panel border py-2.5',
                 isFree ? 'border-field-border bg-surface' : 'border-transparent bg-surface-secondary/70',
                 isSelected && 'border-accent bg-accent',
             )}
         >
             <Text variant="micro" weight="medium" tone={ink ?? 'muted'} maxFontSizeMultiplier={1.4}>
-                {`${weekday} `}
+                {weekday}
             </Text>
             <Text
                 variant="subheading"
@@ -96,20 +96,23 @@ export function DayStrip({ days, selected, onSelect, accessory }: IDayStripProps
                 </Text>
                 {accessory}
             </View>
-            <ScrollView
-                ref={strip}
-                horizontal
-                showsHorizontalScrollIndicator={false}
-                scrollEventThrottle={100}
-                onScroll={({ nativeEvent }) => follow(nativeEvent.contentOffset.x, nativeEvent.layoutMeasurement.width)}
-                onLayout={({ nativeEvent }) => (view.current.width = nativeEvent.layout.width)}
-                className="-mx-4 shrink-0 grow-0"
-                contentContainerClassName="gap-2 px-4 py-0.5"
-            >
-                {days.map((day) => (
-                    <Day key={day.date} {...day} isSelected={day.date === selected} onSelect={onSelect} />
-                ))}
-            </ScrollView>
+            <View className="-mx-4">
+                <ScrollView
+                    ref={strip}
+                    horizontal
+                    showsHorizontalScrollIndicator={false}
+                    scrollEventThrottle={100}
+                    onScroll={({ nativeEvent }) =>
+                        follow(nativeEvent.contentOffset.x, nativeEvent.layoutMeasurement.width)
+                    }
+                    onLayout={({ nativeEvent }) => (view.current.width = nativeEvent.layout.width)}
+                    contentContainerClassName="gap-2 px-4 py-0.5"
+                >
+                    {days.map((day) => (
+                        <Day key={day.date} {...day} isSelected={day.date === selected} onSelect={onSelect} />
+                    ))}
+                </ScrollView>
+            </View>
         </>
     );
 }

@@ -8,12 +8,13 @@ import { ListRow, RowGroup, Sheet, ValueRow } from '@/components/ui';
 import { useBookAppointment } from '@/hooks/appointments/useAppointmentChanges';
 import { useAppointments } from '@/hooks/appointments/useAppointments';
 import { type IPickProps, useConfirmation } from '@/hooks/appointments/useConfirmation';
+import { useSlots } from '@/hooks/appointments/useFreeTimes';
 import { useBilling } from '@/hooks/payments/useBilling';
 import { useFormat } from '@/hooks/useFormat';
 import { useUser } from '@/hooks/useUser';
 
 import { Checkout } from './Checkout';
-import { FreeCancelNote } from './ConfirmNotice';
+import { FreeCancelNote } from './FreeCancelNote';
 import { useTermWords } from './useTermWords';
 
 export function BookingSheet({ type, ...pick }: IPickProps & { type: TAppointmentType }): ReactElement {
@@ -28,6 +29,7 @@ export function BookingSheet({ type, ...pick }: IPickProps & { type: TAppointmen
     const confirmation = useConfirmation(pick, {
         change: useBookAppointment(),
         variables: { type, startAt, shownChargeCents: chargeCents },
+        slots: useSlots(type),
         landed: useAppointments().data?.find((each) => isOpen(each) && each.startAt === startAt && each.type === type),
         doneMessage: t('booking.book.done'),
     });

@@ -11,10 +11,11 @@ import { Button, IconTile, ListRow, Note, RowGroup, Sheet } from '@/components/u
 import { useMoveAppointment } from '@/hooks/appointments/useAppointmentChanges';
 import { useAppointmentClock } from '@/hooks/appointments/useAppointmentClock';
 import { type IPickProps, useConfirmation } from '@/hooks/appointments/useConfirmation';
+import { useSlots } from '@/hooks/appointments/useFreeTimes';
 import { useFormat } from '@/hooks/useFormat';
 
 import { Checkout } from './Checkout';
-import { FreeCancelNote } from './ConfirmNotice';
+import { FreeCancelNote } from './FreeCancelNote';
 import { useTermWords } from './useTermWords';
 
 export function MoveSheet({ appointment, ...pick }: IPickProps & { appointment: TAppointment }): ReactElement {
@@ -30,6 +31,7 @@ export function MoveSheet({ appointment, ...pick }: IPickProps & { appointment: 
     const confirmation = useConfirmation(pick, {
         change: useMoveAppointment(),
         variables: { id, startAt, shownChargeCents: chargeCents },
+        slots: useSlots(type, id),
         landed: appointment.startAt === startAt ? appointment : undefined,
         doneMessage: t('booking.move.done'),
     });

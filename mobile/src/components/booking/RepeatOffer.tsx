@@ -65,7 +65,7 @@ function NearestTimes({ starts, onPick }: IOfferProps & { starts: string[] }): R
 /** Books the session after this one in two taps. It draws nothing when there is nothing to offer. */
 export function RepeatOffer({ appointment }: { appointment: TAppointment }): ReactElement {
     const navigation = useAppNavigation();
-    const { data: offer, isFetching } = useRepeatOffer(appointment.id);
+    const offer = useRepeatOffer(appointment.id).data;
     const { startAt, isOpen, pick, close } = usePickedTime();
     const hasRoom = !isAtCap(useAppointments().data ?? [], useNow());
     const canBook = useUser().bookingBlock === null && hasRoom;
@@ -82,8 +82,6 @@ export function RepeatOffer({ appointment }: { appointment: TAppointment }): Rea
                     type={appointment.type}
                     startAt={startAt}
                     isOpen={isOpen}
-                    offered={offer?.sameTime ? [offer.sameTime] : offer?.nearest}
-                    isRefreshing={isFetching}
                     onClose={close}
                     onDone={({ id }) => navigation.push('Appointment', { id })}
                 />

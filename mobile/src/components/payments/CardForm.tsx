@@ -6,7 +6,8 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, cn, FormField, Hint, Note, useIsCramped } from '@/components/ui';
+import { FailureNote } from '@/components/feedback';
+import { Button, cn, FormField, Hint, useIsCramped } from '@/components/ui';
 import { useSaveCard } from '@/hooks/payments/useBilling';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsOffline } from '@/hooks/useIsOffline';
@@ -73,8 +74,7 @@ export function CardForm({ tokenUrl, submitLabel, onSaved }: ICardFormProps): Re
                 />
             </View>
             <Hint icon={Lock}>{t('payments.form.privacy')}</Hint>
-            {save.error && <Note tone="danger">{save.error.message}</Note>}
-            {isOffline && !save.error && <Note tone="warning">{t('app.offline')}</Note>}
+            <FailureNote error={save.error} />
             <Button
                 label={submitLabel ?? t('payments.form.save')}
                 isBusy={save.isPending}

@@ -1,4 +1,5 @@
-import type { TAppointment } from '@leeward/core/scheduling/schemas';
+import type { TAppointment, TSlots } from '@leeward/core/scheduling/schemas';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
 import type { ApiError, IApiMutation } from '@/hooks/useApiMutation';
@@ -8,9 +9,6 @@ import { toast } from '@/stores/toastStore';
 export interface IPickProps {
     startAt: string;
     isOpen: boolean;
-    /** The times on offer now, once they are known. */
-    offered: readonly string[] | undefined;
-    isRefreshing: boolean;
     onClose: () => void;
     onDone: (appointment: TAppointment) => void;
 }
@@ -30,6 +28,7 @@ export interface IConfirmation {
 interface IRequest<TVariables> {
     change: IApiMutation<TVariables, TAppointment>;
     variables: TVariables;
+    slots: UseQueryResult<TSlots>;
     /** The appointment, once a fetch shows it at the picked time. That settles a request whose reply was lost. */
     landed: TAppointment | undefined;
     doneMessage: string;
@@ -37,8 +36,8 @@ interface IRequest<TVariables> {
 
 /** Sees a booking or a move through, from the tap to the one moment at which it is known to have happened. */
 export function useConfirmation<TVariables>(
-    { startAt, offered, isRefreshing, onClose, onDone }: IPickProps,
-    { change, variables, landed, doneMessage }: IRequest<TVariables>,
+    { startAt, onClose, onDone }: IPickProps,
+    { change, variables, slots, landed, doneMessage }: IRequest<TVariables>,
 ): IConfirmation {
     const { isPending, isConfirming, error } = change;
     const isAwaited = useRef(false);
@@ -61,13 +60,13 @@ export function useConfirmation<TVariables>(
     }, [landed]);
 
     // The user's own request takes the time off the list too, until it has failed and the list is fetched again.
-    const mayBeOwnClaim = isPending || (error !== null && (!error.isDefinite || isRefreshing));
+    const mayBeOwnClaim = isPending || (error !== null && (!error.isDefinite || slots.isFetching));
     const isRefused = error?.code.startsWith('slot_') ?? false;
 
     return {
         isPending,
         isConfirming,
-        isGone: isRefused || (offered?.includes(startAt) === false && !mayBeOwnClaim),
+        isGone: isRefused || (slots.data?.slots.includes(startAt) === false && !mayBeOwnClaim),
         // A slow gateway must not keep anyone from the rest of the app, least of all from Get help now.
         isDismissable: !isPending || isConfirming,
         error,

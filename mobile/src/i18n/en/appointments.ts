@@ -12,7 +12,7 @@ export const appointments = {
     in: 'In {{wait}}',
     underWay: 'Happening now',
     emptyDay: 'No sessions on this day.',
-    nextAfter: 'Next session',
+    nextAfter: 'Next after this day',
     status: {
         client: {
             ...status,

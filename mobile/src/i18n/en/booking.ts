@@ -1,6 +1,6 @@
 export const booking = {
     offline: 'Booking needs a connection.',
-    historyOffline: "Payments and history will load when you're connected.",
+    historyOffline: 'Payments and history need a connection.',
     call: 'Call {{number}}',
     blocked: {
         no_provider: { title: "We're finding you a provider", body: "You can book as soon as you're matched." },
@@ -23,7 +23,8 @@ export const booking = {
     freeEnded: 'Free cancelling ended {{when}}',
     afterThat: 'After that, the {{price}} is not refunded.',
     lateButFree: 'It costs you nothing, because this session has no charge.',
-    gone: 'That time is no longer free. Nothing was charged.',
+    goneTitle: 'That time is no longer free',
+    goneBody: 'Nothing was charged or changed.',
     pickAnother: 'Pick another time',
     anotherCard: 'Use another card',
     sameCard: 'Try this card again',
@@ -92,6 +93,6 @@ export const booking = {
     earlier: {
         ask: 'Tell me if an earlier time opens',
         opened: 'An earlier time opened',
-        question: 'Move {{from}} to {{to}}?',
+        question: '{{to}}, in place of your {{from}} session',
     },
 };

@@ -8,7 +8,7 @@ export const payments = {
     priced: '{{amount}} {{price}}',
     noCharge: 'No charge',
     billedByClinic: 'Billed by the clinic',
-    clinicBill: 'Clinic bill',
+    paidBy: { card: 'Card', clinic: 'Clinic bill' },
     noCardNeeded: 'No card is needed',
     noCard: 'No card saved yet',
     cardEnding: '{{brand}} ending {{last4}}',
@@ -19,7 +19,7 @@ export const payments = {
     confirming: 'Confirming a {{amount}} payment',
     charged: { card: '{{amount}} {{price}} paid · {{card}}', clinic: '{{amount}} {{price}} · Billed by the clinic' },
     refunded: { card: '{{amount}} refunded · {{card}}', clinic: '{{amount}} taken off your bill' },
-    refundedDetail: { card: 'Your bank may take a few days to show it', clinic: 'Credited to your clinic account' },
+    refundedDetail: { card: 'Your bank may take a few days', clinic: 'Credited to your clinic account' },
     refundPending: '{{amount}} refund pending',
     refundPendingDetail: "It's on its way. There's nothing to do.",
     kept: {

@@ -15,7 +15,7 @@ export const appointments: TTranslation<typeof english> = {
     in: 'En {{wait}}',
     underWay: 'En curso',
     emptyDay: 'No hay sesiones este día.',
-    nextAfter: 'Siguiente sesión',
+    nextAfter: 'Después de este día',
     status: {
         client: {
             ...status,

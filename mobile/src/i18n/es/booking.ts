@@ -27,7 +27,8 @@ export const booking: TTranslation<typeof english> = {
     freeEnded: 'La cancelación gratis terminó el {{when}}',
     afterThat: 'Después, el {{price}} no se reembolsa.',
     lateButFree: 'No le cuesta nada, porque esta sesión es sin costo.',
-    gone: 'Ese horario ya no está libre. No se le cobró nada.',
+    goneTitle: 'Ese horario ya no está libre',
+    goneBody: 'No se cobró ni se cambió nada.',
     pickAnother: 'Elegir otro horario',
     anotherCard: 'Usar otra tarjeta',
     sameCard: 'Reintentar con esta tarjeta',
@@ -96,6 +97,6 @@ export const booking: TTranslation<typeof english> = {
     earlier: {
         ask: 'Avisarme si se libera un horario antes',
         opened: 'Se liberó un horario antes',
-        question: '¿Pasar la del {{from}} al {{to}}?',
+        question: 'El {{to}}, en vez de su sesión del {{from}}',
     },
 };

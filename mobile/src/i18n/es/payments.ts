@@ -11,7 +11,7 @@ export const payments: TTranslation<typeof english> = {
     priced: '{{amount}} de {{price}}',
     noCharge: 'Sin costo',
     billedByClinic: 'Lo factura la clínica',
-    clinicBill: 'Factura de la clínica',
+    paidBy: { card: 'Tarjeta', clinic: 'Factura de la clínica' },
     noCardNeeded: 'No hace falta tarjeta',
     noCard: 'Aún no tiene una tarjeta',
     cardEnding: '{{brand}} terminada en {{last4}}',
@@ -26,7 +26,7 @@ export const payments: TTranslation<typeof english> = {
     },
     refunded: { card: 'Reembolso de {{amount}} · {{card}}', clinic: 'Se quitaron {{amount}} de su factura' },
     refundedDetail: {
-        card: 'Su banco puede tardar unos días en mostrarlo',
+        card: 'Su banco puede tardar unos días',
         clinic: 'Abonado a su cuenta en la clínica',
     },
     refundPending: 'Reembolso de {{amount}} pendiente',

@@ -68,8 +68,6 @@ export function BookScreen({ route, navigation }: TScreenProps<'Book'>): ReactEl
                     type={type}
                     startAt={startAt}
                     isOpen={isOpen}
-                    offered={slots.data?.slots}
-                    isRefreshing={slots.isFetching}
                     onClose={close}
                     onDone={({ id }) => navigation.replace('Appointment', { id })}
                 />

@@ -7,8 +7,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useTermWords } from '@/components/booking';
-import { useToast } from '@/components/feedback';
-import { Button, Dialog, Note, RowGroup, Strong, ValueRow } from '@/components/ui';
+import { FailureNote, useToast } from '@/components/feedback';
+import { Button, Dialog, RowGroup, Strong, ValueRow } from '@/components/ui';
 import { useCancelAppointment } from '@/hooks/appointments/useAppointmentChanges';
 import { useAppointmentClock } from '@/hooks/appointments/useAppointmentClock';
 import { useActivity } from '@/hooks/appointments/useAppointments';
@@ -39,7 +39,6 @@ export function CancelDialog({ appointment, isOpen, onClose }: ICancelDialogProp
     const method = (charge ?? billing)?.method ?? 'clinic';
     const timing = isLate ? 'late' : 'early';
     const hasPrice = copayCents > 0;
-    const problem = isOffline ? t('app.offline') : cancellation.error?.message;
 
     const close = (): void => {
         if (cancellation.isPending) return;
@@ -100,7 +99,7 @@ export function CancelDialog({ appointment, isOpen, onClose }: ICancelDialogProp
                     />
                 </RowGroup>
             )}
-            {!!problem && <Note tone="danger">{problem}</Note>}
+            <FailureNote error={cancellation.error} />
         </Dialog>
     );
 }

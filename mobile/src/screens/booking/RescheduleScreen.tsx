@@ -1,15 +1,15 @@
 import type { TAppointment } from '@leeward/core/scheduling/schemas';
+import { useRoute } from '@react-navigation/native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppScreen } from '@/components/app';
 import { TimePicker, useSessionWords } from '@/components/appointments';
+import { AppointmentPage } from '@/components/appointments/AppointmentPage';
 import { BookingBlocked, MoveSheet, NoTimes } from '@/components/booking';
-import { EmptyState, QueryView, useToast } from '@/components/feedback';
+import { EmptyState, useToast } from '@/components/feedback';
 import { Button, IconTile, ListRow, RowGroup } from '@/components/ui';
 import { useAppointmentClock } from '@/hooks/appointments/useAppointmentClock';
-import { useAppointment } from '@/hooks/appointments/useAppointments';
 import { useSlots } from '@/hooks/appointments/useFreeTimes';
 import { usePickedTime } from '@/hooks/appointments/usePickedTime';
 import { useFormat } from '@/hooks/useFormat';
@@ -17,11 +17,12 @@ import { useUser } from '@/hooks/useUser';
 import type { TScreenProps } from '@/navigation/types';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
-function NewTime({ appointment, to }: { appointment: TAppointment; to?: string }): ReactElement {
+function NewTime({ appointment }: { appointment: TAppointment }): ReactElement {
     const { t } = useTranslation();
     const format = useFormat();
     const toast = useToast();
     const navigation = useAppNavigation();
+    const { to } = useRoute<TScreenProps<'Reschedule'>['route']>().params;
     const { typeAndLength } = useSessionWords();
     const { bookingBlock } = useUser();
     const { can } = useAppointmentClock(appointment);
@@ -64,8 +65,6 @@ function NewTime({ appointment, to }: { appointment: TAppointment; to?: string }
                     appointment={appointment}
                     startAt={startAt}
                     isOpen={isOpen}
-                    offered={slots.data?.slots}
-                    isRefreshing={slots.isFetching}
                     onClose={close}
                     onDone={showAppointment}
                 />
@@ -75,13 +74,5 @@ function NewTime({ appointment, to }: { appointment: TAppointment; to?: string }
 }
 
 export function RescheduleScreen({ route }: TScreenProps<'Reschedule'>): ReactElement {
-    const { t } = useTranslation();
-    const query = useAppointment(route.params.id);
-    return (
-        <AppScreen title={t('booking.move.title')} offlineMessage={t('booking.offline')}>
-            <QueryView query={query} errorMessage={query.error?.message}>
-                {(appointment) => <NewTime appointment={appointment} to={route.params.to} />}
-            </QueryView>
-        </AppScreen>
-    );
+    return <AppointmentPage id={route.params.id} title="booking.move.title" content={NewTime} />;
 }

@@ -16,11 +16,17 @@ const LOOKS = {
     declined: { icon: ReceiptText, tone: 'neutral', ink: 'muted', sign: '' },
 } as const;
 
-export function PaymentRow({ payment }: { payment: TPayment }): ReactElement {
+interface IPaymentRowProps {
+    payment: TPayment;
+    /** False on the screen of the appointment that it would open. */
+    isLinked?: boolean;
+}
+
+export function PaymentRow({ payment, isLinked = true }: IPaymentRowProps): ReactElement {
     const { t } = useTranslation();
     const format = useFormat();
     const navigation = useAppNavigation();
-    const { appointmentId, kind, cause, status, card, amountCents, createdAt } = payment;
+    const { appointmentId, kind, cause, status, method, card, amountCents, createdAt } = payment;
     const isDeclined = status === 'declined';
     const { icon, tone, ink, sign } = LOOKS[isDeclined ? 'declined' : kind];
     const hasAppointment = cause !== 'booking' || status === 'succeeded';
@@ -29,14 +35,16 @@ export function PaymentRow({ payment }: { payment: TPayment }): ReactElement {
         <ListRow
             leading={<IconTile icon={icon} tone={tone} />}
             title={t(`payments.cause.${cause}`)}
-            subtitle={`${format.monthDay(createdAt)} · ${card ? `${card.brand} ${card.last4}` : t('payments.clinicBill')}`}
+            subtitle={`${format.monthDay(createdAt)} · ${card ? `${card.brand} ${card.last4}` : t(`payments.paidBy.${method}`)}`}
             trailing={
                 <Text weight="semibold" tone={ink} className={isDeclined ? 'line-through' : undefined}>
                     {sign + format.exactMoney(amountCents)}
                 </Text>
             }
             hasChevron={false}
-            onPress={hasAppointment ? () => navigation.push('Appointment', { id: appointmentId }) : undefined}
+            onPress={
+                isLinked && hasAppointment ? () => navigation.push('Appointment', { id: appointmentId }) : undefined
+            }
         >
             {status !== 'succeeded' && (
                 <Chip
