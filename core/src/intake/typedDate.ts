@@ -87,5 +87,5 @@ export const typedDate = z
         const [date, other] = readingsOf(text);
         if (date && !other) return date;
         context.addIssue({ code: 'custom', message: other ? 'dateAmbiguous' : whyUnread(text) });
-        return z.NEVER;
+        return text;
     });
