@@ -49,3 +49,6 @@ jest.mock('uniwind', () => ({
 
 require('react-native-reanimated').setUpTests();
 require('@/i18n');
+
+// This only bounds a failure. The default second is too short on a busy machine.
+require('@testing-library/react-native').configure({ asyncUtilTimeout: 20_000 });

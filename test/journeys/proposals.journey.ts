@@ -56,7 +56,7 @@ test('Acceptance check 6: an accepted proposal shows in both calendars as schedu
     await expect(page.getByRole('dialog')).toBeHidden();
     await expect(button(page, BANNER)).toBeHidden();
 
-    await expect(button(provider, /^Sam accepted/)).toContainText('Friday works well for me.');
+    await expect(button(provider, /^Sam Rivera accepted/)).toContainText('Friday works well for me.');
     await capture(provider, 'today-answered');
     for (const phone of [page, provider]) {
         await tab(phone, 'Calendar').click();
@@ -88,8 +88,8 @@ test('A proposal that is declined, withdrawn or left to expire keeps the origina
         await button(page, 'Decline').click();
         await expect(text(page, 'Declined by you')).toBeVisible();
 
-        await expect(button(provider, /^Sam declined/)).toContainText('Still Fri, Jan 8 at 10:00 AM');
-        await button(provider, /^Sam declined/).click();
+        await expect(button(provider, /^Sam Rivera declined/)).toContainText('Still Fri, Jan 8 at 10:00 AM');
+        await button(provider, /^Sam Rivera declined/).click();
         await expect(provider.getByRole('listitem').first()).toContainText('I pick up my son at three.');
     });
 

@@ -1,7 +1,15 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { dateRanges, withNextBlock, weekdayBlocks, withDates, withoutDates, withoutPastDates, withWeekdays } from './hourEdits';
+import {
+    dateRanges,
+    withNextBlock,
+    weekdayBlocks,
+    withDates,
+    withoutDates,
+    withoutPastDates,
+    withWeekdays,
+} from './hourEdits';
 import { hoursSchema, NO_HOURS } from './hours';
 import { dateToDay, dayToDate } from '../time/units';
 
@@ -54,7 +62,9 @@ test('any edits give valid hours, whose ranges hold exactly their exceptions', (
         fc.property(fc.array(edits), (all) => {
             const hours = all.reduce((edited, edit) => edit(edited), NO_HOURS);
             expect(hoursSchema.safeParse(hours).success).toBe(true);
-            expect(new Set(dateRanges(hours).reduce(withDates, NO_HOURS).exceptions)).toEqual(new Set(hours.exceptions));
+            expect(new Set(dateRanges(hours).reduce(withDates, NO_HOURS).exceptions)).toEqual(
+                new Set(hours.exceptions),
+            );
         }),
         { seed: 3 },
     );

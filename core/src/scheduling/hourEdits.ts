@@ -62,7 +62,8 @@ export function withoutPastDates({ blocks, exceptions }: THours, today: string):
 
 export function withDates(hours: THours, dates: IDateHours): THours {
     const { blocks, exceptions } = withoutDates(hours, dates);
-    const instead = dates.blocks.length > 0 ? { unavailable: false, blocks: merged(dates.blocks) } : { unavailable: true };
+    const instead =
+        dates.blocks.length > 0 ? { unavailable: false, blocks: merged(dates.blocks) } : { unavailable: true };
     const added = Array.from({ length: dayCount(dates) }, (_, offset) => ({
         date: dayToDate(dateToDay(dates.from) + offset),
         ...instead,

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 
 import { ProviderRow, TimeChange, useSessionWords } from '@/components/appointments';
 import { DictationField } from '@/components/dictation';
+import { FailureNote } from '@/components/feedback';
 import { Button, type IButtonProps, Sheet } from '@/components/ui';
 import { useAnswerProposal } from '@/hooks/appointments/useProposals';
 import { useFormat } from '@/hooks/useFormat';
@@ -16,7 +17,6 @@ import { toast } from '@/stores/toastStore';
 import { ClosedProposal } from './ClosedProposal';
 import { ExpiryNote } from './ExpiryNote';
 import { ShortNoticeNote } from './ShortNoticeNote';
-import { FailureNote } from '@/components/feedback';
 
 export interface IOffer extends TProposal {
     /** The time that it would replace. */

@@ -5,9 +5,9 @@ import Clock from 'lucide-react-native/icons/clock';
 import { type ReactElement, useState } from 'react';
 import { Platform, View } from 'react-native';
 
+import { FieldButton } from './FieldButton';
 import { cn } from './cn';
 import { useColor } from './colors';
-import { FieldButton } from './FieldButton';
 import type { ITimeFieldProps } from './timeFieldProps';
 
 /** The picker wants an instant. It gets one in UTC, where no clock ever changes. */

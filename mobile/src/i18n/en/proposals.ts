@@ -15,7 +15,7 @@ export const proposals = {
     expired: 'This proposal has expired',
     closed: 'This proposal is no longer open',
     sessionIs: "Your session is on {{when}}, and there's nothing you need to do.",
-    moving: 'Now {{when}}',
+    moving: 'Currently {{when}}',
     hoursLabel: 'Times to show',
     working: 'My hours',
     any: 'Any hour',

@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, IconButton, useValidationMessage } from '@/components/ui';
+import { Button, cn, IconButton, useIsCramped, useValidationMessage } from '@/components/ui';
 import { TimeField } from '@/components/ui/TimeField';
 
 import { useHoursText } from './useHoursText';
@@ -24,13 +24,17 @@ export function BlockFields({ blocks, onChange }: IBlockFieldsProps): ReactEleme
     const { t } = useTranslation();
     const { spellTime, spellBlock } = useHoursText();
     const messageOf = useValidationMessage();
+    const isCramped = useIsCramped();
     const change = (index: number, changes: Partial<TBlock>): void =>
         onChange(blocks.map((block, at) => (at === index ? { ...block, ...changes } : block)));
 
     return (
         <>
             {blocks.map((block, index) => (
-                <View key={index} className="flex-row items-start gap-1">
+                <View
+                    key={index}
+                    className={cn('flex-row items-start gap-1', isCramped && 'border-b border-separator pb-4')}
+                >
                     <View className="flex-1 flex-row flex-wrap gap-2">
                         <TimeField
                             label={t('hours.from')}

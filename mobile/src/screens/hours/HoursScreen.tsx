@@ -11,8 +11,8 @@ import { useNow } from '@/hooks/useNow';
 
 import { DateHours } from './DateHours';
 import { OutsideHoursRow } from './OutsideHoursRow';
-import { WEEK } from './week';
 import { WeeklyHours } from './WeeklyHours';
+import { WEEK } from './week';
 
 export function HoursScreen(): ReactElement {
     const { t } = useTranslation();

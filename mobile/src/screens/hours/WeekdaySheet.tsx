@@ -36,14 +36,14 @@ export function WeekdaySheet({ draft }: { draft: IDraft<IWeekdayDraft> }): React
             {blocks.length === 0 && <Hint>{t('hours.closedDay')}</Hint>}
             <BlockFields blocks={blocks} onChange={(changed) => draft.change({ blocks: changed })} />
             <Field label={t('hours.copy')} hint={t('hours.copyHint')} className="my-1">
-                <View role="group" aria-label={t('hours.copy')} className="flex-row flex-wrap gap-1.5">
+                <View role="group" aria-label={t('hours.copy')} className="flex-row flex-wrap gap-1">
                     {WEEK.filter((day) => day !== weekday).map((day) => (
                         <Pill
                             key={day}
                             label={format.weekdayName(day, 'short')}
                             isSelected={copyTo.includes(day)}
                             onPress={() => toggle(day)}
-                            className="grow px-2"
+                            className="grow px-1"
                         />
                     ))}
                 </View>

@@ -11,10 +11,10 @@ import { Button, IconButton, RowGroup, SectionLabel, Text, Touchable } from '@/c
 import { useFormat } from '@/hooks/useFormat';
 import { useIsOffline } from '@/hooks/useIsOffline';
 
+import { type IWeekdayDraft, WeekdaySheet } from './WeekdaySheet';
 import { useDraft } from './useDraft';
 import { useHoursText } from './useHoursText';
 import { WEEK } from './week';
-import { type IWeekdayDraft, WeekdaySheet } from './WeekdaySheet';
 
 const MONDAY_TO_FRIDAY: IWeekdayDraft = { weekday: 1, blocks: withNextBlock([]), copyTo: [2, 3, 4, 5] };
 

@@ -6,13 +6,13 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DictationField } from '@/components/dictation';
+import { FailureNote } from '@/components/feedback';
 import { Button, ListRow, RowGroup, Sheet, ValueRow } from '@/components/ui';
 import { useCancelAppointments } from '@/hooks/appointments/useOutcomes';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useNow } from '@/hooks/useNow';
 import { toast } from '@/stores/toastStore';
-import { FailureNote } from '@/components/feedback';
 
 interface ICancelSessionsSheetProps {
     appointments: TAppointment[];

@@ -4,12 +4,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSessionWords } from '@/components/appointments';
+import { FailureNote } from '@/components/feedback';
 import { Button, Dialog, Note } from '@/components/ui';
 import { useActivity } from '@/hooks/appointments/useAppointments';
 import { useMarkNoShow } from '@/hooks/appointments/useOutcomes';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsOffline } from '@/hooks/useIsOffline';
-import { FailureNote } from '@/components/feedback';
 
 interface INoShowDialogProps {
     appointment: TAppointment;

@@ -4,13 +4,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TimeChange, useSessionWords } from '@/components/appointments';
+import { FailureNote } from '@/components/feedback';
 import { ExpiryNote } from '@/components/proposals/ExpiryNote';
 import { Avatar, Button, ListRow, Sheet } from '@/components/ui';
 import { useProposeTime } from '@/hooks/appointments/useProposals';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { toast } from '@/stores/toastStore';
-import { FailureNote } from '@/components/feedback';
 
 interface IProposeSheetProps {
     appointment: TAppointment;

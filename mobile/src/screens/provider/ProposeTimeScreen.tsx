@@ -5,8 +5,8 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppointmentPage } from '@/components/appointments/AppointmentPage';
 import { TimePicker } from '@/components/appointments';
+import { AppointmentPage } from '@/components/appointments/AppointmentPage';
 import { EmptyState } from '@/components/feedback';
 import { Avatar, Button, ListRow, RowGroup, Segmented } from '@/components/ui';
 import { useAppointmentClock } from '@/hooks/appointments/useAppointmentClock';

@@ -1,8 +1,8 @@
 import type { TAppointment } from '@leeward/core/scheduling/schemas';
 import type { ReactElement } from 'react';
 
-import { AppointmentPage } from '@/components/appointments/AppointmentPage';
 import { AppointmentSummary } from '@/components/appointments';
+import { AppointmentPage } from '@/components/appointments/AppointmentPage';
 import type { TScreenProps } from '@/navigation/types';
 import { ChartButton } from '@/screens/clients/ChartButton';
 

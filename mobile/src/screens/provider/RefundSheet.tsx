@@ -4,12 +4,12 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DictationField } from '@/components/dictation';
+import { FailureNote } from '@/components/feedback';
 import { Button, Sheet, Text } from '@/components/ui';
 import { useRefundCharge } from '@/hooks/appointments/useOutcomes';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { toast } from '@/stores/toastStore';
-import { FailureNote } from '@/components/feedback';
 
 interface IRefundSheetProps {
     charge: TPayment;

@@ -8,6 +8,7 @@ async function openRating(changes) {
     const appointment = anAppointment({ status: 'completed', completedAt: '2027-01-19T19:50:00Z', ...changes });
     const api = fakeApi({
         getAppointment: () => ({ ...appointment }),
+        getRepeatOffer: () => ({ sameTime: '2027-01-26T19:00:00Z', nearest: [] }),
         rateSession({ body }) {
             appointment.isRated = true;
             return body;
@@ -27,7 +28,8 @@ test('a double tap sends one rating, and the form is gone', async () => {
     fireEvent.press(send);
     fireEvent.press(send);
 
-    await screen.findByText('Thank you');
+    await screen.findByText('Same time next week');
+    expect(screen.getByText('Thank you')).toBeOnTheScreen();
     expect(api.calls('rateSession').map(({ body }) => body)).toEqual([
         { appointmentId: anAppointment().id, stars: 4, comment: 'I felt heard.' },
     ]);

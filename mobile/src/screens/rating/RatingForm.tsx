@@ -8,12 +8,12 @@ import { View } from 'react-native';
 import { LeaveGuard } from '@/components/app';
 import { useSessionWords } from '@/components/appointments';
 import { DictationField } from '@/components/dictation';
-import { Avatar, Button, Card, Hint, Text } from '@/components/ui';
+import { FailureNote } from '@/components/feedback';
 import { StarChoice } from '@/components/rating/Stars';
+import { Avatar, Button, Card, Hint, Text } from '@/components/ui';
 import { useRateSession } from '@/hooks/appointments/useOutcomes';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsOffline } from '@/hooks/useIsOffline';
-import { FailureNote } from '@/components/feedback';
 
 export function RatingForm({ appointment }: { appointment: TAppointment }): ReactElement {
     const { t } = useTranslation();

@@ -22,7 +22,7 @@ export function NextSession({ appointment, action }: { appointment: TAppointment
     return (
         <Hero label={t('today.next')} accessory={<CountdownChip appointment={appointment} />} action={action}>
             <Touchable onPress={() => navigation.navigate('Appointment', { id })} className="-mb-2 gap-0.5">
-                <View className="flex-row items-center gap-1">
+                <View className="-mr-10 flex-row items-center gap-1">
                     <Text variant="heading" tone="hero-foreground" isHeading={false} className="shrink">
                         {client.displayName}
                     </Text>

@@ -43,7 +43,7 @@ export function useProposalRows(): ReactElement[] {
     const answered = answers.map(({ appointmentId: id, client, outcome, startAt, clientNote }) => (
         <ListRow
             key={id}
-            title={t(`today.answers.${outcome}`, { name: firstName(client) })}
+            title={t(`today.answers.${outcome}`, { name: client.displayName })}
             subtitle={t(outcome === 'accepted' ? 'today.movedTo' : 'today.stays', { when: dayAndTime(startAt) })}
             leading={<IconTile {...OUTCOMES[outcome]} />}
             onPress={() => navigation.navigate('Appointment', { id })}
