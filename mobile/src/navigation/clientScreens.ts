@@ -4,10 +4,10 @@ import House from 'lucide-react-native/icons/house';
 
 import { AppointmentScreen } from '@/screens/booking/AppointmentScreen';
 import { BookScreen } from '@/screens/booking/BookScreen';
-import { RescheduleScreen } from '@/screens/booking/RescheduleScreen';
-import { PaymentsScreen } from '@/screens/payments/PaymentsScreen';
 import { CalendarScreen } from '@/screens/booking/CalendarScreen';
+import { RescheduleScreen } from '@/screens/booking/RescheduleScreen';
 import { HomeScreen } from '@/screens/home/HomeScreen';
+import { PaymentsScreen } from '@/screens/payments/PaymentsScreen';
 import { ProgressScreen } from '@/screens/progress/ProgressScreen';
 import { QuestionnaireScreen } from '@/screens/progress/QuestionnaireScreen';
 import { ResultScreen } from '@/screens/progress/ResultScreen';

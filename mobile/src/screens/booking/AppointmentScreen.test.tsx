@@ -3,9 +3,9 @@ import { createEventInCalendarAsync } from 'expo-calendar/legacy';
 
 import { useClockStore } from '@/stores/clockStore';
 
+import { AppointmentScreen } from './AppointmentScreen';
 import { aBilling, anAppointment, aPayment } from '../../../../test/app/appointments';
 import { fakeApi, refusal, renderSignedIn } from '../../../../test/app/renderSignedIn';
-import { AppointmentScreen } from './AppointmentScreen';
 
 const BY_CLINIC = { method: 'clinic', card: null };
 const aRefund = (changes) =>

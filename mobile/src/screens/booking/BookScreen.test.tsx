@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { aBilling, anAppointment } from '../../../../test/app/appointments';
-import { aClient, fakeApi, refusal, renderSignedIn } from '../../../../test/app/renderSignedIn';
 import { BookScreen } from './BookScreen';
 import { RescheduleScreen } from './RescheduleScreen';
+import { aBilling, anAppointment } from '../../../../test/app/appointments';
+import { aClient, fakeApi, refusal, renderSignedIn } from '../../../../test/app/renderSignedIn';
 
 const THURSDAY_AT_TEN = '2027-01-21T15:00:00.000Z';
 const NOW = '2027-01-07T14:00:00Z';
