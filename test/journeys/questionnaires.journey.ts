@@ -1,5 +1,5 @@
-import { answering } from '../support/assessments';
 import { capture, expect, START_TIME, storedText, test } from './support';
+import { answering } from '../support/assessments';
 import { button, tab, text } from './support/locators';
 import { answerQuestions } from './support/questionnaire';
 

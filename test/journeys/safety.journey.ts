@@ -1,5 +1,5 @@
-import { answering } from '../support/assessments';
 import { capture, expect, signInFromWelcome, START_TIME, test } from './support';
+import { answering } from '../support/assessments';
 import { button, tab, text } from './support/locators';
 import { addClientNamed, jan, openPractice } from './support/practice';
 import { answerQuestions } from './support/questionnaire';
@@ -105,9 +105,10 @@ test('Offline, item 9 shows help, says it is unsent, and outlives a restart and 
     await signIn(sam);
     await button(page, 'Start: Mood questionnaire').click();
     await context.setOffline(true);
+    await page.setViewportSize({ width: 320, height: 568 });
 
     await answerQuestions(page, [0, 0, 0, 0, 0, 0, 0, 0, 2]);
-    await expect(button(resources(page), 'Call 988')).toBeVisible();
+    await expect(button(resources(page), 'Call 988')).toBeInViewport({ ratio: 0.9 });
     await expect(resources(page)).toContainText('has not been sent');
     await capture(page, 'crisis-answer-waiting');
     await button(resources(page), 'Close').click();

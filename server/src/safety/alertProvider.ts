@@ -20,20 +20,23 @@ export const alertProviderJob: IJob<{ flagId: string; providerId: string }> = {
         const provider = await findAssignedProvider(context, flag.clientId);
         if (provider?.id !== providerId) return;
 
-        const isSent = await sendAlert(context, provider, {
+        const mail = {
             subject: safetyText(provider.language, 'subject'),
             text: safetyText(provider.language, 'providerBody', {
                 time: spellInstant(flag.raisedAt, provider),
                 link: linkTo(context, `clients/${flag.clientId}`),
             }),
+        };
+        const escalate = (): Promise<void> => inTransaction(context, (tx) => escalateNow(tx, flagId, 'unreachable'));
+        const isSent = await sendAlert(context, provider, mail).catch(async (error: unknown) => {
+            // This will be tried again, but the on-call clinician may be reachable now.
+            await escalate();
+            throw error;
         });
-        await inTransaction(context, async (tx) => {
-            if (isSent)
-                await tx.db
-                    .update(safetyFlags)
-                    .set({ providerToldAt: tx.clock.now() })
-                    .where(eq(safetyFlags.id, flagId));
-            else await escalateNow(tx, flagId, 'unreachable');
-        });
+        if (!isSent) return escalate();
+        await context.db
+            .update(safetyFlags)
+            .set({ providerToldAt: context.clock.now() })
+            .where(eq(safetyFlags.id, flagId));
     },
 };

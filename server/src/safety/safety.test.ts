@@ -231,12 +231,12 @@ describe('when an alert cannot be delivered', () => {
         await expectEscalated(await flagged(people), 'unreachable');
     });
 
-    test('while mail is down a text goes out, and without a number the mail is tried again', async () => {
+    test('while mail is down a text goes out, and without a number the flag is escalated and the mail tried again', async () => {
         const outage = vi.spyOn(context.mailer, 'send').mockRejectedValue(new Error('down'));
         const withNumber = await practice(clinic);
         await changeUser(withNumber.provider, { phone: '+12125550190' });
         await flagged(withNumber);
-        const { provider } = await flagged();
+        const { provider, ...scene } = await flagged();
         expect(await alertsTo(provider)).toEqual([]);
         expect(clinic.standIn.world.texts).toMatchObject([
             { to: '+12125550190', text: expect.stringMatching(/^Urgent/) },
@@ -245,6 +245,7 @@ describe('when an alert cannot be delivered', () => {
         outage.mockRestore();
         await clinic.advance(MINUTE);
         expect(await alertsTo(provider)).toHaveLength(1);
+        await expectEscalated(scene, 'unreachable');
     });
 
     test('a refused on-call address shows in the operator’s list, and is tried until it is put right', async () => {

@@ -23,11 +23,17 @@ const TINTS: Record<TBand, { color: 'accent' | 'sun'; light: number; dark: numbe
     severe: { color: 'sun', light: 0.48, dark: 0.12 },
 };
 
-/** `y` is the middle of the text. */
-function Label({ y, isStrong, ...text }: TextProps & { y: number; isStrong?: boolean }): ReactElement {
+interface ILabelProps extends Pick<TextProps, 'textAnchor' | 'children'> {
+    x: number;
+    /** The middle of the text. */
+    y: number;
+    isStrong?: boolean;
+}
+
+function Label({ x, y, isStrong, ...text }: ILabelProps): ReactElement {
     return (
         <SvgText
-            y={y + FONT_SIZE / 3}
+            transform={`translate(${x} ${y + FONT_SIZE / 3})`}
             fontSize={FONT_SIZE}
             fontWeight={isStrong ? '600' : '400'}
             fill={useColor(isStrong ? 'foreground' : 'muted')}
@@ -68,8 +74,7 @@ export function TrendChart({ instrument, results, height }: ITrendChartProps): R
                 {bands.map(({ band, top, height: bandHeight }) => (
                     <G key={band}>
                         <Rect
-                            x={MARGIN.left}
-                            y={top + BAND_GAP / 2}
+                            transform={`translate(${MARGIN.left} ${top + BAND_GAP / 2})`}
                             width={width - MARGIN.left}
                             height={bandHeight - BAND_GAP}
                             rx={6}

@@ -17,7 +17,8 @@ export function DeliveryNote({ isHiddenOnceSent }: { isHiddenOnceSent?: boolean 
             icon={LifeBuoy}
             title={t(`safety.delivery.${delivery}`)}
         >
-            {t('safety.notWatched')}
+            {delivery === 'waiting' && `${t('safety.willSend')} `}
+            {t('safety.notWatched')} {t('safety.helpNow')}
         </Note>
     );
 }

@@ -7,10 +7,11 @@ export const safety = {
     delivery: {
         sending: 'Sending your answer to your care team…',
         sent: 'Your answer was sent to your care team.',
-        waiting:
-            "Your answer has not been sent to your care team yet. It will go when you're online with Leeward open.",
+        waiting: 'Your answer has not been sent to your care team yet.',
     },
-    notWatched: 'No one watches Leeward around the clock. For help right now, call or text 988.',
+    notWatched: 'No one watches Leeward around the clock.',
+    helpNow: 'For help right now, call or text 988.',
+    willSend: "It will go when you're online with Leeward open.",
     resultSent: 'Your care team was told about your answer to the last question.',
     talkNow: 'Talk to someone now',
     lostAtLogOut:

@@ -10,10 +10,11 @@ export const safety: TTranslation<typeof english> = {
     delivery: {
         sending: 'Enviando su respuesta a su equipo de atención…',
         sent: 'Su respuesta se envió a su equipo de atención.',
-        waiting:
-            'Su respuesta aún no se ha enviado a su equipo de atención. Se enviará cuando tenga conexión y Leeward esté abierto.',
+        waiting: 'Su respuesta aún no se ha enviado a su equipo de atención.',
     },
-    notWatched: 'Nadie revisa Leeward las 24 horas. Si necesita ayuda ahora, llame al 988 y oprima 2.',
+    notWatched: 'Nadie revisa Leeward las 24 horas.',
+    helpNow: 'Si necesita ayuda ahora, llame al 988 y oprima 2.',
+    willSend: 'Se enviará cuando tenga conexión y Leeward esté abierto.',
     resultSent: 'Avisamos a su equipo de atención de su respuesta a la última pregunta.',
     talkNow: 'Hablar con alguien ahora',
     lostAtLogOut:

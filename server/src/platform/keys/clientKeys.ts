@@ -22,6 +22,13 @@ const keysOf = prepared('client_keys', (db) =>
         .where(eq(clientKeys.clientId, sql.placeholder('clientId'))),
 );
 
+const keysOfMany = prepared('many_client_keys', (db) =>
+    db
+        .select()
+        .from(clientKeys)
+        .where(sql`${clientKeys.clientId} = any(${sql.placeholder('clientIds')})`),
+);
+
 const labelOf = (clientId: string, which: TClientKey): string => `${which} key of ${clientId}`;
 
 export async function createClientKeys(tx: ITransaction, clientId: string): Promise<void> {
@@ -30,12 +37,27 @@ export async function createClientKeys(tx: ITransaction, clientId: string): Prom
     await tx.db.insert(clientKeys).values({ clientId, personal: create('personal'), record: create('record') });
 }
 
-/** The one way to encrypt or read what a client wrote, or what was written about them. */
-export async function clientCipher({ db, keyring }: IContext, clientId: string, which: TClientKey): Promise<ICipher> {
-    const [keys] = await keysOf(db).execute({ clientId });
+function unwrap({ keyring }: IContext, keys: typeof clientKeys.$inferSelect | undefined, which: TClientKey): ICipher {
     const wrapped = keys?.[which];
     if (!wrapped) throw new Refusal('not_found');
-    return createCipher(keyring.master.open(wrapped, labelOf(clientId, which)));
+    return createCipher(keyring.master.open(wrapped, labelOf(keys.clientId, which)));
+}
+
+/** The one way to encrypt or read what a client wrote, or what was written about them. */
+export async function clientCipher(context: IContext, clientId: string, which: TClientKey): Promise<ICipher> {
+    const [keys] = await keysOf(context.db).execute({ clientId });
+    return unwrap(context, keys, which);
+}
+
+/** `clientCipher` for a list of clients, in one query. */
+export async function clientCiphers(
+    context: IContext,
+    clientIds: string[],
+    which: TClientKey,
+): Promise<(clientId: string) => ICipher> {
+    const rows = await keysOfMany(context.db).execute({ clientIds });
+    const byClient = new Map(rows.map((keys) => [keys.clientId, keys]));
+    return (clientId) => unwrap(context, byClient.get(clientId), which);
 }
 
 /** A key that was destroyed stays destroyed. */
