@@ -17,7 +17,7 @@ export const accountRoutes = {
     updateMe: {
         method: 'patch',
         path: '/me',
-        summary: 'Change the name, time zone, language or notifications of the signed-in user',
+        summary: 'Change the caller’s time zone, language or notifications, or a provider’s name',
         roles: ['client', 'provider'],
         audited: true,
         body: z.object({

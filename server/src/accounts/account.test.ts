@@ -86,15 +86,16 @@ describe('settings', () => {
 
         expect(await languageAfter({ phoneLanguage: 'es' })).toBe('es');
         expect(await languageAfter({ language: 'en' })).toBe('en');
-        expect(await languageAfter({ displayName: 'Sam' })).toBe('en');
+        expect(await languageAfter({ timeZone: 'America/Chicago' })).toBe('en');
         expect(await languageAfter({ phoneLanguage: 'es' })).toBe('en');
         expect(await languageAfter({ language: null, phoneLanguage: 'es' })).toBe('es');
     });
 
-    test('a provider’s new name reaches their clients', async () => {
+    test('a provider’s new name reaches their clients, whose own comes from intake', async () => {
         const { provider, client } = await practice(clinic);
         await provider.updateMe({ body: { displayName: ' Maya Ruiz ' } });
         expect((await client.getMe()).provider.displayName).toBe('Maya Ruiz');
+        expect(await outcomeOf(client.updateMe({ body: { displayName: 'Sam' } }))).toBe('403 forbidden');
     });
 
     test('switches start on, and two that are changed at once both hold', async () => {

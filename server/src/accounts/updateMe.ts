@@ -4,6 +4,7 @@ import { eq } from 'drizzle-orm';
 import { only } from '@/platform/database/queries';
 import { type TCall } from '@/platform/http/call';
 import { toClientsOf, toUser } from '@/platform/live/channels';
+import { Refusal } from '@/platform/refusal';
 
 import { type TRecipient } from './notices';
 import { readUser } from './readUser';
@@ -20,6 +21,8 @@ function languageAfter(
 export async function updateMe(call: TCall<'updateMe'>): Promise<TUser> {
     const { id } = call.caller;
     const { displayName, timeZone, notifications } = call.body;
+    // A client's name is part of their intake, and changes there.
+    if (displayName && call.caller.role === 'client') throw new Refusal('forbidden');
 
     await call.transaction(async (tx) => {
         const user = only(await tx.db.select().from(users).where(eq(users.id, id)).for('no key update'));

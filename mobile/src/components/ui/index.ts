@@ -23,7 +23,7 @@ export { KitProvider } from './KitProvider';
 export { ListRow } from './ListRow';
 export { Note } from './Note';
 export { type IOption, OptionSheet } from './OptionSheet';
-export { Overlay } from './Overlay';
+export { Overlay, OverlaysWaitContext } from './Overlay';
 export { Pill } from './Pill';
 export { ProgressBar, StepProgress } from './Progress';
 export { RowGroup } from './RowGroup';

@@ -1,9 +1,9 @@
-import { push } from '@ports/push';
 import { NavigationContainerRefContext, useLinkTo } from '@react-navigation/native';
 import { use, useEffect } from 'react';
 
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { registerDevice, showNews } from '@/services/notifications/notificationService';
+import { push } from '@ports/push';
 
 /** Shows the server's news as notifications, and opens the screen of whichever notification is tapped. */
 export function useNews(): void {

@@ -1,7 +1,7 @@
-import { push } from '@ports/push';
 import { useQuery } from '@tanstack/react-query';
 
 import type { TPushPermission } from '@/ports/push';
+import { push } from '@ports/push';
 
 interface IPushPermission {
     /** Undefined until it has been read. */

@@ -4,10 +4,7 @@ export const profile = {
     editName: 'Edit name',
     yourName: 'Your name',
     name: 'Name',
-    nameHint: {
-        client: "What we call you. It doesn't change your legal name.",
-        provider: 'Your clients see this name.',
-    },
+    nameHint: 'Your clients see this name.',
     care: 'Your details',
     preferences: 'Preferences',
     appearance: 'Appearance',

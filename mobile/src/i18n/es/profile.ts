@@ -7,10 +7,7 @@ export const profile: TTranslation<typeof english> = {
     editName: 'Editar nombre',
     yourName: 'Su nombre',
     name: 'Nombre',
-    nameHint: {
-        client: 'Así le llamaremos. No cambia su nombre legal.',
-        provider: 'Sus clientes ven este nombre.',
-    },
+    nameHint: 'Sus clientes ven este nombre.',
     care: 'Sus datos',
     preferences: 'Preferencias',
     appearance: 'Apariencia',

@@ -10,7 +10,6 @@ import { Button, IconTile, ListRow, RowGroup, Text } from '@/components/ui';
 import { useDevices, useSignOutDevice } from '@/hooks/account/useDevices';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsOffline } from '@/hooks/useIsOffline';
-import { useNow } from '@/hooks/useNow';
 import { toast } from '@/stores/toastStore';
 
 import { ConfirmDialog } from './ConfirmDialog';
@@ -52,7 +51,7 @@ function DeviceRow({ device: { id, name: givenName, lastUsedAt, isThisOne } }: {
     const format = useFormat();
     const name = givenName ?? t('devices.unnamed');
     const lastUse = t('devices.lastUsed', {
-        day: format.relativeDay(lastUsedAt, useNow()),
+        day: format.monthDay(lastUsedAt),
         time: format.time(lastUsedAt),
     });
 

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { AppScreen } from '@/components/app';
 import { Button, Card, ListRow, RowGroup, SectionLabel } from '@/components/ui';
 import { useUser } from '@/hooks/useUser';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import { CareRows } from './CareRows';
 import { Identity } from './Identity';
@@ -14,25 +15,37 @@ import { NotificationRows } from './NotificationRows';
 import { PreferenceRows } from './PreferenceRows';
 import { SecurityRows } from './SecurityRows';
 
+/** A client's name is among their personal details, which are in the intake wizard until that is sent. */
+function EditButton(): ReactElement | null {
+    const { t } = useTranslation();
+    const navigation = useAppNavigation();
+    const { role, intakeStatus } = useUser();
+    const [isRenaming, setIsRenaming] = useState(false);
+    if (intakeStatus === 'not_started' || intakeStatus === 'in_progress') return null;
+
+    return (
+        <>
+            <Button
+                label={t('common.edit')}
+                accessibilityLabel={t('profile.editName')}
+                variant="soft"
+                size="sm"
+                onPress={() => (role === 'client' ? navigation.navigate('PersonalDetails') : setIsRenaming(true))}
+            />
+            <NameSheet isOpen={isRenaming} onClose={() => setIsRenaming(false)} />
+        </>
+    );
+}
+
 export function ProfileScreen(): ReactElement {
     const { t } = useTranslation();
     const { role } = useUser();
-    const [isRenaming, setIsRenaming] = useState(false);
     const [isLeaving, setIsLeaving] = useState(false);
 
-    const edit = (
-        <Button
-            label={t('common.edit')}
-            accessibilityLabel={t('profile.editName')}
-            variant="soft"
-            size="sm"
-            onPress={() => setIsRenaming(true)}
-        />
-    );
     return (
         <AppScreen title={t('profile.title')} offlineMessage={t('profile.offline')}>
             <Card>
-                <Identity action={edit} />
+                <Identity action={<EditButton />} />
             </Card>
             {role === 'client' && <CareRows />}
             <NotificationRows />
@@ -47,7 +60,6 @@ export function ProfileScreen(): ReactElement {
                     onPress={() => setIsLeaving(true)}
                 />
             </RowGroup>
-            <NameSheet isOpen={isRenaming} onClose={() => setIsRenaming(false)} />
             <LogOutDialog isOpen={isLeaving} onClose={() => setIsLeaving(false)} />
         </AppScreen>
     );

@@ -5,8 +5,10 @@ import { enableAppSwitcherProtectionAsync, preventScreenCaptureAsync } from 'exp
 import { useState } from 'react';
 import { AppState, Platform, TextInput } from 'react-native';
 
+import { Dialog } from '@/components/ui';
 import { useStayUnlocked } from '@/hooks/lock/useStayUnlocked';
 import { SecurityRows } from '@/screens/account/SecurityRows';
+import { useLockStore } from '@/stores/lockStore';
 import { usePreferenceStore } from '@/stores/preferenceStore';
 import { useSessionStore } from '@/stores/sessionStore';
 
@@ -96,6 +98,21 @@ it('locks for a provider after 15 idle minutes, and gives back what they were wr
     authenticateAsync.mockResolvedValue({ success: true });
     await press('button', 'Unlock');
     expect(screen.getByLabelText('Draft')).toHaveDisplayValue('Half a note');
+});
+
+it('holds back a dialog that opens while it is locked', async () => {
+    function News() {
+        const [isOpen, setIsOpen] = useState(false);
+        if (useLockStore((lock) => lock.isLocked) && !isOpen) setIsOpen(true);
+        return <Dialog isOpen={isOpen} title="Meet your provider" />;
+    }
+    await open(aProvider(), { beside: <News /> });
+    await leaveFor(15 * MINUTE);
+    expect(screen.queryByText('Meet your provider', { includeHiddenElements: true })).toBeNull();
+
+    authenticateAsync.mockResolvedValue({ success: true });
+    await press('button', 'Unlock');
+    expect(screen.getByText('Meet your provider')).toBeOnTheScreen();
 });
 
 it('never locks during a call', async () => {

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { cn } from '@/components/ui';
+import { cn, OverlaysWaitContext } from '@/components/ui';
 import { useAppLock } from '@/hooks/lock/useAppLock';
 
 import { LockScreen } from './LockScreen';
@@ -17,7 +17,7 @@ export function LockGate({ children }: { children: ReactNode }): ReactElement {
                 onTouchStart={onTouch}
                 className={cn('flex-1', isLocked && 'opacity-0')}
             >
-                {hasBeenOpen && children}
+                <OverlaysWaitContext value={isLocked}>{hasBeenOpen && children}</OverlaysWaitContext>
             </View>
             {isLocked && <LockScreen />}
         </>

@@ -1,10 +1,11 @@
 import { type INewsRule, NEWS } from '@leeward/core/notifications/news';
-import { push } from '@ports/push';
+
 
 import { i18n } from '@/i18n';
 import type { IPushMessage } from '@/ports/push';
 import { callApi } from '@/services/http/callApi';
 import { useSessionStore } from '@/stores/sessionStore';
+import { push } from '@ports/push';
 
 export async function registerDevice(): Promise<void> {
     await callApi('savePushToken', { body: await push.register() });
