@@ -1,7 +1,7 @@
 import { capture, expect, mailedCode, signInFromWelcome, test } from './support';
+import { button } from './support/locators';
 import { newEmail, newPhone } from '../support/signIn';
 
-const button = (scope, name) => scope.getByRole('button', { name, exact: true });
 const codeField = (page) => page.getByRole('textbox', { name: '6-digit code' });
 const asTyped = (phone) => phone.replace(/\+1(...)(...)(....)/, '($1) $2-$3');
 

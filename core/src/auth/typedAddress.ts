@@ -14,7 +14,7 @@ export function typedAddress(givenKind?: TAddressKind): z.ZodType<TAddress, stri
         const kind = givenKind ?? guessKind(typed);
         const { data, error } = addressSchema.safeParse(kind ? { [kind]: typed } : {});
         for (const { message } of error?.issues ?? []) context.addIssue(message);
-        return data ?? z.NEVER;
+        return data ?? {};
     });
 }
 

@@ -30,7 +30,11 @@ export const cases: TRouteCases = {
         arrange: async ({ clinic, owner }) => ({ params: { id: (await clinic.as(owner).listDevices()).items[0]?.id } }),
     },
     requestAddressCode: { allowed: ANY_USER, arrange: () => ({ body: { phone: newPhone() } }) },
-    changeAddress: { allowed: ['owner'], arrange: async (scene) => ({ body: await newNumberWithCode(scene) }) },
+    changeAddress: {
+        allowed: ['owner'],
+        strangersGet: 400,
+        arrange: async (scene) => ({ body: await newNumberWithCode(scene) }),
+    },
     removeAddress: { allowed: ANY_USER, concernsNoClient: true, arrange: () => ({ params: { kind: 'phone' } }) },
     savePushToken: {
         allowed: ANY_USER,
