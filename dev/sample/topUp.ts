@@ -7,9 +7,15 @@ import { topUpAssessments } from './assessments';
 import { topUpInsuranceCards } from './insuranceCards';
 import { ensurePeople } from './people';
 import { type IStage } from './stage';
+import { topUpJournal } from './journal';
 
 /** Each adds only what is missing, so that every start has something to try and keeps what was done before. */
-const TOP_UPS: ((stage: IStage) => Promise<void>)[] = [topUpInsuranceCards, topUpAppointments, topUpAssessments];
+const TOP_UPS: ((stage: IStage) => Promise<void>)[] = [
+    topUpJournal,
+    topUpInsuranceCards,
+    topUpAppointments,
+    topUpAssessments,
+];
 
 export async function topUpSampleClinic(context: IContext, clock: IHeldClock): Promise<void> {
     const now = clock.now();

@@ -117,6 +117,30 @@ CREATE TABLE "intakes" (
 	"submitted_at" timestamp with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "journal_edits" (
+	"client_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"entry_id" uuid NOT NULL,
+	CONSTRAINT "journal_edits_client_id_id_pk" PRIMARY KEY("client_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "journal_entries" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"client_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"version" integer NOT NULL,
+	"edit_id" uuid NOT NULL,
+	"sealed" "bytea",
+	"is_conflict" boolean NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "journals" (
+	"client_id" uuid PRIMARY KEY NOT NULL,
+	"version" integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "cards" (
 	"client_id" uuid PRIMARY KEY NOT NULL,
 	"token" text NOT NULL,
@@ -313,6 +337,9 @@ ALTER TABLE "insurance_cards" ADD CONSTRAINT "insurance_cards_client_id_users_id
 ALTER TABLE "insurance_cards" ADD CONSTRAINT "insurance_cards_front_id_uploads_id_fk" FOREIGN KEY ("front_id") REFERENCES "public"."uploads"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "insurance_cards" ADD CONSTRAINT "insurance_cards_back_id_uploads_id_fk" FOREIGN KEY ("back_id") REFERENCES "public"."uploads"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "intakes" ADD CONSTRAINT "intakes_client_id_users_id_fk" FOREIGN KEY ("client_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "journal_edits" ADD CONSTRAINT "journal_edits_client_id_journals_client_id_fk" FOREIGN KEY ("client_id") REFERENCES "public"."journals"("client_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "journal_entries" ADD CONSTRAINT "journal_entries_client_id_journals_client_id_fk" FOREIGN KEY ("client_id") REFERENCES "public"."journals"("client_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "journals" ADD CONSTRAINT "journals_client_id_users_id_fk" FOREIGN KEY ("client_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cards" ADD CONSTRAINT "cards_client_id_users_id_fk" FOREIGN KEY ("client_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger" ADD CONSTRAINT "ledger_client_id_users_id_fk" FOREIGN KEY ("client_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger" ADD CONSTRAINT "ledger_charge_id_ledger_id_fk" FOREIGN KEY ("charge_id") REFERENCES "public"."ledger"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -334,6 +361,8 @@ CREATE INDEX "assessment_results_client" ON "assessment_results" USING btree ("c
 CREATE INDEX "sign_ins_user" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "token_pairs_sign_in" ON "token_pairs" USING btree ("sign_in_id");--> statement-breakpoint
 CREATE INDEX "token_pairs_age" ON "token_pairs" USING btree ("issued_at");--> statement-breakpoint
+CREATE INDEX "journal_entries_position" ON "journal_entries" USING btree ("client_id","position");--> statement-breakpoint
+CREATE INDEX "journal_entries_version" ON "journal_entries" USING btree ("client_id","version");--> statement-breakpoint
 CREATE INDEX "ledger_client" ON "ledger" USING btree ("client_id","sequence");--> statement-breakpoint
 CREATE INDEX "ledger_appointment" ON "ledger" USING btree ("appointment_id");--> statement-breakpoint
 CREATE INDEX "idempotency_keys_age" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint

@@ -15,6 +15,7 @@ import { scheduling } from '@/scheduling/routes';
 import { system } from '@/system/routes';
 import { uploads } from '@/uploads/routes';
 import { video } from '@/video/routes';
+import { journal } from '@/journal/routes';
 
 export const features: IFeature[] = [
     system,
@@ -31,6 +32,7 @@ export const features: IFeature[] = [
     scheduling,
     payments,
     video,
+    journal,
     operator,
     backup,
 ];

@@ -7,6 +7,7 @@ import { paymentRefusals } from '../payments/refusals';
 import { schedulingRefusals } from '../scheduling/refusals';
 import { systemRefusals } from '../system/refusals';
 import { uploadRefusals } from '../uploads/refusals';
+import { journalRefusals } from '../journal/refusals';
 
 /** Every stable error code, with its HTTP status. */
 export const refusalStatuses = {
@@ -16,6 +17,7 @@ export const refusalStatuses = {
     ...intakeRefusals,
     ...schedulingRefusals,
     ...paymentRefusals,
+    ...journalRefusals,
     ...operatorRefusals,
 };
 

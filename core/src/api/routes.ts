@@ -14,6 +14,7 @@ import { schedulingRoutes } from '../scheduling/routes';
 import { systemRoutes } from '../system/routes';
 import { uploadRoutes } from '../uploads/routes';
 import { videoRoutes } from '../video/routes';
+import { journalRoutes } from '../journal/routes';
 
 /** The whole API. */
 export const routes = {
@@ -31,6 +32,7 @@ export const routes = {
     ...schedulingRoutes,
     ...paymentRoutes,
     ...videoRoutes,
+    ...journalRoutes,
     ...operatorRoutes,
     ...backupRoutes,
 };

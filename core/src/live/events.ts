@@ -10,6 +10,7 @@ export const LIVE_TOPICS = [
     'slots',
     'availability',
     'billing',
+    'journal',
     'assessments',
     'clients',
 ] as const;

@@ -16,6 +16,7 @@ import { clientScreens } from './clientScreens';
 import { forgetHeldLink, heldPath } from './links';
 import { onboardingScreens } from './onboardingScreens';
 import { providerScreens } from './providerScreens';
+import { useJournalSync } from '@/hooks/journal/useJournal';
 
 const SCREEN_SETS = { onboarding: onboardingScreens, client: clientScreens, provider: providerScreens };
 const ACCOUNT_BUTTON = <AccountButton />;
@@ -40,8 +41,9 @@ function UnlockedApp(): ReactElement {
 }
 
 export function SignedInApp(): ReactElement {
-    // Outside the lock, so that a flag that is waiting goes out before anyone unlocks.
+    // Outside the lock, so that a flag or an entry that is waiting goes out before anyone unlocks.
     useSafetyNet();
+    useJournalSync();
     return (
         <LockGate>
             <UnlockedApp />

@@ -15,11 +15,15 @@ import { RateSessionScreen } from '@/screens/rating/RateSessionScreen';
 
 import { intakeScreens } from './intakeScreens';
 import type { IScreenSet } from './screenSet';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import { EntryScreen } from '@/screens/journal/EntryScreen';
+import { JournalScreen } from '@/screens/journal/JournalScreen';
 
 export const clientScreens: IScreenSet = {
     tabs: {
         Home: { component: HomeScreen, path: '', title: 'home.title', icon: House },
         Calendar: { component: CalendarScreen, path: 'calendar', title: 'appointments.calendar', icon: CalendarDays },
+        Journal: { component: JournalScreen, path: 'journal', title: 'journal.title', icon: NotebookPen },
         Progress: { component: ProgressScreen, path: 'progress', title: 'assessments.title', icon: ChartLine },
     },
     stack: {
@@ -33,6 +37,8 @@ export const clientScreens: IScreenSet = {
             title: 'assessments.questionnaire',
         },
         Result: { component: ResultScreen, path: 'progress/:id', title: 'assessments.result' },
+        NewEntry: { component: EntryScreen, path: 'journal/new', title: 'journal.newEntry' },
+        JournalEntry: { component: EntryScreen, path: 'journal/:id', title: 'journal.entry' },
         Payments: { component: PaymentsScreen, path: 'payments', title: 'payments.title' },
         Appointment: { component: AppointmentScreen, path: 'appointments/:id', title: 'appointments.title' },
     },

@@ -27,11 +27,14 @@ export interface IStackParams {
     /** With `to`, the earlier time on offer, it opens on the move to that time. */
     Reschedule: { id: string; to?: string };
     Payments: undefined;
+    NewEntry: undefined;
+    JournalEntry: { id: string };
 }
 
 export interface ITabParams {
     Home: undefined;
     Calendar: undefined;
+    Journal: undefined;
     Progress: undefined;
     Today: undefined;
     Clients: undefined;

@@ -7,7 +7,7 @@ import { Hint } from './Hint';
 import { RowGroup } from './RowGroup';
 import { Sheet } from './Sheet';
 import { TextField } from './TextField';
-import { matchesSearch } from './matchesSearch';
+import { matchesSearch } from '@leeward/core/text/search';
 
 const MOST_WITHOUT_SEARCH = 12;
 

@@ -42,4 +42,3 @@ export { useAnnouncement } from './useAnnouncement';
 export { useIsCramped } from './useIsCramped';
 export { useValidationMessage } from './useValidationMessage';
 export { ValueRow } from './ValueRow';
-export { matchesSearch } from './matchesSearch';

@@ -28,3 +28,4 @@ export { today } from './today';
 export { validation } from './validation';
 export { intake } from './intake';
 export { usStates } from './usStates';
+export { journal } from './journal';

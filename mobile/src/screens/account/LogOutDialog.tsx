@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { UnsentAnswerWarning } from '@/components/safety/DeliveryNote';
 import { Button, Dialog } from '@/components/ui';
 import { useLogOut } from '@/hooks/useAuth';
+import { UnsyncedEntriesWarning } from '@/components/journal/UnsyncedEntriesWarning';
 
 interface ILogOutDialogProps {
     isOpen: boolean;
@@ -35,6 +36,7 @@ export function LogOutDialog({ isOpen, onClose }: ILogOutDialogProps): ReactElem
             }
         >
             <UnsentAnswerWarning />
+            <UnsyncedEntriesWarning />
         </Dialog>
     );
 }

@@ -10,10 +10,11 @@ import { useWording } from '@/components/assessments';
 import { EmptyState, QueryView } from '@/components/feedback';
 import { OpenFlags } from '@/components/safety/OpenFlags';
 import { ScreenTitle } from '@/components/shell';
-import { Avatar, Hint, ListRow, matchesSearch, RowGroup, TextField } from '@/components/ui';
+import { Avatar, Hint, ListRow, RowGroup, TextField } from '@/components/ui';
 import { useClients } from '@/hooks/clients/useClients';
 import { useOpenFlags } from '@/hooks/clients/useFlags';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { matchesSearch } from '@leeward/core/text/search';
 
 function ClientRow({ client: { id, displayName, scores } }: { client: TClientSummary }): ReactElement {
     const { t } = useTranslation();

@@ -16,6 +16,7 @@ import { Greeting } from './Greeting';
 import { NextAppointment } from './NextAppointment';
 import { SessionPrompts } from './SessionPrompts';
 import { UpNext } from './UpNext';
+import { JournalTile } from '@/components/journal/JournalTile';
 
 export function HomeScreen(): ReactElement {
     const { t } = useTranslation();
@@ -31,7 +32,9 @@ export function HomeScreen(): ReactElement {
             <UpNext query={appointments} hero={next && <NextAppointment appointment={next} />} />
             <SessionPrompts appointments={appointments.data ?? []} now={now} />
             <DueQuestionnaires />
-            <View className="flex-row gap-3"></View>
+            <View className="flex-row gap-3">
+                <JournalTile />
+            </View>
             {later.length > 0 && <SectionLabel>{t('home.later')}</SectionLabel>}
             {later.length > 0 && <AppointmentList appointments={later} hasDate />}
             <ProviderIntroduction />

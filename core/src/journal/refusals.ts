@@ -1,0 +1,1 @@
+export const journalRefusals = { entry_deleted: 410 } as const;

@@ -1,0 +1,63 @@
+import { type TJournalContent, type TJournalEntry } from '@leeward/core/journal/schemas';
+import { toIso } from '@leeward/core/time/units';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+
+import { type IContext } from '@/platform/context';
+import { only } from '@/platform/database/queries';
+import { clientCipher } from '@/platform/keys/clientKeys';
+import { toUser } from '@/platform/live/channels';
+import { Refusal } from '@/platform/refusal';
+import { type ITransaction } from '@/platform/transaction';
+
+import { journalEdits, journalEntries, journals, type TEntryRow } from './tables';
+
+/** Locks a client's journal for one change, and returns that change's version. */
+export async function beginChange(tx: ITransaction, clientId: string): Promise<number> {
+    tx.publish(toUser(clientId), { topic: 'journal' });
+    const raised = { target: journals.clientId, set: { version: sql`${journals.version} + 1` } };
+    return only(await tx.db.insert(journals).values({ clientId, version: 1 }).onConflictDoUpdate(raised).returning())
+        .version;
+}
+
+export async function findByEdit({ db }: IContext, clientId: string, editId: string): Promise<TEntryRow | undefined> {
+    const [entry] = await db
+        .select(getTableColumns(journalEntries))
+        .from(journalEdits)
+        .innerJoin(journalEntries, eq(journalEntries.id, journalEdits.entryId))
+        .where(and(eq(journalEdits.clientId, clientId), eq(journalEdits.id, editId)));
+    return entry;
+}
+
+/** The entry that a change is about. If the edit that it builds on was kept as a copy, that is the copy. */
+export async function findTarget(
+    context: IContext,
+    clientId: string,
+    id: string,
+    basedOn: string | undefined,
+): Promise<TEntryRow | undefined> {
+    const edited = basedOn && (await findByEdit(context, clientId, basedOn));
+    if (edited) return edited;
+    const [entry] = await context.db.select().from(journalEntries).where(eq(journalEntries.id, id));
+    if (entry && entry.clientId !== clientId) throw new Refusal('not_found');
+    return entry;
+}
+
+/** Leaves out those that were deleted. */
+export async function openEntries(context: IContext, clientId: string, rows: TEntryRow[]): Promise<TJournalEntry[]> {
+    if (rows.length === 0) return [];
+    const cipher = await clientCipher(context, clientId, 'personal');
+    return rows.flatMap(({ id, sealed, position, editId, isConflict, createdAt, updatedAt }) => {
+        if (!sealed) return [];
+        const content = cipher.openJson(sealed, id) as TJournalContent;
+        return {
+            id,
+            clientId,
+            ...content,
+            position,
+            editId,
+            isConflict,
+            createdAt: toIso(createdAt),
+            updatedAt: toIso(updatedAt),
+        };
+    });
+}
