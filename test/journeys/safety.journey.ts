@@ -1,5 +1,8 @@
+import { workingCard } from '@leeward/dev/cardGateway';
+
 import { capture, expect, signInFromWelcome, START_TIME, test } from './support';
 import { answering } from '../support/assessments';
+import { reachReasons, signUp } from './support/intake';
 import { button, tab, text } from './support/locators';
 import { addClientNamed, jan, openPractice } from './support/practice';
 import { answerQuestions } from './support/questionnaire';
@@ -143,4 +146,28 @@ test('Offline, item 9 shows help, says it is unsent, and outlives a restart and 
     await capture(office, 'acknowledge');
     await button(office, 'Keep it open').click();
     await acknowledge(office);
+});
+
+test('During intake, item 9 goes to the on-call address', async ({ page, clinic }) => {
+    await clinic.addProvider();
+    const newcomer = await signUp(page, clinic);
+    await reachReasons(page);
+    const { version } = await clinic.callAs(newcomer, 'getConsent');
+    for (const [route, body] of [
+        ['saveReasons', { reasons: ['low_mood'] }],
+        ['saveCard', workingCard()],
+        ['savePaymentChoice', { paymentMode: 'self_pay' }],
+        ['saveAgreement', { telehealth: true, privacy: true, version }],
+    ])
+        await clinic.callAs(newcomer, route, { body });
+    await page.reload();
+    const { length: earlier } = await clinic.mailTo('on-call@example.com');
+
+    await button(page, /^Mood questionnaire/).click();
+    await answerQuestions(page, [1, 1, 1, 1, 1, 1, 1, 1, 3]);
+
+    await expect(resources(page)).toContainText('was sent to your care team');
+    await expect
+        .poll(async () => (await clinic.mailTo('on-call@example.com')).slice(earlier))
+        .toMatchObject([{ text: expect.stringContaining('They have no provider.') }]);
 });

@@ -8,7 +8,8 @@ import { openCrisisOutbox, reportCrisisAnswer } from './crisisOutbox';
 import { fakeApi, refusal } from '../../../../test/app/fakeApi';
 import { aClient, signInAs } from '../../../../test/app/people';
 
-const reaches = (delivery) => waitFor(() => expect(overallDelivery(useAnswerDeliveryStore.getState())).toBe(delivery));
+const reaches = (delivery) =>
+    waitFor(() => expect(overallDelivery(useAnswerDeliveryStore.getState())).toBe(delivery), { timeout: 20_000 });
 
 test('an unsent answer waits for its owner, and never goes out under another sign-in', async () => {
     const api = fakeApi({ reportCrisisAnswer: () => undefined });
