@@ -33,9 +33,15 @@ const cover = Platform.OS === 'ios' ? enableAppSwitcherProtectionAsync : prevent
 const appStateListeners = new Set();
 
 const isLocked = () => screen.queryByText('Leeward is locked') !== null;
-const pass = (duration) => act(() => jest.advanceTimersByTimeAsync(duration));
 const press = (role, name) => act(async () => fireEvent.press(screen.getByRole(role, { name })));
 const touch = () => act(async () => fireEvent(screen.getByLabelText('Draft'), 'touchStart'));
+
+/** Only its last seconds run timers: minutes of animation frames would take minutes. */
+async function pass(duration) {
+    const run = Math.min(duration, 5 * SECOND);
+    jest.setSystemTime(Date.now() + duration - run);
+    await act(() => jest.advanceTimersByTimeAsync(run));
+}
 
 /** A phone runs no timer for an app that is out of view. */
 async function leaveFor(duration) {
