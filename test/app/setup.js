@@ -9,6 +9,13 @@ jest.mock('react-native-safe-area-context', () => require('react-native-safe-are
 
 jest.mock('expo-calendar/legacy', () => ({ createEventInCalendarAsync: jest.fn() }));
 
+// It ships no stand-in, and on Android it looks for its native half as it loads.
+jest.mock('@react-native-community/datetimepicker', () => ({
+    __esModule: true,
+    default: () => null,
+    DateTimePickerAndroid: { open: jest.fn() },
+}));
+
 // Real encryption, and a keychain in memory.
 jest.mock('expo-crypto', () => require('./expoCrypto'));
 jest.mock('expo-secure-store', () => {

@@ -4,8 +4,6 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { TimeField } from './TimeField';
 import { renderScreen } from '../../../../test/app/renderScreen';
 
-jest.mock('@react-native-community/datetimepicker', () => () => null);
-
 test.each([
     ['a quarter hour', false, '2001-01-01T13:45Z', 825],
     ['midnight as a start', false, '2001-01-01T00:00Z', 0],
