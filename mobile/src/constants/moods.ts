@@ -1,3 +1,12 @@
 import type { TMood } from '@leeward/core/journal/schemas';
 
-export const MOOD_EMOJI: Record<TMood, string> = { 1: '😞', 2: '😕', 3: '😐', 4: '🙂', 5: '😄' };
+/** Without U+FE0F, a browser may draw a face from a text font, in outline. */
+const inColour = (face: string): string => `${face}\uFE0F`;
+
+export const MOOD_EMOJI: Record<TMood, string> = {
+    1: inColour('😞'),
+    2: inColour('😕'),
+    3: inColour('😐'),
+    4: inColour('🙂'),
+    5: inColour('😄'),
+};
