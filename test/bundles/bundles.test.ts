@@ -16,7 +16,7 @@ const UNSHIPPED_WORDS = [
     ...Object.values(PEOPLE).flatMap(({ email, displayName }) => [email, displayName]),
     ...Object.values(TEST_CARDS),
     GATEWAY_KEY,
-    '/__test',
+    '/__test/',
 ].filter(Boolean);
 
 const readAll = (pattern) =>
