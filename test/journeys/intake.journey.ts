@@ -1,9 +1,9 @@
-import { fileURLToPath } from 'node:url';
-
 import sharp from 'sharp';
 
 import { capture, expect, storedText, test } from './support';
 import {
+    answerQuestionnaire,
+    cardPhoto,
     chooseState,
     field,
     fillEmergencyContact,
@@ -15,15 +15,6 @@ import {
     signUp,
 } from './support/intake';
 import { button, text } from './support/locators';
-import { answerQuestions } from './support/questionnaire';
-
-const cardPhoto = (side) => fileURLToPath(new URL(`../../dev/sample/card-${side}.png`, import.meta.url));
-
-async function answerQuestionnaire(page, name, answers) {
-    await button(page, name).click();
-    await answerQuestions(page, answers);
-    await button(page, 'Finish').click();
-}
 
 test('Acceptance check 1: a new user signs in with a code, and the intake opens at step 1', async ({
     page,
@@ -42,7 +33,8 @@ test('Acceptance check 1: a new user signs in with a code, and the intake opens 
         /left empty/,
         /isn’t on the calendar/,
         /Choose a US state/,
-        /area code/, /marked answers/,
+        /area code/,
+        /marked answers/,
     ]);
     await expect(field(page, 'Legal name')).toBeFocused();
     await capture(page, 'intake-errors');

@@ -8,6 +8,9 @@ import { ROOT } from '@leeward/dev/checkout';
 
 export const COMMAND_DIR = join(ROOT, '.dist-under-test');
 
+/** Set LEEWARD_COMMAND to the path of an installed `leeward` to test that one. */
+const COMMAND = process.env.LEEWARD_COMMAND ?? join(COMMAND_DIR, 'leeward.js');
+
 export interface IExit {
     code: number | null;
     stdout: string;
@@ -25,7 +28,7 @@ function launch(
     environment: NodeJS.ProcessEnv,
     input = '',
 ): { child: ChildProcess; exit: Promise<IExit> } {
-    const child = spawn(process.execPath, [join(COMMAND_DIR, 'leeward.js'), ...args], { env: environment });
+    const child = spawn(process.execPath, [COMMAND, ...args], { env: environment });
     const output = { stdout: '', stderr: '' };
     for (const stream of ['stdout', 'stderr'] as const)
         child[stream].setEncoding('utf8').on('data', (text: string) => (output[stream] += text));

@@ -2,16 +2,16 @@ import { Command } from 'commander';
 
 import { readSettings } from '@/platform/settings';
 
+import { inColumns, report } from './terminal/output';
+
 export const doctorCommand = new Command('doctor')
     .description('Try each connection that the server’s settings name, and say how to mend what fails')
-    .action(async () => {
+    .action(async (_options, command: Command) => {
         const settings = readSettings(process.env);
         // Loaded here, so that the other commands start without the server's libraries.
         const { examine } = await import('./doctor/examine');
         const findings = await examine(settings);
 
-        const width = Math.max(...findings.map(({ name }) => name.length));
-        for (const { verdict, name, detail } of findings)
-            console.log(`${verdict.padEnd(8)}${name.padEnd(width)}  ${detail}`);
+        report(command, findings, inColumns(findings.map(({ verdict, name, detail }) => [verdict, name, detail])));
         if (findings.some(({ verdict }) => verdict === 'FAILED')) process.exitCode = 1;
     });

@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { fileURLToPath } from 'node:url';
 
 import { expect, type FileChooser, type Locator, type Page } from '@playwright/test';
 
 import { type Clinic, type IPerson } from './clinic';
 import { button } from './locators';
+import { answerQuestions } from './questionnaire';
 import { signInFromWelcome } from './signIn';
 
 export const field = (page: Page, name: string): Locator => page.getByRole('textbox', { name, exact: true });
@@ -51,4 +53,14 @@ export async function reachReasons(page: Page): Promise<void> {
 export async function pickFile(control: Locator, file: Parameters<FileChooser['setFiles']>[0]): Promise<void> {
     const [chooser] = await Promise.all([control.page().waitForEvent('filechooser'), control.click()]);
     await chooser.setFiles(file);
+}
+
+export function cardPhoto(side: string): string {
+    return fileURLToPath(new URL(`../../../dev/sample/card-${side}.png`, import.meta.url));
+}
+
+export async function answerQuestionnaire(page: Page, name: RegExp, answers: number[]): Promise<void> {
+    await button(page, name).click();
+    await answerQuestions(page, answers);
+    await button(page, 'Finish').click();
 }

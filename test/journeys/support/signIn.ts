@@ -2,8 +2,10 @@ import { expect, type Page } from '@playwright/test';
 
 import { type Clinic } from './clinic';
 
+type TMailbox = Pick<Clinic, 'mailTo'>;
+
 /** Runs a step that sends a code, and reads that code from its mail. */
-export async function mailedCode(clinic: Clinic, email: string, step: () => Promise<void>): Promise<string> {
+export async function mailedCode(clinic: TMailbox, email: string, step: () => Promise<void>): Promise<string> {
     const { length: earlier } = await clinic.mailTo(email);
     const newCode = async (): Promise<string> => {
         const mails = (await clinic.mailTo(email)).slice(earlier);
@@ -14,7 +16,7 @@ export async function mailedCode(clinic: Clinic, email: string, step: () => Prom
     return newCode();
 }
 
-export function askForCode(page: Page, clinic: Clinic, email: string): Promise<string> {
+export function askForCode(page: Page, clinic: TMailbox, email: string): Promise<string> {
     return mailedCode(clinic, email, async () => {
         await page.getByRole('textbox', { name: /^Email/ }).fill(email);
         await page.getByRole('button', { name: 'Send me a code' }).click();
@@ -22,7 +24,7 @@ export function askForCode(page: Page, clinic: Clinic, email: string): Promise<s
 }
 
 /** From Welcome, through the real screens, to whatever the user sees first. */
-export async function signInFromWelcome(page: Page, clinic: Clinic, email: string): Promise<void> {
+export async function signInFromWelcome(page: Page, clinic: TMailbox, email: string): Promise<void> {
     const code = await askForCode(page, clinic, email);
     const field = page.getByRole('textbox', { name: '6-digit code' });
     await field.fill(code);
