@@ -16,6 +16,7 @@ import { system } from '@/system/routes';
 import { uploads } from '@/uploads/routes';
 import { video } from '@/video/routes';
 import { journal } from '@/journal/routes';
+import { privacy } from '@/privacy/routes';
 
 export const features: IFeature[] = [
     system,
@@ -33,6 +34,7 @@ export const features: IFeature[] = [
     payments,
     video,
     journal,
+    privacy,
     operator,
     backup,
 ];

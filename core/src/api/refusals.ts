@@ -8,6 +8,7 @@ import { schedulingRefusals } from '../scheduling/refusals';
 import { systemRefusals } from '../system/refusals';
 import { uploadRefusals } from '../uploads/refusals';
 import { journalRefusals } from '../journal/refusals';
+import { privacyRefusals } from '../privacy/refusals';
 
 /** Every stable error code, with its HTTP status. */
 export const refusalStatuses = {
@@ -18,6 +19,7 @@ export const refusalStatuses = {
     ...schedulingRefusals,
     ...paymentRefusals,
     ...journalRefusals,
+    ...privacyRefusals,
     ...operatorRefusals,
 };
 

@@ -15,6 +15,7 @@ import { systemRoutes } from '../system/routes';
 import { uploadRoutes } from '../uploads/routes';
 import { videoRoutes } from '../video/routes';
 import { journalRoutes } from '../journal/routes';
+import { privacyRoutes } from '../privacy/routes';
 
 /** The whole API. */
 export const routes = {
@@ -33,6 +34,7 @@ export const routes = {
     ...paymentRoutes,
     ...videoRoutes,
     ...journalRoutes,
+    ...privacyRoutes,
     ...operatorRoutes,
     ...backupRoutes,
 };

@@ -1,8 +1,6 @@
 import type { ICalendarEvent } from './calendarEvent';
+import { saveFile } from './saveFile';
 
 export async function offerToCalendar({ title, fetchFile }: ICalendarEvent): Promise<void> {
-    const link = document.createElement('a');
-    link.href = `data:text/calendar;charset=utf-8,${encodeURIComponent(await fetchFile())}`;
-    link.download = `${title}.ics`;
-    link.click();
+    await saveFile(`${title}.ics`, 'text/calendar', new TextEncoder().encode(await fetchFile()).buffer);
 }

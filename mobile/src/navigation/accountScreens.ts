@@ -3,6 +3,7 @@ import { DevicesScreen } from '@/screens/account/DevicesScreen';
 import { ProfileScreen } from '@/screens/account/ProfileScreen';
 
 import type { IScreenSet } from './screenSet';
+import { DeletionScreen } from '@/screens/privacy/DeletionScreen';
 
 /** Adds the screens that everyone who is signed in has, during intake too. */
 export function withAccountScreens({ tabs, stack }: IScreenSet): IScreenSet {
@@ -12,6 +13,7 @@ export function withAccountScreens({ tabs, stack }: IScreenSet): IScreenSet {
             ...stack,
             Profile: { component: ProfileScreen, path: 'profile', title: 'profile.title' },
             SignInAddress: { component: AddressScreen, path: 'profile/sign-in/:kind', title: 'profile.security' },
+            Deletion: { component: DeletionScreen, path: 'profile/deletion', title: 'privacy.deletion.title' },
             Devices: { component: DevicesScreen, path: 'profile/devices', title: 'devices.title' },
         },
     };

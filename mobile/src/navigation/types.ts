@@ -10,6 +10,7 @@ export interface IStackParams {
     Profile: undefined;
     SignInAddress: { kind: string };
     Devices: undefined;
+    Deletion: undefined;
     Matching: undefined;
     Intake: undefined;
     PersonalDetails: undefined;

@@ -16,10 +16,11 @@ import { printableLines } from './terminal/output';
 import { backupCommand } from './upkeep/backup';
 import { restoreCommand } from './upkeep/restore';
 import { rotateKeyCommand } from './upkeep/rotateKey';
+import { deletionsCommand } from './coordinator/deletions';
 
 const COMMANDS = {
     'The clinic:': [initCommand, clinicCommand, providersCommand],
-    'Clients:': [clientsCommand, assignCommand, reassignCommand, dischargeCommand, flagsCommand],
+    'Clients:': [clientsCommand, assignCommand, reassignCommand, dischargeCommand, flagsCommand, deletionsCommand],
     'Money and records:': [pricesCommand, copayCommand, refundCommand, ledgerCommand, auditLogCommand],
     'The server:': [serveCommand, doctorCommand, backupCommand, restoreCommand, rotateKeyCommand],
 };

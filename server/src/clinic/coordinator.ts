@@ -8,6 +8,7 @@ import { findClinic } from './clinic';
 const NOTICES = {
     intakeSubmitted: { subject: 'A new client is waiting for a provider', command: 'clients show' },
     insuranceChanged: { subject: 'A client changed their insurance details', command: 'clients card' },
+    deletionRequested: { subject: 'Someone asked for their account to be deleted', command: 'deletions carry-out' },
     stateNotCovered: {
         subject: 'A client moved to a state that their provider does not cover',
         command: 'clients show',

@@ -88,6 +88,11 @@ const environmentSchema = z.object({
         .refine((minutes) => /^[1-9]\d*$/.test(minutes) && Number(minutes) <= 1440, expecting('from 1 to 1440 minutes'))
         .transform(Number)
         .default(60),
+    LEEWARD_RETENTION_YEARS: z
+        .string()
+        .regex(/^[1-9]\d?$/, expecting('from 1 to 99 years'))
+        .transform(Number)
+        .default(7),
     LEEWARD_MASTER_KEY_FILE: z.string().optional(),
     LEEWARD_OPERATOR_KEY_FILE: z.string().optional(),
     LEEWARD_LOG_LEVEL: z
@@ -165,6 +170,7 @@ const settingsSchema = environmentSchema.transform((env) => {
         gateway: gatewayUrl && gatewayKey ? { url: gatewayUrl, key: gatewayKey } : undefined,
         relay: relay && secret ? { ...relay, secret } : undefined,
         isAlwaysRelayed: env.LEEWARD_RELAY_USE === 'always',
+        retentionYears: env.LEEWARD_RETENTION_YEARS,
         escalationMinutes: env.LEEWARD_ESCALATION_MINUTES,
         logLevel: env.LEEWARD_LOG_LEVEL,
     };

@@ -29,3 +29,4 @@ export { validation } from './validation';
 export { intake } from './intake';
 export { usStates } from './usStates';
 export { journal } from './journal';
+export { privacy } from './privacy';

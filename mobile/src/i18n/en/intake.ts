@@ -1,3 +1,5 @@
+import { reasonNames } from '@leeward/core/intake/reasonNames';
+
 export const intake = {
     name: 'Getting started',
     position: 'Step {{step}} of {{total}}',
@@ -46,22 +48,7 @@ export const intake = {
         noteExample: 'As much or as little as you like',
         noteHint: 'This isn’t read right away. If you need someone now, call or text 988.',
     },
-    reasonNames: {
-        anxiety: 'Anxiety',
-        low_mood: 'Low mood',
-        stress: 'Stress or burnout',
-        sleep: 'Sleep',
-        relationships: 'Relationships',
-        grief: 'Grief or loss',
-        trauma: 'Trauma',
-        life_change: 'A life change',
-        self_esteem: 'Self-esteem',
-        focus: 'Focus',
-        eating: 'Eating',
-        substances: 'Alcohol or drugs',
-        other: 'Something else',
-        unsure: 'I’m not sure yet',
-    },
+    reasonNames: reasonNames.en,
     payment: {
         name: 'Insurance or self-pay',
         title: 'How will you pay?',

@@ -1,3 +1,5 @@
+import { reasonNames } from '@leeward/core/intake/reasonNames';
+
 import type { intake as english } from '@/i18n/en/intake';
 import type { TTranslation } from '@/i18n/types';
 
@@ -50,22 +52,7 @@ export const intake: TTranslation<typeof english> = {
         noteExample: 'Mucho o poco, como prefiera',
         noteHint: 'Esto no se lee de inmediato. Si necesita a alguien ahora, llame al 988 y oprima 2.',
     },
-    reasonNames: {
-        anxiety: 'Ansiedad',
-        low_mood: 'Ánimo bajo',
-        stress: 'Estrés o agotamiento',
-        sleep: 'Sueño',
-        relationships: 'Relaciones',
-        grief: 'Duelo o pérdida',
-        trauma: 'Trauma',
-        life_change: 'Un cambio de vida',
-        self_esteem: 'Autoestima',
-        focus: 'Concentración',
-        eating: 'Alimentación',
-        substances: 'Alcohol o drogas',
-        other: 'Otra cosa',
-        unsure: 'Aún no lo sé',
-    },
+    reasonNames: reasonNames.es,
     payment: {
         name: 'Seguro o pago propio',
         title: '¿Cómo va a pagar?',

@@ -14,6 +14,8 @@ import { NameSheet } from './NameSheet';
 import { NotificationRows } from './NotificationRows';
 import { PreferenceRows } from './PreferenceRows';
 import { SecurityRows } from './SecurityRows';
+import { DeletionRow } from '@/screens/privacy/DeletionRow';
+import { DownloadRow } from '@/screens/privacy/DownloadRow';
 
 /** A client's name is among their personal details, which are in the intake wizard until that is sent. */
 function EditButton(): ReactElement | null {
@@ -53,6 +55,8 @@ export function ProfileScreen(): ReactElement {
             <SecurityRows />
             <SectionLabel>{t('account.title')}</SectionLabel>
             <RowGroup>
+                {role === 'client' && <DownloadRow />}
+                <DeletionRow />
                 <ListRow
                     icon={LogOut}
                     title={t('account.logOut')}

@@ -8,16 +8,17 @@ import { type TCall } from '@/platform/http/call';
 import { clientCipher } from '@/platform/keys/clientKeys';
 import { isKept } from '@/scheduling/money/refunds';
 import { presentRating } from '@/scheduling/sessions/rateSession';
-import { history, ratings } from '@/scheduling/tables';
+import { history, ratings, type TAppointmentRow } from '@/scheduling/tables';
 
 import { readAppointment } from './access';
+import { type TRole } from '@leeward/core/accounts/schemas';
+import { type IContext } from '@/platform/context';
 
-export async function getAppointmentActivity(call: TCall<'getAppointmentActivity'>): Promise<TActivity> {
-    const { db } = call;
-    const appointment = await readAppointment(call, call.params.id);
+export async function readActivity(context: IContext, appointment: TAppointmentRow, reader: TRole): Promise<TActivity> {
+    const { db } = context;
     const { id } = appointment;
     const [cipher, entries, payments, [rating]] = await Promise.all([
-        clientCipher(call, appointment.clientId, 'record'),
+        clientCipher(context, appointment.clientId, 'record'),
         db.select().from(history).where(eq(history.appointmentId, id)).orderBy(desc(history.sequence)),
         db.select().from(ledger).where(eq(ledger.appointmentId, id)).orderBy(desc(ledger.sequence)),
         db.select().from(ratings).where(eq(ratings.appointmentId, id)),
@@ -36,9 +37,13 @@ export async function getAppointmentActivity(call: TCall<'getAppointmentActivity
         payments: payments.map((payment) => ({
             ...presentPayment(payment),
             // Which card a client uses is no part of their care.
-            card: call.caller.role === 'client' ? payment.card : null,
+            card: reader === 'client' ? payment.card : null,
             isRefundable: isKept(payment, appointment) && !payments.some(({ chargeId }) => chargeId === payment.id),
         })),
         rating: rating ? presentRating(rating, cipher) : null,
     };
+}
+
+export async function getAppointmentActivity(call: TCall<'getAppointmentActivity'>): Promise<TActivity> {
+    return readActivity(call, await readAppointment(call, call.params.id), call.caller.role);
 }

@@ -9,10 +9,7 @@ import { type TCall } from '@/platform/http/call';
 
 import { upToDate } from './access';
 import { presentAppointment } from './present';
-import { findInRange } from './records';
-
-const LOWEST_ID = '00000000-0000-0000-0000-000000000000';
-const END_OF_TIME = Date.UTC(9999, 0);
+import { END_OF_TIME, findInRange, LOWEST_ID } from './records';
 
 const cursorKey = z.tuple([cursorNumber, z.uuid()]);
 

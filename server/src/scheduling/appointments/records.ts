@@ -36,8 +36,11 @@ export interface IAppointmentRange {
     after: [startAt: number, id: string];
     until: number;
     clientId: string | null;
-    limit: number;
+    limit: number | null;
 }
+
+export const LOWEST_ID = '00000000-0000-0000-0000-000000000000';
+export const END_OF_TIME = Date.UTC(9999, 0);
 
 type TFinder = (db: TDb, values: Record<string, unknown>) => Promise<IAppointmentRecord[]>;
 
@@ -115,4 +118,13 @@ export function findInRange(
     { after, ...range }: IAppointmentRange,
 ): Promise<IAppointmentRecord[]> {
     return inRange[role](db, { ...range, userId: id, afterStart: after[0], afterId: after[1] });
+}
+
+export function findAll(context: IContext, participant: IParticipant): Promise<IAppointmentRecord[]> {
+    return findInRange(context, participant, {
+        after: [0, LOWEST_ID],
+        until: END_OF_TIME,
+        clientId: null,
+        limit: null,
+    });
 }

@@ -1,0 +1,62 @@
+import { type TRole } from '@leeward/core/accounts/schemas';
+import { type TOpenDeletion } from '@leeward/core/privacy/schemas';
+import { phone } from '@leeward/core/phone/phone';
+import { Command } from 'commander';
+
+import { allOf, call, HOW_TO_NAME } from '@/cli/api/client';
+import { Failure } from '@/cli/failure';
+import { inColumns, remark, report } from '@/cli/terminal/output';
+import { confirm } from '@/cli/terminal/questions';
+import { spellAddresses, spellTime } from '@/cli/terminal/spelling';
+
+const CONSEQUENCES: Record<TRole, string[]> = {
+    client: [
+        'Erased for good: their journal, assistant thread, images, cards and sign-in.',
+        'Coming appointments are cancelled and refunded. The clinical record is sealed until its retention period ends.',
+    ],
+    provider: ['They are retired, and their sign-in and hours are erased. Their name stays on past appointments.'],
+};
+
+const openRequests = (): Promise<TOpenDeletion[]> => allOf((query) => call('listDeletionRequests', { query }));
+
+const rowOf = (request: TOpenDeletion): string[] => [
+    spellTime(request.createdAt),
+    request.role,
+    request.displayName,
+    spellAddresses(request),
+    request.status,
+];
+
+export const deletionsCommand = new Command('deletions').description(
+    'List requests to delete an account, or carry one out',
+);
+
+deletionsCommand
+    .command('list', { isDefault: true })
+    .description('List the open requests')
+    .action(async (_options, command: Command) => {
+        const requests = await openRequests();
+        report(
+            command,
+            requests,
+            requests.length > 0 ? inColumns(requests.map(rowOf)) : ['No one is waiting for a deletion.'],
+        );
+    });
+
+deletionsCommand
+    .command('carry-out')
+    .description('Delete the account of someone who asked for it')
+    .argument('<person>', HOW_TO_NAME)
+    .option('-y, --yes', 'Go ahead without asking')
+    .action(async (who: string, { yes }: { yes?: true }, command: Command) => {
+        const name = phone.safeParse(who).data ?? who.trim().toLowerCase();
+        const request = (await openRequests()).find((each) => [each.userId, each.email, each.phone].includes(name));
+        if (!request)
+            throw new Failure('failed', `${who} has no open deletion request. "leeward deletions" lists them.`);
+
+        remark([...inColumns([rowOf(request)]), ...CONSEQUENCES[request.role]]);
+        if (!yes) await confirm('This cannot be undone. Go ahead?');
+        report(command, await call('carryOutDeletion', { params: request }), [
+            'Deleted. Each of their devices signs out and wipes itself.',
+        ]);
+    });
