@@ -17,11 +17,10 @@ import { cardValidOn, slashExpiry, spaceCardNumber } from './cardEntry';
 
 interface ICardFormProps {
     tokenUrl: string;
-    submitLabel?: string;
     onSaved?: () => void;
 }
 
-export function CardForm({ tokenUrl, submitLabel, onSaved }: ICardFormProps): ReactElement {
+export function CardForm({ tokenUrl, onSaved }: ICardFormProps): ReactElement {
     const { t } = useTranslation();
     const isOffline = useIsOffline();
     const isSideBySide = !useIsCramped();
@@ -75,12 +74,7 @@ export function CardForm({ tokenUrl, submitLabel, onSaved }: ICardFormProps): Re
             </View>
             <Hint icon={Lock}>{t('payments.form.privacy')}</Hint>
             <FailureNote error={save.error} />
-            <Button
-                label={submitLabel ?? t('payments.form.save')}
-                isBusy={save.isPending}
-                isDisabled={isOffline}
-                onPress={submit}
-            />
+            <Button label={t('payments.form.save')} isBusy={save.isPending} isDisabled={isOffline} onPress={submit} />
         </View>
     );
 }
