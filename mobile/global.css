@@ -78,6 +78,11 @@
     --color-brand: #1769b8;
     --color-sun: #f7c98b;
     --color-sun-foreground: #14212f;
+
+    /* Video, which is always dark. */
+    --color-night: #0a1b2c;
+    --color-sea: #153e68;
+    --color-hang-up: #b92d2b;
 }
 
 @theme {

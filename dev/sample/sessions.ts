@@ -3,14 +3,14 @@
 import { randomUUID } from 'node:crypto';
 
 import { AROUND_THE_CLOCK } from '@leeward/core/scheduling/hours';
-import { sessionAt, type TAppointmentType } from '@leeward/core/scheduling/policy';
+import { MAX_FUTURE_APPOINTMENTS, sessionAt, type TAppointmentType } from '@leeward/core/scheduling/policy';
 import { findSlots } from '@leeward/core/scheduling/slots';
 import { type IInterval } from '@leeward/core/time/intervals';
 import { DAY } from '@leeward/core/time/units';
 import { readBilling } from '@leeward/server/payments/billing';
 import { Refusal } from '@leeward/server/platform/refusal';
 import { inTransaction, type ITransaction } from '@leeward/server/platform/transaction';
-import { type IAppointmentRecord } from '@leeward/server/scheduling/appointments/records';
+import { findComing, type IAppointmentRecord } from '@leeward/server/scheduling/appointments/records';
 import { lockAndCatchUp } from '@leeward/server/scheduling/lifecycle/catchUp';
 import { closeAsCompleted } from '@leeward/server/scheduling/lifecycle/close';
 import { awaitCharge, holdForPayment } from '@leeward/server/scheduling/money/charges';
@@ -35,17 +35,31 @@ export async function findFreeStart(
     return findSlots(rules, range)[0] ?? findSlots({ ...rules, hours: AROUND_THE_CLOCK }, range)[0];
 }
 
-/** Books and pays some days ahead of the start. Returns nothing if no time is free, or the client's card fails. */
+/** Whether the client could be given one more appointment, and still book another. */
+export async function hasRoomToSpare({ context }: IStage, id: string): Promise<boolean> {
+    return (await findComing(context, { id, role: 'client' })).length < MAX_FUTURE_APPOINTMENTS - 1;
+}
+
+/** Books the first free start, if there is one. It never takes a client's last place under the cap. */
 export async function bookWithin(
     stage: IStage,
     clientId: string,
     type: TAppointmentType,
     range: IInterval,
 ): Promise<TSession | undefined> {
-    const { context, people, now } = stage;
     const startAt = await findFreeStart(stage, clientId, type, range);
-    if (startAt === undefined) return undefined;
+    if (startAt === undefined || (startAt > stage.now && !(await hasRoomToSpare(stage, clientId)))) return undefined;
+    return bookAt(stage, clientId, type, startAt);
+}
 
+/** Books and pays some days ahead of the start. Returns nothing if the client's card fails. */
+export async function bookAt(
+    stage: IStage,
+    clientId: string,
+    type: TAppointmentType,
+    startAt: number,
+): Promise<TSession | undefined> {
+    const { context, people, now } = stage;
     const session = { id: randomUUID(), providerId: people.maya, clientId, type, startAt };
     const amountCents = (await readBilling(context, clientId)).prices[type];
     try {

@@ -7,6 +7,7 @@ import { topUpAssessments } from './assessments';
 import { topUpInsuranceCards } from './insuranceCards';
 import { ensurePeople } from './people';
 import { type IStage } from './stage';
+import { topUpVideo } from './video';
 import { topUpJournal } from './journal';
 
 /** Each adds only what is missing, so that every start has something to try and keeps what was done before. */
@@ -14,6 +15,7 @@ const TOP_UPS: ((stage: IStage) => Promise<void>)[] = [
     topUpJournal,
     topUpInsuranceCards,
     topUpAppointments,
+    topUpVideo,
     topUpAssessments,
 ];
 

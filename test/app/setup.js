@@ -16,6 +16,9 @@ jest.mock('@react-native-community/datetimepicker', () => ({
     DateTimePickerAndroid: { open: jest.fn() },
 }));
 
+// A WebView cannot even be imported without its native half.
+jest.mock('@ports/video', () => require('./video'));
+
 // Real encryption, and a keychain in memory.
 jest.mock('expo-crypto', () => require('./expoCrypto'));
 jest.mock('expo-secure-store', () => {

@@ -13,14 +13,14 @@ import {
     temporaryFolder,
 } from '../support/doubtfulPeers';
 
-test('a sound installation passes, and nothing is sent', async () => {
+test('an installation that lacks only its video relay fails for that alone, and nothing is sent', async () => {
     const world = await startWorld();
     const server = await startServerProcess(world.environment);
     onTestFinished(() => server.stop().then(world.close));
     const environment = { ...world.environment, LEEWARD_PUBLIC_URL: server.url };
 
     const { code, stdout } = await runCommand(['doctor'], environment);
-    expect(code, stdout).toBe(0);
+    expect([code, ...stdout.match(/^FAILED.*/gm)]).toEqual([1, expect.stringMatching(/Video relay .*leeward relay/)]);
     for (const name of ['Public address', 'Key files', 'Database', 'Mail', 'Card gateway'])
         expect(stdout).toMatch(new RegExp(`^ok +${name}`, 'm'));
     expect(stdout).toMatch(/^warning +Certificate .*phones do not trust/m);
@@ -66,6 +66,7 @@ test('each fault is named with its remedy, and no secret is sent or printed', as
             /SMS +It refused the key/,
             /Card gateway +It redirects/,
             /Crash reports .*unknown authority/,
+            /Video relay +Most calls need one/,
         ].map((line) => expect.stringMatching(line)),
     );
     expect(stdout + stderr).not.toContain('hunter2');

@@ -9,7 +9,6 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { setTimeout as pause } from 'node:timers/promises';
 
-import { type ICertificateFiles } from '@leeward/server/platform/tls/localAuthority';
 import { relayConfiguration } from '@leeward/server/video/relay/configuration';
 import getPort from 'get-port';
 
@@ -23,6 +22,7 @@ export const isRelaySkipped = (): boolean => !process.env.CI && !!spawnSync('tur
 export interface IRunningRelay {
     /** The settings that point a server at it. */
     environment: { LEEWARD_RELAY_URL: string; LEEWARD_RELAY_SECRET: string };
+    crashDuring: (meanwhile: () => Promise<void>) => Promise<void>;
     stop: () => Promise<void>;
 }
 
@@ -37,25 +37,39 @@ async function isListening(port: number): Promise<boolean> {
     return status === 'fulfilled';
 }
 
-export async function startRelay({ certFile: cert, keyFile: key }: ICertificateFiles): Promise<IRunningRelay> {
-    const port = await getPort({ host: LOOPBACK });
-    const environment = relaySettings(port);
-    const folder = mkdtempSync(join(tmpdir(), 'leeward-relay-'));
-    const relay = { host: LOOPBACK, port, secret: environment.LEEWARD_RELAY_SECRET };
-    writeFileSync(join(folder, 'conf'), relayConfiguration(relay, { ip: LOOPBACK, cert, key }));
-
+/** Resolves, once coturn is listening, to what kills it. */
+async function runCoturn(folder: string, port: number): Promise<() => Promise<unknown>> {
     const flags = ['-c', join(folder, 'conf'), '--pidfile', join(folder, 'pid'), '--db', join(folder, 'db')];
     const coturn = spawn('turnserver', [...flags, '--allow-loopback-peers'], { stdio: 'ignore' });
     const closed = once(coturn, 'close');
     while (!(await isListening(port))) {
         if (await Promise.race([closed, pause(50)])) throw new Error('coturn did not accept its configuration.');
     }
+    return () => {
+        coturn.kill('SIGKILL');
+        return closed;
+    };
+}
+
+/** It serves the certificate that lies beside a test server's authority. */
+export async function startRelay(caFile: string): Promise<IRunningRelay> {
+    const port = await getPort({ host: LOOPBACK });
+    const environment = relaySettings(port);
+    const relay = { host: LOOPBACK, port, secret: environment.LEEWARD_RELAY_SECRET };
+    const machine = { ip: LOOPBACK, cert: join(caFile, '../server.crt'), key: join(caFile, '../server.key') };
+    const folder = mkdtempSync(join(tmpdir(), 'leeward-relay-'));
+    writeFileSync(join(folder, 'conf'), relayConfiguration(relay, machine));
+    let kill = await runCoturn(folder, port);
 
     return {
         environment,
+        async crashDuring(meanwhile) {
+            await kill();
+            await meanwhile();
+            kill = await runCoturn(folder, port);
+        },
         async stop() {
-            coturn.kill('SIGKILL');
-            await closed;
+            await kill();
             rmSync(folder, { recursive: true, force: true });
         },
     };

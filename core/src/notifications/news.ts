@@ -18,6 +18,7 @@ export const NEWS = {
     proposed: APPOINTMENT,
     kept: APPOINTMENT,
     earlier: APPOINTMENT,
+    waiting: APPOINTMENT,
     message: { path: 'messages/:id', topic: 'messages' },
 } satisfies Record<string, INewsRule>;
 

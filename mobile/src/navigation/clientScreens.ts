@@ -18,6 +18,7 @@ import type { IScreenSet } from './screenSet';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { EntryScreen } from '@/screens/journal/EntryScreen';
 import { JournalScreen } from '@/screens/journal/JournalScreen';
+import { videoScreen } from './videoScreen';
 
 export const clientScreens: IScreenSet = {
     tabs: {
@@ -40,6 +41,7 @@ export const clientScreens: IScreenSet = {
         NewEntry: { component: EntryScreen, path: 'journal/new', title: 'journal.newEntry' },
         JournalEntry: { component: EntryScreen, path: 'journal/:id', title: 'journal.entry' },
         Payments: { component: PaymentsScreen, path: 'payments', title: 'payments.title' },
+        Video: videoScreen,
         Appointment: { component: AppointmentScreen, path: 'appointments/:id', title: 'appointments.title' },
     },
 };

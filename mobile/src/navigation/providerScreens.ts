@@ -14,6 +14,7 @@ import { ProviderCalendarScreen } from '@/screens/provider/ProviderCalendarScree
 import { TodayScreen } from '@/screens/today/TodayScreen';
 
 import type { IScreenSet } from './screenSet';
+import { videoScreen } from './videoScreen';
 
 export const providerScreens: IScreenSet = {
     tabs: {
@@ -34,6 +35,7 @@ export const providerScreens: IScreenSet = {
         Hours: { component: HoursScreen, path: 'hours', title: 'hours.title', icon: Clock },
     },
     stack: {
+        Video: videoScreen,
         Appointment: { component: ProviderAppointmentScreen, path: 'appointments/:id', title: 'appointments.title' },
         Chart: { component: ChartScreen, path: 'clients/:id', title: 'clients.chart' },
         ProposeTime: {

@@ -20,6 +20,7 @@ export interface IStackParams {
     Appointment: { id: string };
     ProposeTime: { id: string };
     RateSession: { id: string };
+    Video: { id: string };
     OutsideHours: undefined;
     Questionnaire: { instrument: string };
     Result: { id: string };

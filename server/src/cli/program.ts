@@ -11,6 +11,7 @@ import { copayCommand, pricesCommand, refundCommand } from './coordinator/money'
 import { providersCommand } from './coordinator/providers';
 import { doctorCommand } from './doctor';
 import { version } from './installation';
+import { relayCommand } from './relay';
 import { serveCommand } from './serve';
 import { printableLines } from './terminal/output';
 import { backupCommand } from './upkeep/backup';
@@ -22,7 +23,7 @@ const COMMANDS = {
     'The clinic:': [initCommand, clinicCommand, providersCommand],
     'Clients:': [clientsCommand, assignCommand, reassignCommand, dischargeCommand, flagsCommand, deletionsCommand],
     'Money and records:': [pricesCommand, copayCommand, refundCommand, ledgerCommand, auditLogCommand],
-    'The server:': [serveCommand, doctorCommand, backupCommand, restoreCommand, rotateKeyCommand],
+    'The server:': [serveCommand, doctorCommand, relayCommand, backupCommand, restoreCommand, rotateKeyCommand],
 };
 
 export const program: Command = new Command('leeward')

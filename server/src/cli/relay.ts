@@ -7,6 +7,8 @@ import { readRelay } from '@/platform/settings';
 import { SetupError } from '@/platform/setupError';
 import { type IRelayMachine, MEDIA_PORTS, relayConfiguration } from '@/video/relay/configuration';
 
+import { report } from './terminal/output';
+
 function address(given: string): string {
     if (isIPv4(given) && given !== '0.0.0.0') return given;
     throw new InvalidArgumentError('Give one IPv4 address, like 203.0.113.7.');
@@ -18,13 +20,13 @@ function fileOnRelay(given: string): string {
 }
 
 export const relayCommand = new Command('relay')
-    .description('Write the configuration of the video relay, coturn, from LEEWARD_RELAY_URL and LEEWARD_RELAY_SECRET')
+    .description('Write the video relay’s configuration, for coturn')
     .argument('<file>', 'a new file, to install as turnserver.conf')
     .requiredOption('--ip <address>', 'the address of the relay machine’s own network interface', address)
     .option('--public-ip <address>', 'where the internet reaches it, if that is another address', address)
     .requiredOption('--cert <path>', 'its certificate chain', fileOnRelay)
     .requiredOption('--key <path>', 'its private key', fileOnRelay)
-    .action((file: string, machine: IRelayMachine) => {
+    .action((file: string, machine: IRelayMachine, command: Command) => {
         const relay = readRelay(process.env);
         try {
             writeFileSync(file, relayConfiguration(relay, machine), { mode: 0o600, flag: 'wx' });
@@ -32,5 +34,7 @@ export const relayCommand = new Command('relay')
             throw new SetupError(`${file} must be a new file, in a folder that you can write to.`, { cause });
         }
         const { first, last } = MEDIA_PORTS;
-        console.log(`Wrote ${file}. On the relay, open TCP and UDP port ${relay.port}, and UDP ${first} to ${last}.`);
+        report(command, { file }, [
+            `Wrote ${file}. On the relay, open TCP and UDP port ${relay.port}, and UDP ${first} to ${last}.`,
+        ]);
     });

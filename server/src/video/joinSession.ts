@@ -1,5 +1,6 @@
 import { ROOM_PATH } from '@leeward/core/video/policy';
 
+import { publishNews } from '@/notifications/news';
 import { type TCall, type TReplyTo } from '@/platform/http/call';
 import { holdAppointment, requireAllowed } from '@/scheduling/appointments/access';
 import { recordJoin } from '@/scheduling/sessions/recordJoin';
@@ -14,6 +15,9 @@ export function joinSession(call: TCall<'joinSession'>): Promise<TReplyTo<'joinS
         const appointment = await holdAppointment(tx, call, params.id);
         if (!isInProgress(await readRoom(tx, appointment))) await requireAllowed(tx, call, 'join', appointment);
 
+        const { id, clientId, providerId, clientJoined, providerJoined } = appointment;
+        if (!clientJoined && !providerJoined)
+            publishNews(tx, caller.id === clientId ? providerId : clientId, 'waiting', id);
         await recordJoin(tx, appointment, caller.role);
         return { roomUrl: publicUrl + ROOM_PATH, token: await reserveSeat(tx, appointment, caller) };
     });

@@ -2,6 +2,7 @@ import { type IRoute } from '@leeward/core/api/route';
 import { type TRouteName } from '@leeward/core/api/routes';
 import { type TTokens } from '@leeward/core/auth/schemas';
 import { type TAppointment } from '@leeward/core/scheduling/schemas';
+import { expect } from '@playwright/test';
 import { type AxiosInstance } from 'axios';
 
 import { createApi, type IServerAddress, type TApi } from '../../support/api';
@@ -41,6 +42,12 @@ export class Clinic {
     /** `{}` clears them. */
     setFaults(faults: { api?: IFault; gateway?: IFault }): Promise<void> {
         return this.control('put', 'faults', faults);
+    }
+
+    /** A new server takes over the port and the database, with these settings added. */
+    async restartServer(environment: Record<string, string>): Promise<void> {
+        await expect(this.control('post', 'restart', environment)).rejects.toMatchObject({ code: 'ECONNRESET' });
+        await expect(() => this.http.get('/health')).toPass({ intervals: [100] });
     }
 
     /** With no hours yet. */

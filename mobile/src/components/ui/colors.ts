@@ -29,6 +29,7 @@ export type TColor =
     | 'field-border'
     | 'hero-surf'
     | 'hero-wave'
+    | 'night'
     | 'separator'
     | 'sun'
     | 'surface'

@@ -30,3 +30,4 @@ export { intake } from './intake';
 export { usStates } from './usStates';
 export { journal } from './journal';
 export { privacy } from './privacy';
+export { video } from './video';

@@ -25,6 +25,7 @@ export const notifications = {
         proposed: 'A new time is waiting for your answer.',
         kept: 'An appointment keeps its time.',
         earlier: 'An earlier time has opened.',
+        waiting: 'Someone is waiting for you to join.',
         message: 'You have a new message.',
     },
 };

@@ -29,6 +29,7 @@ export const notifications: TTranslation<typeof english> = {
         proposed: 'Un nuevo horario espera su respuesta.',
         kept: 'Una cita conserva su horario.',
         earlier: 'Se abrió un horario más próximo.',
+        waiting: 'Alguien espera a que usted entre.',
         message: 'Tiene un mensaje nuevo.',
     },
 };

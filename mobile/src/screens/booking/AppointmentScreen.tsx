@@ -9,6 +9,7 @@ import { AppointmentSummary } from '@/components/appointments';
 import { QueryView } from '@/components/feedback';
 import { ProposalBanner } from '@/components/proposals/ProposalBanner';
 import { RatingPrompt } from '@/components/rating/RatingPrompt';
+import { JoinButton } from '@/components/video/JoinButton';
 import { useAppointment } from '@/hooks/appointments/useAppointments';
 import type { TScreenProps } from '@/navigation/types';
 
@@ -17,7 +18,9 @@ import { AppointmentDetails } from './AppointmentDetails';
 function Appointment({ appointment }: { appointment: TAppointment }): ReactElement {
     return (
         <>
-            <AppointmentSummary appointment={appointment}></AppointmentSummary>
+            <AppointmentSummary appointment={appointment}>
+                <JoinButton appointment={appointment} />
+            </AppointmentSummary>
             <ProposalBanner appointment={appointment} />
             <RatingPrompt appointment={appointment} />
             {isOpen(appointment) && <NotificationOffer />}

@@ -7,6 +7,7 @@ import { AppointmentList } from '@/components/appointments';
 import { DueQuestionnaires } from '@/components/assessments';
 import { DeliveryNote } from '@/components/safety/DeliveryNote';
 import { SectionLabel } from '@/components/ui';
+import { OtherCalls } from '@/components/video/OtherCalls';
 import { comingOf } from '@/hooks/appointments/coming';
 import { useAppointments } from '@/hooks/appointments/useAppointments';
 import { useNow } from '@/hooks/useNow';
@@ -29,6 +30,7 @@ export function HomeScreen(): ReactElement {
             <Greeting now={now} />
             <DeliveryNote isHiddenOnceSent />
             <TimeZoneOffer />
+            <OtherCalls appointments={appointments.data ?? []} besides={next} />
             <UpNext query={appointments} hero={next && <NextAppointment appointment={next} />} />
             <SessionPrompts appointments={appointments.data ?? []} now={now} />
             <DueQuestionnaires />

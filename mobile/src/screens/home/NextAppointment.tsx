@@ -1,22 +1,18 @@
 import type { TAppointment } from '@leeward/core/scheduling/schemas';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CountdownChip, useSessionWords } from '@/components/appointments';
 import { Hero } from '@/components/shell';
 import { Icon, Text, Touchable } from '@/components/ui';
+import { JoinButton } from '@/components/video/JoinButton';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
-interface INextAppointmentProps {
-    appointment: TAppointment;
-    action?: ReactNode;
-}
-
-export function NextAppointment({ appointment, action }: INextAppointmentProps): ReactElement {
+export function NextAppointment({ appointment }: { appointment: TAppointment }): ReactElement {
     const { t } = useTranslation();
     const format = useFormat();
     const words = useSessionWords();
@@ -25,7 +21,11 @@ export function NextAppointment({ appointment, action }: INextAppointmentProps):
     const { id, startAt, type, provider } = appointment;
 
     return (
-        <Hero label={t('home.next')} accessory={<CountdownChip appointment={appointment} />} action={action}>
+        <Hero
+            label={t('home.next')}
+            accessory={<CountdownChip appointment={appointment} />}
+            action={<JoinButton appointment={appointment} isOnHero />}
+        >
             <Touchable onPress={() => navigation.navigate('Appointment', { id })} className="-mr-16 -mb-2 gap-0.5">
                 <Text variant="title" tone="hero-foreground" isHeading={false} maxFontSizeMultiplier={1.6}>
                     {`${format.relativeDay(startAt, now)}, ${format.time(startAt)}`}

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { AppointmentSummary } from '@/components/appointments';
 import { AppointmentPage } from '@/components/appointments/AppointmentPage';
+import { JoinButton } from '@/components/video/JoinButton';
 import type { TScreenProps } from '@/navigation/types';
 import { ChartButton } from '@/screens/clients/ChartButton';
 
@@ -13,7 +14,9 @@ import { ProviderActions } from './ProviderActions';
 function Appointment({ appointment }: { appointment: TAppointment }): ReactElement {
     return (
         <>
-            <AppointmentSummary appointment={appointment} accessory={<ChartButton clientId={appointment.clientId} />} />
+            <AppointmentSummary appointment={appointment} accessory={<ChartButton clientId={appointment.clientId} />}>
+                <JoinButton appointment={appointment} />
+            </AppointmentSummary>
             <PendingProposal appointment={appointment} />
             <ProviderActions appointment={appointment} />
             <AppointmentActivity appointment={appointment} />

@@ -1,17 +1,18 @@
 import type { TAppointment } from '@leeward/core/scheduling/schemas';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CountdownChip, useSessionWords } from '@/components/appointments';
 import { Hero } from '@/components/shell';
 import { Icon, Text, Touchable } from '@/components/ui';
+import { JoinButton } from '@/components/video/JoinButton';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
-export function NextSession({ appointment, action }: { appointment: TAppointment; action?: ReactNode }): ReactElement {
+export function NextSession({ appointment }: { appointment: TAppointment }): ReactElement {
     const { t } = useTranslation();
     const { id, client, startAt, durationMin, type } = appointment;
     const navigation = useAppNavigation();
@@ -20,7 +21,11 @@ export function NextSession({ appointment, action }: { appointment: TAppointment
     const day = format.relativeDay(startAt, useNow());
 
     return (
-        <Hero label={t('today.next')} accessory={<CountdownChip appointment={appointment} />} action={action}>
+        <Hero
+            label={t('today.next')}
+            accessory={<CountdownChip appointment={appointment} />}
+            action={<JoinButton appointment={appointment} isOnHero />}
+        >
             <Touchable onPress={() => navigation.navigate('Appointment', { id })} className="-mb-2 gap-0.5">
                 <View className="-mr-10 flex-row items-center gap-1">
                     <Text variant="heading" tone="hero-foreground" isHeading={false} className="shrink">

@@ -10,6 +10,7 @@ import { EmptyState, QueryView } from '@/components/feedback';
 import { OpenFlags } from '@/components/safety/OpenFlags';
 import { ScreenTitle } from '@/components/shell';
 import { Hint, SectionLabel } from '@/components/ui';
+import { OtherCalls } from '@/components/video/OtherCalls';
 import { comingOf } from '@/hooks/appointments/coming';
 import { useAgenda } from '@/hooks/appointments/useAgenda';
 import { useFormat } from '@/hooks/useFormat';
@@ -41,6 +42,7 @@ export function TodayScreen(): ReactElement {
             />
             <OpenFlags />
             <TimeZoneOffer />
+            <OtherCalls appointments={appointments} besides={next} />
             {next && <NextSession appointment={next} />}
             <NeedsYou />
             <QueryView

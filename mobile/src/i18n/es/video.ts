@@ -1,0 +1,108 @@
+import type { video as english } from '@/i18n/en/video';
+import type { TTranslation } from '@/i18n/types';
+
+export const video: TTranslation<typeof english> = {
+    title: 'Sesión por video',
+    heading: { therapy50: 'Sesión de terapia', checkin25: 'Seguimiento' },
+    join: { client: 'Entrar a la sesión', provider: 'Iniciar la sesión' },
+    rejoin: 'Volver a la sesión',
+    opensToday: 'Podrá entrar hoy: {{time}}',
+    opensLater: 'Podrá entrar el {{when}}',
+    present: { client: '{{name}} ya le espera', provider: '{{name}} está esperando' },
+    stillOpen: 'Su sesión con {{name}} sigue abierta',
+    test: 'Probar la cámara y el micrófono',
+    you: 'Usted',
+    clock: {
+        before: 'Empieza en {{wait}}',
+        during: '{{minutes}} de {{total}} min restantes',
+        after: 'Fin previsto: {{time}}',
+    },
+    lobby: {
+        camera: {
+            starting: 'Encendiendo su cámara…',
+            on: 'Solo usted ve esto',
+            off: 'Su cámara está apagada',
+            unavailable: 'No podemos usar su cámara. Puede entrar con sonido.',
+        },
+        speak: 'Hable para probar el micrófono',
+        muted: 'Su micrófono está silenciado',
+        level: 'Nivel del micrófono',
+        join: 'Entrar ahora',
+        private: 'Solo usted y {{name}}. Nunca se graba.',
+        closed: 'Ya no se puede entrar a esta sesión.',
+    },
+    controls: {
+        mute: 'Silenciar',
+        unmute: 'Activar audio',
+        cameraOff: 'Quitar video',
+        cameraOn: 'Activar video',
+        flip: 'Girar',
+        hangUp: { client: 'Salir', provider: 'Terminar' },
+    },
+    other: {
+        shown: '{{name}} está en video',
+        muted: '{{name}} está en silencio',
+        cameraOff: '{{name}} tiene la cámara apagada',
+        audioOnly: 'Conexión solo con audio',
+        waiting: 'Esperando a que entre {{name}}',
+        left: '{{name}} salió y puede volver',
+        connecting: 'Conectando…',
+        interrupted: 'Esperando la conexión',
+        settle: 'Está en el lugar correcto. Tómese un momento para acomodarse: la sesión empezará sola.',
+        late: 'Sentimos la espera. Si su profesional no llega, usted no pagará esta sesión.',
+    },
+    blocked: {
+        title: 'Entrada bloqueada',
+        inSettings: 'La sesión necesita su cámara y su micrófono. Permita ambos en Configuración y vuelva aquí.',
+        inBrowser:
+            'La sesión necesita su cámara y su micrófono. Permita ambos en el icono junto a la barra de direcciones.',
+    },
+    noMicrophone: {
+        title: 'No podemos usar su micrófono',
+        body: 'Compruebe que haya uno conectado y que ninguna otra llamada o aplicación lo esté usando.',
+    },
+    unreachable: { title: 'No pudimos abrir la sala de video', body: 'Revise su conexión y vuelva a intentarlo.' },
+    reconnecting: { title: 'Reconectando…', body: 'Quédese aquí. La llamada volverá sola.' },
+    participantAway: { title: '{{name}} perdió la conexión', body: 'Quédese aquí. Estamos reconectando.' },
+    stalled: {
+        title: 'No podemos conectar la llamada',
+        body: 'Seguimos intentándolo. Pruebe a cambiar entre wifi y datos móviles, o llame a la clínica.',
+    },
+    weak: { title: 'Conexión débil', body: 'Sin video se oye mejor.', action: 'Solo audio' },
+    audioOnly: { title: 'Solo audio', body: 'El video está en pausa para ambos.', action: 'Usar video' },
+    leave: {
+        client: {
+            title: '¿Salir de la sesión?',
+            body: 'Puede volver mientras siga en curso.',
+            leave: 'Salir de la sesión',
+        },
+        provider: {
+            title: '¿Terminar la sesión?',
+            body: 'La llamada termina para ambos y la sesión queda completada.',
+            leave: 'Salir sin terminarla',
+        },
+        stay: 'Quedarme',
+        end: 'Terminar la sesión',
+        neverCame: '{{name}} no ha entrado. Si la termina, ya no podrá entrar ni contará como inasistencia.',
+    },
+    closed: {
+        left: { title: 'Salió de la sesión', body: 'Su cámara y su micrófono están apagados.' },
+        ended: { title: 'La sesión terminó', body: 'Su cámara y su micrófono están apagados.' },
+        cancelled: { title: 'Esta sesión se canceló', body: 'Los detalles están en la cita.' },
+        moved: { title: 'Esta sesión cambió de horario', body: 'El nuevo horario está en su calendario.' },
+        noShow: { title: 'Se marcó como inasistencia', body: 'Los detalles están en la cita.' },
+        over: { title: 'La hora de esta sesión ya pasó', body: 'La sala de video se cerró.' },
+        replaced: { title: 'Entró desde otro dispositivo', body: 'La sesión continúa allí.' },
+        refused: { title: 'No pudimos darle entrada', body: 'Su lugar en la sala de video ya no es válido.' },
+    },
+    safety: {
+        open: 'Seguridad',
+        title: 'Cómo localizar a {{name}}',
+        emergencyContact: 'Contacto de emergencia: {{who}}',
+        state: 'Estado de residencia',
+        notYours: '{{name}} ya no está a su cargo. La clínica tiene sus datos.',
+        askTitle: 'Pregunte dónde está {{name}} ahora',
+        askBody:
+            'El 911 desde su teléfono atiende su propia zona. Necesitarán la dirección para transferir la llamada.',
+    },
+};

@@ -1,0 +1,8 @@
+import type { TAppointment } from '@leeward/core/scheduling/schemas';
+
+import type { IRoom } from '@/hooks/video/useRoom';
+
+export interface ISceneProps {
+    appointment: TAppointment;
+    room: IRoom;
+}
