@@ -36,7 +36,7 @@ function Sitting({ instrument, saved, header, onDone }: ISittingProps): ReactEle
     const footer = (
         <>
             {!isSaved && <Note tone="warning">{t('assessments.notSaved')}</Note>}
-            {isLast && !isOffline && submission.error && (
+            {isLast && submission.error && (
                 <Note tone="danger" title={t('assessments.notSent')}>
                     {submission.error.isDefinite ? submission.error.message : t('assessments.tryAgain')}
                 </Note>
