@@ -2,13 +2,13 @@ import { z } from 'zod';
 
 import { authRefusals } from '../auth/refusals';
 import { intakeRefusals } from '../intake/refusals';
+import { journalRefusals } from '../journal/refusals';
 import { operatorRefusals } from '../operator/refusals';
 import { paymentRefusals } from '../payments/refusals';
+import { privacyRefusals } from '../privacy/refusals';
 import { schedulingRefusals } from '../scheduling/refusals';
 import { systemRefusals } from '../system/refusals';
 import { uploadRefusals } from '../uploads/refusals';
-import { journalRefusals } from '../journal/refusals';
-import { privacyRefusals } from '../privacy/refusals';
 
 /** Every stable error code, with its HTTP status. */
 export const refusalStatuses = {

@@ -5,17 +5,17 @@ import { backupRoutes } from '../backup/routes';
 import { chartRoutes } from '../charts/routes';
 import { clinicRoutes } from '../clinic/routes';
 import { intakeRoutes } from '../intake/routes';
+import { journalRoutes } from '../journal/routes';
 import { liveRoutes } from '../live/routes';
 import { notificationRoutes } from '../notifications/routes';
 import { operatorRoutes } from '../operator/routes';
 import { paymentRoutes } from '../payments/routes';
+import { privacyRoutes } from '../privacy/routes';
 import { safetyRoutes } from '../safety/routes';
 import { schedulingRoutes } from '../scheduling/routes';
 import { systemRoutes } from '../system/routes';
 import { uploadRoutes } from '../uploads/routes';
 import { videoRoutes } from '../video/routes';
-import { journalRoutes } from '../journal/routes';
-import { privacyRoutes } from '../privacy/routes';
 
 /** The whole API. */
 export const routes = {

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
+import { journalChangesSchema, journalContentSchema, journalEntrySchema } from './schemas';
 import { id, idParams, instant } from '../api/fields';
 import { pageOf, pageQuery } from '../api/lists';
 import { type TRouteTable } from '../api/route';
-import { journalChangesSchema, journalContentSchema, journalEntrySchema } from './schemas';
 
 /** Never audited: the operator reads the audit log, and must not learn even that entries exist. */
 const own = { roles: ['client'], audited: false } as const;

@@ -4,6 +4,7 @@ import { type ReactElement, useEffect } from 'react';
 import { ShellProvider } from '@/components/shell';
 import { usePhoneLanguageReport } from '@/hooks/account/usePhoneLanguageReport';
 import { useSafetyNet } from '@/hooks/assessments/safetyNet';
+import { useJournalSync } from '@/hooks/journal/useJournal';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useUser } from '@/hooks/useUser';
 import { AccountButton } from '@/screens/account/AccountButton';
@@ -16,7 +17,6 @@ import { clientScreens } from './clientScreens';
 import { forgetHeldLink, heldPath } from './links';
 import { onboardingScreens } from './onboardingScreens';
 import { providerScreens } from './providerScreens';
-import { useJournalSync } from '@/hooks/journal/useJournal';
 
 const SCREEN_SETS = { onboarding: onboardingScreens, client: clientScreens, provider: providerScreens };
 const ACCOUNT_BUTTON = <AccountButton />;

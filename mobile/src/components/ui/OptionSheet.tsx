@@ -1,3 +1,4 @@
+import { matchesSearch } from '@leeward/core/text/search';
 import Search from 'lucide-react-native/icons/search';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +8,6 @@ import { Hint } from './Hint';
 import { RowGroup } from './RowGroup';
 import { Sheet } from './Sheet';
 import { TextField } from './TextField';
-import { matchesSearch } from '@leeward/core/text/search';
 
 const MOST_WITHOUT_SEARCH = 12;
 

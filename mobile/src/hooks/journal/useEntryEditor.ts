@@ -2,15 +2,15 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { journalContentSchema, type TJournalContent } from '@leeward/core/journal/schemas';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { type FieldErrors, useForm, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 
 import type { IDraft } from '@/services/journal/Drafts';
 import type { IShownEntry, TVersion } from '@/services/journal/changes';
 import { refreshTopic } from '@/services/live/refreshTopic';
+import { toast } from '@/stores/toastStore';
 
 import { useOpenJournal } from './useJournal';
-import { toast } from '@/stores/toastStore';
 
 type TTyped = IDraft['content'];
 

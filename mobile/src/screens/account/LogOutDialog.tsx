@@ -2,10 +2,10 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { UnsyncedEntriesWarning } from '@/components/journal/UnsyncedEntriesWarning';
 import { UnsentAnswerWarning } from '@/components/safety/DeliveryNote';
 import { Button, Dialog } from '@/components/ui';
 import { useLogOut } from '@/hooks/useAuth';
-import { UnsyncedEntriesWarning } from '@/components/journal/UnsyncedEntriesWarning';
 
 interface ILogOutDialogProps {
     isOpen: boolean;

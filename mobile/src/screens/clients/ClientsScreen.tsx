@@ -1,5 +1,6 @@
 import { INSTRUMENTS } from '@leeward/core/assessments/instruments';
 import type { TClientSummary } from '@leeward/core/charts/schemas';
+import { matchesSearch } from '@leeward/core/text/search';
 import Search from 'lucide-react-native/icons/search';
 import Users from 'lucide-react-native/icons/users';
 import { type ReactElement, useState } from 'react';
@@ -14,7 +15,6 @@ import { Avatar, Hint, ListRow, RowGroup, TextField } from '@/components/ui';
 import { useClients } from '@/hooks/clients/useClients';
 import { useOpenFlags } from '@/hooks/clients/useFlags';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { matchesSearch } from '@leeward/core/text/search';
 
 function ClientRow({ client: { id, displayName, scores } }: { client: TClientSummary }): ReactElement {
     const { t } = useTranslation();

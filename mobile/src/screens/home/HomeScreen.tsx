@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { AppScreen, TimeZoneOffer } from '@/components/app';
 import { AppointmentList } from '@/components/appointments';
 import { DueQuestionnaires } from '@/components/assessments';
+import { JournalTile } from '@/components/journal/JournalTile';
 import { DeliveryNote } from '@/components/safety/DeliveryNote';
 import { SectionLabel } from '@/components/ui';
 import { OtherCalls } from '@/components/video/OtherCalls';
@@ -17,7 +18,6 @@ import { Greeting } from './Greeting';
 import { NextAppointment } from './NextAppointment';
 import { SessionPrompts } from './SessionPrompts';
 import { UpNext } from './UpNext';
-import { JournalTile } from '@/components/journal/JournalTile';
 
 export function HomeScreen(): ReactElement {
     const { t } = useTranslation();

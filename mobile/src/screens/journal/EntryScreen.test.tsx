@@ -5,8 +5,8 @@ import { Drafts } from '@/services/journal/Drafts';
 import { openJournal } from '@/services/journal/journalService';
 import { survivingVault } from '@/services/storage/vaults';
 
-import { renderSignedIn } from '../../../../test/app/renderSignedIn';
 import { EntryScreen } from './EntryScreen';
+import { renderSignedIn } from '../../../../test/app/renderSignedIn';
 
 it('keeps a draft on disk as it is typed, and reports a full disk without losing the text', async () => {
     await renderSignedIn(EntryScreen, { isOffline: true });
