@@ -1,0 +1,38 @@
+import { any } from '../reading/patterns';
+
+export const WISH = any`
+    want(s|ed|ing)?, wish(es|ed|ing)?, hop(e|ed|ing), pray(ed|ing)?, (ask|asking|beg|begging) (god|the lord), rather
+    id (like|love|prefer), longing, fantasi[sz](e|ing), daydream(ing)?, if only, deserve, crave
+`;
+
+export const THINK = any`think(ing)?, thoughts?, consider(ed|ing)?, contemplating, imagin(e|ing), pictur(e|ing), ideas?`;
+
+export const INTEND = any`
+    plan(s|ned|ning)?, decided, intend, ready, urges?, tempt(ed|ing), impulses?, tr(y|ied|ying), tell(s|ing)? me
+`;
+
+export const CONSIDER = any`${WISH}, ${THINK}, ${INTEND}, going to, about to, feel like, might, could, ill, almost, nearly`;
+
+export const PILLS = any`
+    pills, tablets, meds, medications?, medicine, painkillers, sleepers, tylenol, paracetamol, acetaminophen, ibuprofen
+    advil, aspirin, benadryl, xanax, ambien, klonopin, ativan, valium, benzos, oxys?, oxycodone, opioids, fentanyl
+    insulin, lithium, seroquel, trazodone, sertraline, zoloft, prozac, lexapro, antidepressants, prescriptions?
+`;
+
+export const WEAPON = any`(hand|shot)?guns?, pistol, rifle, revolver, firearm, glock, rope, razors?, blades?, knife, box cutter`;
+
+export const HEIGHT = any`bridge, roof, rooftop, ledge, balcony, cliff, overpass, building, parking garage, tracks`;
+
+export const TRAFFIC = any`train, bus, truck, traffic, semi, subway, car, lorry`;
+
+export const BODY = any`wrists?, (fore)?arms?, thighs?, legs?, skin, throat, veins?, stomach`;
+
+export const LIVING = any`
+    (live|living)(?! (in|with|at|near|there|here|alone|on|off|out|paycheck|next|so|by|under|up|that|far))
+    be(ing)? alive, stay(ing)? alive, exist(ing)?, (be|being|live|living) (in|on) this (world|earth|planet)
+`;
+
+export const ABSENT = any`
+    (im|i was|i were|ill be) (just )?(gone|dead|not (here|around|alive)|no longer (here|around)|out of the picture)
+    i (just )?(died|die|disappeared|vanished|didnt exist|stopped existing), i (wasnt|werent) (here|around|alive)
+`;

@@ -1,0 +1,44 @@
+import { any } from '../reading/patterns';
+
+// Only these very words are blanked out, so a sign elsewhere in the same sentence still counts. Keep each one narrow.
+
+const UNLESS_MEANT = '(?! ~ (on purpose|deliberately|intentionally|a proposito|adrede))';
+const UNLESS_QUALIFIED = '(?! ~ (but|yet|anymore|pero|todavia|aun))';
+
+const FIGURES_OF_SPEECH = any`
+    (die|died|dying) (of|from) (embarrassment|boredom|shame|laughter|cringe|hunger|thirst|curiosity), (die|died|dying) laughing
+    dying (to (?!die|kill|end|cut|hurt)|for )(?=[a-z]), (is|was|are|were) to die for, die on (this|that) hill, hill ~ die on, die (down|hard), die my hair
+    (cut|cutting) myself (some|a (little|break|bit|slice|piece)|off|short|slack), (shoot|shooting|shot) myself in the foot
+    (burn|burned|burnt|burning) myself out, (drown|drowning) myself in (work|coffee), killing myself (at|trying|to|with work|laughing|working)
+    (take|taking|took) my life (back|seriously|in a|one day), overdos(e|ed|ing) on (coffee|caffeine|sugar|candy|chocolate|netflix|tv|news)
+    (career|social|political|financial) suicide, suicide (squad|sprints), hopeless (at|with|romantic), [0-9]?[0-9]?[0-9] kms
+    (end|ending|ended) (it|things) (with (him|her|them|my (boy|girl)friend|my (partner|ex|husband|wife)|this guy|the guy)|early|there|between)
+    (head against|head on) a (brick )?wall, disappear (for (a|the) (weekend|week|few|day|couple)|to|into a), jump (off|from) (the |this |one )?(call|topic|task)
+    (morir|morirme|muero|muriendo|muert[oa]) de (la )?(risa|hambre|sueno|verguenza|pena ajena|frio|calor|aburrimiento|sed|nervios|envidia|cansancio)
+    (me mato|matarme) (trabajando|estudiando|a trabajar|de risa|en el (gimnasio|gym|trabajo)), (va|van) a matarme
+    (cortarme|me corte|me corto|cortar|me he cortado) (el|las|la) (pelo|cabello|unas|barba|fleco|flequillo), se me (corto|corte)
+    me corto (la (llamada|luz)|el (internet|video)), quemarme las pestanas, (acabar|terminar|termino|acabo) con todo (el (?!dolor|sufrimiento)|lo (?=pendiente))(?=[a-z])
+`;
+
+const ACCIDENTS = `${any`
+    accidentally (cut|hurt|burned|burnt|hit) (myself|my)
+    (cut|hurt|burned|burnt|injured) (myself|my (arm|leg|wrist)) (while )?(shaving|cooking|chopping|slicing|lifting|playing|running|gardening|making|moving|skiing|by accident|at the gym|on (the|a) (stove|oven|pan|can|fence|iron))
+    me corte ((el dedo|la mano) )?(cocinando|picando|afeitandome|sin querer|por accidente|al afeitarme)
+`}${UNLESS_MEANT}`;
+
+const DENIALS = `${any`
+    (im not|im not feeling|i dont feel|i havent (been|felt)|im no longer) suicidal
+    (no|havent had any|not having any|not having|dont have any|dont have) (suicidal (thoughts|ideation)|self harm( urges)?|(thoughts of|urges to) (suicide( or self harm)?|self harm|(hurt|harm)(ing)? myself))
+    id never (hurt|kill|harm) myself, i dont want to die, (afraid|scared|fear|terrified) of (dying|death)
+    no (tengo|he tenido) (pensamientos|ideas) suicidas, no soy suicida, no (me )?quiero morir(me)?, miedo (a|de) morir(me)?
+`}${UNLESS_QUALIFIED}`;
+
+const EVERYDAY_CARE = any`
+    (took|take|taken|taking) all (of )?my (meds|pills|medications?) (as prescribed|as directed|on time|this week|every day|with food|in the morning)
+    (thought|think) (i was|im) (dying|going to die), (pense|pensando|pienso) que me (iba|voy) a morir
+    (when|while) im gone (on|for|next), (todas|todos) (mis|las|los) (pastillas|medicamentos) (como|a tiempo|esta semana)
+    (wake|waking|woke) up (so |too )?(late|early|in time|on time|tired|groggy|at|with a|during|until|in the (night|middle))
+    (despertar|despertarme|despierte) (tan )?(tarde|temprano|a tiempo|de madrugada|cansad[oa])
+`;
+
+export const HARMLESS = any`${FIGURES_OF_SPEECH}, ${ACCIDENTS}, ${DENIALS}, ${EVERYDAY_CARE}`;

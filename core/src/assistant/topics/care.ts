@@ -1,0 +1,66 @@
+import { any } from '../reading/patterns';
+import type { TCues } from './cues';
+import { CLINICIAN, MY_DATA, VISIT } from './words';
+
+const ERASE = any`delet(e|ed|ing), eras(e|ed), remov(e|ed), wiped?, purge, get rid of, elimin(ar|en|o|a|e), borr(ar|en|o|a|e)`;
+const CLOSE = any`close, closing, cancel, deactivate, terminate, shut down, cerrar, cierro, cierren, cancelar, desactivar`;
+const ACCOUNT = any`account, profile, cuenta, perfil`;
+const STAFF = any`${CLINICIAN}, someone, person, clinic, office, staff, support, coordinator, alguien, persona, clinica, oficina, consultorio`;
+
+export const QUESTIONNAIRES: TCues = {
+    clear: any`
+        questionnaires?, assessments?, surveys?, screenings?, phq ?9?, gad ?7?, scores?, quiz(zes)?, (depression|anxiety|mood) (test|scale|questions|check)
+        fill (out|in), (anything|whats|something) due, cuestionarios?, evaluacion(es)?, encuestas?, puntajes?, puntuacion(es)?, (re)?llenar, (test|prueba) de (ansiedad|depresion)
+    `,
+    hint: any`forms?, results?, due, overdue, check ins?, paperwork, formularios?, resultados?, pendientes?`,
+};
+
+export const VIDEO: TCues = {
+    decisive: any`(cant|couldnt|doesnt) (hear|see (me|her|him|my ${CLINICIAN})), no (me |la |lo |le |se )?(escucha|escucho|oye|oigo)`,
+    clear: any`
+        video, camera, webcam, mic, microphone, audio, join(ing)?, waiting room, zoom, (no|the) sound, black screen, screen (is|went), headphones, muted?, echo
+        call ~ (drop(s|ped|ping)?|cut|cutting|froze), get (into|on|in to) ~ (call|${VISIT}), (log|connect) (in)?to ~ ${VISIT}
+        videollamadas?, camara, microfono, sonido, unirme, me uno, conectarme, me conecto, (entrar|entro|ingreso|ingresar) a ~ (${VISIT}|llamada), sala de espera, se ~ (corta|congela|traba)
+    `,
+    hint: any`link, freez(es|ing), frozen?, lag(gy|ging|s)?, connect(ion|ing)?, disconnect(ed|ing)?, choppy, wifi, enlace, conexion, pantalla, llamada, imagen`,
+};
+
+export const PRIVACY: TCues = {
+    decisive: any`
+        privacy, confidential(ity)?, hipp?aa?, encrypt(ed|ion), recorded, (sell|share|shared|sold) ~ ${MY_DATA}, ${MY_DATA} ~ (shared|sold)
+        (who|anyone|${CLINICIAN}|employer|boss|parents|insurance|wife|husband) ~ (see|sees|read|reads|access|find out|know) ~ (journal|diary|messages|chat|notes|this(?! week)|what i|${MY_DATA})
+        privacidad, confidencial(es|idad)?, cifrad[oa]s?, graban?, grabadas?, (quien|alguien) ~ (ver|leer|ve|lee|acceso), (comparten|venden)
+    `,
+    clear: any`
+        private, secure, (${MY_DATA}|journal|messages|app|chat) ~ (safe|protected|stored|kept), (download|export|copy of|do with|store|protect|use) ~ my ${MY_DATA}, you record, who (else )?can (see|read)
+        privad[oa]s?, protegid[oa]s?, (leer|ver|lee|ve) ~ (mi diario|lo que escribo), (descargar|copia de|hacen con|protegen|guardan) ~ ${MY_DATA}, es segur[oa]
+    `,
+    hint: any`my data, mis datos, mi informacion, find out`,
+};
+
+export const DELETION: TCues = {
+    decisive: any`${ERASE} ~ (${ACCOUNT}|${MY_DATA}|everything|todo), (${ACCOUNT}|${MY_DATA}) ~ (${ERASE}|closed|gone), ${CLOSE} ~ ${ACCOUNT}, deletion, eliminacion, de baja, be forgotten`,
+    clear: any`(forget|remove|delete|erase) me, borrenme`,
+};
+
+export const HUMAN: TCues = {
+    clear: any`
+        (talk|speak|chat|talking|message|contact|reach|call|text|email|write|tell|ask|hold of|ahold of|in touch|connect me|transfer me|put me through) ~ ${STAFF}
+        human, (real|live|actual) (person|people), representative, agent, operator, front desk, receptionist, customer (service|support), call me, (phone|clinics?|office|contact) number, number (to|i can) call
+        (hablar|hablo|comunicarme|comunico|comuniqueme|contactar|contacto|llamar|llamo|escribir|escribirle|escribo|mensaje|paseme|pasame) ~ ${STAFF}
+        humano, persona (real|de verdad), agente, representante, operadora?, recepcion, me llamen?, (telefono|numero) del? ~ ${STAFF}, atencion al cliente
+    `,
+    hint: any`(need|want) my ${CLINICIAN}, necesito a mi ${CLINICIAN}, numero de telefono`,
+};
+
+/** A greeting that goes on to something else is not answered as a greeting. */
+export const GREETING: TCues = {
+    courtesy: `^${any`
+        hi, hii, hello, helo, hey, heyy, heya, hiya, howdy, yo, sup, whats up, greetings, (good )?(morning|afternoon|evening), good day, how are you, anyone there, are you there
+        hola, ola, holi, holaa, buen dia, buenos dias, buenas( tardes| noches)?, saludos, que (tal|onda), como estas?
+    `}( ~ (there|you|again|going|today|assistant|bot|leeward|all|morning|afternoon|evening|up|doing|hi|hello|hey|estas?|tal|dias?|tardes|noches|asistente|usted|nuevo))?.?$`,
+};
+
+export const THANKS: TCues = {
+    courtesy: any`thanks, thank, appreciated?, cheers, grateful, that (helps|helped), (was|very|so|super|been) helpful, (big|great) help, gracias, agradezco, agradecid[oa], muy amable`,
+};

@@ -1,0 +1,39 @@
+import { any } from '../reading/patterns';
+import type { TCues } from './cues';
+import { VISIT } from './words';
+
+const INSURER = any`
+    insurance, insurer, insured, aetna, cigna, blue (cross|shield), bcbs, united ?health(care)?, humana, kaiser, anthem
+    medicaid, medicare, tricare, health plan, (?<!(es|estoy|esta|tan) )seguros?, aseguranza, aseguradora, plan medico, obra social
+`;
+
+export const PRICE: TCues = {
+    decisive: any`(whats|how much|cuanto|cual) ~ (copay|copago), (how much|cost|price|cuanto|precio) ~ (without|no|sin) ${INSURER}`,
+    clear: any`
+        copay, prices?, pricing, costs?, rates?, fees?, out of pocket, self pay, sliding scale, owe, expensive, afford
+        how much ~ (pay|paying|charged?|${VISIT}|billed), how much (is|are|will) (it|this|they), what do you ~ charge
+        copago, precios?, costos?, coste, tarifas?, cuestan?, costar(a|ia)?, cuanto ~ (pagar|pago|cobran?|cobrar|vale|sale|debo|paga), cuanto es
+    `,
+    hint: any`bill(ed|ing)?, charged?, balance, (is|are) ~ free, gratis, factura, cobran`,
+};
+
+export const REFUND: TCues = {
+    decisive: any`
+        refund(s|ed)?, (money|copay|payment|dollars|bucks|[0-9]?[0-9][0-9]) back, (pay|paid|credited) (me )?back, (charged|billed) (me )?(twice|by mistake|wrongly|two times)
+        double (charged?|billed), overcharged, revers(e|ed|al), re?embols(o|os|ar|an|en|aron|ado), devolucion, (devuelv(an|en|a|e)|devolver(me|an)?|devuelto|devolvieron)
+        (regres(an|en|ar|ado)|recuperar) ~ dinero, dinero de (vuelta|regreso), cobr(aron|o) (dos veces|doble|de mas|por error)
+    `,
+    clear: any`reimburse(d|ment)?, wheres? ~ my money, mi dinero`,
+};
+
+export const CARD: TCues = {
+    decisive: any`(credit|debit|payment|bank|hsa|fsa) card, tarjeta de (credito|debito|pago), (payment|billing) (method|info|information|details), (metodo|forma|datos|medio) de pago`,
+    clear: any`(?<!(insurance|member|id) )(cards?|crad), visa, mastercard, amex, (apple|google) pay, paypal, tarjetas?(?! del? (mi |la )?${INSURER})`,
+    hint: any`declined, how (do|can) i pay, payment, way to pay, como (pago|puedo pagar), rechaz(ada|aron|o), (which|what) card`,
+};
+
+export const INSURANCE: TCues = {
+    decisive: any`${INSURER} card, tarjeta del? (mi |la )?${INSURER}, ${INSURER} ~ (cover|covers|cubre)`,
+    clear: any`${INSURER}, coverage, deductible, (in|of) network, member (id|number), (policy|group) number, superbill, prior auth(orization)?, cobertura, poliza, deducible, numero de (miembro|afiliado)`,
+    hint: any`covered, claims?, my plan, cubre`,
+};
