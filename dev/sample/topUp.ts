@@ -5,6 +5,7 @@ import { type IHeldClock } from '../heldClock';
 import { topUpAppointments } from './appointments';
 import { topUpAssessments } from './assessments';
 import { topUpInsuranceCards } from './insuranceCards';
+import { topUpMessages } from './messages';
 import { ensurePeople } from './people';
 import { type IStage } from './stage';
 import { topUpVideo } from './video';
@@ -17,6 +18,7 @@ const TOP_UPS: ((stage: IStage) => Promise<void>)[] = [
     topUpAppointments,
     topUpVideo,
     topUpAssessments,
+    topUpMessages,
 ];
 
 export async function topUpSampleClinic(context: IContext, clock: IHeldClock): Promise<void> {

@@ -7,6 +7,7 @@ import { clinic } from '@/clinic/routes';
 import { intake } from '@/intake/routes';
 import { journal } from '@/journal/routes';
 import { live } from '@/live/routes';
+import { messaging } from '@/messaging/routes';
 import { notifications } from '@/notifications/routes';
 import { operator } from '@/operator/routes';
 import { payments } from '@/payments/routes';
@@ -34,6 +35,7 @@ export const features: IFeature[] = [
     payments,
     video,
     journal,
+    messaging,
     privacy,
     operator,
     backup,

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { authRefusals } from '../auth/refusals';
 import { intakeRefusals } from '../intake/refusals';
 import { journalRefusals } from '../journal/refusals';
+import { messagingRefusals } from '../messaging/refusals';
 import { operatorRefusals } from '../operator/refusals';
 import { paymentRefusals } from '../payments/refusals';
 import { privacyRefusals } from '../privacy/refusals';
@@ -19,6 +20,7 @@ export const refusalStatuses = {
     ...schedulingRefusals,
     ...paymentRefusals,
     ...journalRefusals,
+    ...messagingRefusals,
     ...privacyRefusals,
     ...operatorRefusals,
 };

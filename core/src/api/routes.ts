@@ -7,6 +7,7 @@ import { clinicRoutes } from '../clinic/routes';
 import { intakeRoutes } from '../intake/routes';
 import { journalRoutes } from '../journal/routes';
 import { liveRoutes } from '../live/routes';
+import { messagingRoutes } from '../messaging/routes';
 import { notificationRoutes } from '../notifications/routes';
 import { operatorRoutes } from '../operator/routes';
 import { paymentRoutes } from '../payments/routes';
@@ -34,6 +35,7 @@ export const routes = {
     ...paymentRoutes,
     ...videoRoutes,
     ...journalRoutes,
+    ...messagingRoutes,
     ...privacyRoutes,
     ...operatorRoutes,
     ...backupRoutes,

@@ -13,6 +13,7 @@ export const LIVE_TOPICS = [
     'journal',
     'assessments',
     'clients',
+    'messages',
 ] as const;
 
 export const liveEventSchema = z.object({

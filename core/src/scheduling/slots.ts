@@ -72,6 +72,11 @@ export function slotObstacle(rules: ISlotRules, start: number): TSlotObstacle | 
     return rules.busy.some((taken) => overlaps(taken, session)) ? 'slot_taken' : 'slot_not_offered';
 }
 
+/** The stretch of hours that `now` is in, or else the next one within the booking horizon. */
+export function nextWorkingTime(workingHours: IWorkingHours, now: number): IInterval | undefined {
+    return workingTime(workingHours, { start: now, end: now + BOOKING_HORIZON }).find(({ end }) => now < end);
+}
+
 export function isWithinHours(workingHours: IWorkingHours, session: IInterval): boolean {
     return workingTime(workingHours, session).some((block) => contains(block, session));
 }

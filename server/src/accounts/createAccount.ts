@@ -1,3 +1,4 @@
+import { createThreads } from '@/messaging/createThreads';
 import { only } from '@/platform/database/queries';
 import { createClientKeys } from '@/platform/keys/clientKeys';
 import { type ITransaction } from '@/platform/transaction';
@@ -24,6 +25,7 @@ export async function createClient(tx: ITransaction, user: TNewUser, profile: TN
     const userId = await createUser(tx, { ...user, role: 'client' });
     await tx.db.insert(clientProfiles).values({ ...profile, userId });
     await createClientKeys(tx, userId);
+    await createThreads(tx, userId);
     return userId;
 }
 

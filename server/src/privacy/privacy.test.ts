@@ -1,6 +1,7 @@
 import { DAY } from '@leeward/core/time/units';
 import { outcomeOf } from '@leeward/test/support/api';
 import { openClinic } from '@leeward/test/support/clinic';
+import { ask, messagesIn, threadIdOf } from '@leeward/test/support/messages';
 import { book, bookedPractice, feb, slotsOn } from '@leeward/test/support/scheduling';
 import { getTableName, sql } from 'drizzle-orm';
 import { strFromU8, unzipSync } from 'fflate';
@@ -54,7 +55,11 @@ async function longTimeClient() {
     );
     const upload = await client.createUpload({ body: form });
     await client.saveCardSide({ body: { side: 'front', uploadId: upload.id } });
-    return { provider, client, params, upload };
+
+    const threadId = await threadIdOf(client);
+    await provider.sendMessage({ body: { threadId, text: 'How was the week?' } });
+    await ask(client, 'What is my copay?');
+    return { provider, client, params, upload, threadId };
 }
 
 test('every table has a deletion rule', async () => {
@@ -64,7 +69,7 @@ test('every table has a deletion rule', async () => {
 });
 
 test('a deletion leaves only the sealed clinical record, and the purge leaves only the audit log', async () => {
-    const { provider, client, params } = await longTimeClient();
+    const { provider, client, params, threadId } = await longTimeClient();
     const closedPhone = await clinic.tokensFor(client.id);
     const tablesInUse = async () =>
         Object.entries(await everyTable()).flatMap(([name, rows]) => (rows.length > 0 ? name : []));
@@ -93,11 +98,14 @@ test('a deletion leaves only the sealed clinical record, and the purge leaves on
         ]),
     );
     expect(tables.client_keys).toEqual([{ client_id: client.id, personal: null, record: expect.any(String) }]);
+    expect(tables.threads).toMatchObject([{ id: threadId }]);
+    expect(tables.messages).toMatchObject([{ thread_id: threadId }]);
     expect(JSON.stringify(tables)).not.toMatch(new RegExp(`${client.email}|phone-1|working-`));
 
     expect(await outcomeOf(client.getMe())).toBe('401 unauthenticated');
     expect(await outcomeOf(provider.getAppointment({ params }))).toBe('404 not_found');
     expect(await outcomeOf(provider.getChart({ params: { id: client.id } }))).toBe('404 not_found');
+    expect(await outcomeOf(messagesIn(provider, threadId))).toBe('404 not_found');
     expect(await slotsOn(provider, 12)).toContain(feb(12));
     expect((await clinic.mailTo(client.email)).at(-1).subject).toBe('Your Leeward account was deleted');
 
@@ -166,6 +174,8 @@ test('a download holds everything of the client’s, for a program and for a per
         questionnaires: [{ score: 9 }],
         safetyAlerts: [{ cause: 'questionnaire' }],
         journal: [{ body: MARKUP }],
+        providerMessages: [{ text: 'How was the week?', providerName: 'Maya Okafor' }],
+        assistantMessages: [{ text: 'What is my copay?' }, { author: 'assistant' }],
         images: [{ file: `images/${upload.id}.png`, uses: ['card_front'] }],
     });
     expect(await sharp(files[`images/${upload.id}.png`]).metadata()).toMatchObject({ width: 8, height: 6 });
@@ -175,6 +185,8 @@ test('a download holds everything of the client’s, for a program and for a per
         'February 8, 2027',
         'Mondays suit me',
         'Several days',
+        'How was the week?',
+        'What is my copay?',
         '$25.00',
     ])
         expect(page).toContain(words);

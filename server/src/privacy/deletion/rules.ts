@@ -9,6 +9,7 @@ import { addressNotices, signInCodes, signIns, tokenPairs } from '@/auth/tables'
 import { clinics, consentVersions } from '@/clinic/tables';
 import { insuranceCards, intakes } from '@/intake/tables';
 import { journalEdits, journalEntries, journals } from '@/journal/tables';
+import { messages, threads } from '@/messaging/tables';
 import { cards, ledger } from '@/payments/tables';
 import { auditLog } from '@/platform/audit/tables';
 import { idempotencyKeys } from '@/platform/idempotency/tables';
@@ -41,6 +42,7 @@ export interface IRule {
 /** Removed at once. */
 export const ERASED: IRule[] = [
     { owner: journals.clientId, takes: [journalEntries, journalEdits] },
+    { owner: threads.clientId, only: eq(threads.kind, 'assistant'), takes: [messages] },
     { owner: insuranceCards.clientId },
     { owner: uploads.clientId },
     { owner: cards.clientId },
@@ -55,6 +57,7 @@ export const SEALED: IRule[] = [
     { owner: intakes.clientId },
     { owner: assessmentResults.clientId },
     { owner: safetyFlags.clientId },
+    { owner: threads.clientId, takes: [messages] },
     { owner: appointments.clientId, takes: [history, proposals, ratings, earlierAlerts, seats] },
     { owner: ledger.clientId },
     // Only digests, which open nothing. They tell a phone that was closed at the time to wipe itself.

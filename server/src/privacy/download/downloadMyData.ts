@@ -18,6 +18,7 @@ import { PERSONAL_SECTIONS } from './personalSections';
 import { RECORD_SECTIONS } from './recordSections';
 import { type IReader, type ISection } from './section';
 import { downloadText } from './text';
+import { THREAD_SECTIONS } from './threadSections';
 
 interface IImageFile {
     id: string;
@@ -64,7 +65,9 @@ export async function downloadMyData(call: TCall<'downloadMyData'>): Promise<voi
     const madeAt = toIso(call.clock.now());
     const images = await listImages(call, call.caller.id);
     const sections: ISection[] = [
-        ...(await Promise.all([...PERSONAL_SECTIONS, ...RECORD_SECTIONS].map((read) => read(call, reader)))),
+        ...(await Promise.all(
+            [...PERSONAL_SECTIONS, ...RECORD_SECTIONS, ...THREAD_SECTIONS].map((read) => read(call, reader)),
+        )),
         {
             name: 'images',
             data: images,

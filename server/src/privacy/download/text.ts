@@ -46,6 +46,11 @@ export const downloadText = createCatalogue({
         journal: 'Journal',
         mood: 'Mood, from 1 to 5',
         tags: 'Tags',
+        providerMessages: 'Messages with your provider',
+        assistantMessages: 'Messages with the care assistant',
+        client: 'You',
+        assistant: 'Care assistant',
+        photo: 'A photo. See Images.',
         images: 'Images',
     },
     es: {
@@ -93,6 +98,11 @@ export const downloadText = createCatalogue({
         journal: 'Diario',
         mood: 'Ánimo, de 1 a 5',
         tags: 'Etiquetas',
+        providerMessages: 'Mensajes con su profesional',
+        assistantMessages: 'Mensajes con el asistente de atención',
+        client: 'Usted',
+        assistant: 'Asistente de atención',
+        photo: 'Una foto. Vea Imágenes.',
         images: 'Imágenes',
     },
 });

@@ -107,9 +107,13 @@ export async function findAppointment({ db }: IContext, id: string): Promise<IAp
     return (await byId(db, { id }))[0];
 }
 
-/** Those that have not started, and have not been given up. */
-export function findComing({ db, clock }: IContext, { id, role }: IParticipant): Promise<IAppointmentRecord[]> {
-    return coming[role](db, { userId: id, now: clock.now() });
+/** Those that had not started by `now`, and have not been given up. */
+export function findComing(
+    { db, clock }: IContext,
+    { id, role }: IParticipant,
+    now = clock.now(),
+): Promise<IAppointmentRecord[]> {
+    return coming[role](db, { userId: id, now });
 }
 
 export function findInRange(

@@ -1,0 +1,78 @@
+import { type TRole } from '@leeward/core/accounts/schemas';
+import { type IPage } from '@leeward/core/api/lists';
+import { type TThread } from '@leeward/core/messaging/schemas';
+import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm';
+import { z } from 'zod';
+
+import { clientProfiles, users } from '@/accounts/tables';
+import { type TDb } from '@/platform/database/database';
+import { cursorNumber, readCursor, toPage } from '@/platform/database/pages';
+import { prepared } from '@/platform/database/queries';
+import { type TCall } from '@/platform/http/call';
+import { clientCiphers } from '@/platform/keys/clientKeys';
+
+import { isOpen, type IThreadRecord, VISIBLE_TO } from './access';
+import { KEY_OF, presentMessage, threadCipher } from './content';
+import { messages, threads, type TMessageRow } from './tables';
+
+interface IListedThread extends IThreadRecord {
+    /** 2 with unread messages, 1 with only read ones, 0 with none. */
+    rank: number;
+    clientName: string;
+    last: TMessageRow | null;
+}
+
+const ABOVE_EVERY_RANK = 3;
+const cursorKey = z.tuple([cursorNumber.pipe(z.number().lt(ABOVE_EVERY_RANK)), cursorNumber]);
+
+/** Reads one message for each thread, however many it holds. */
+function listerFor(role: TRole): (db: TDb, values: Record<string, unknown>) => Promise<IListedThread[]> {
+    const rank = sql<number>`(${threads[`${role}Unread`]} > 0)::int + (${threads.lastSequence} > 0)::int`;
+    const isAfterCursor = sql`(${rank}, ${threads.activity}) < (${sql.placeholder('rank')}, ${sql.placeholder('activity')})`;
+    const query = prepared(`threads_of_${role}`, (db) =>
+        db
+            .select({
+                ...getTableColumns(threads),
+                rank,
+                providerId: clientProfiles.assignedProviderId,
+                clientName: users.displayName,
+                last: messages,
+            })
+            .from(threads)
+            .innerJoin(users, eq(users.id, threads.clientId))
+            .innerJoin(clientProfiles, eq(clientProfiles.userId, threads.clientId))
+            .leftJoin(messages, and(eq(messages.threadId, threads.id), eq(messages.sequence, threads.lastSequence)))
+            .where(and(VISIBLE_TO[role], isAfterCursor))
+            .orderBy(desc(rank), desc(threads.activity))
+            .limit(sql.placeholder('limit')),
+    );
+    return (db, values) => query(db).execute(values);
+}
+
+const LISTERS = { client: listerFor('client'), provider: listerFor('provider') };
+
+export async function listThreads(call: TCall<'listThreads'>): Promise<IPage<TThread>> {
+    const { id: userId, role } = call.caller;
+    const { cursor, limit } = call.query;
+    const [rank, activity] = cursor === undefined ? [ABOVE_EVERY_RANK, 0] : readCursor(cursor, cursorKey);
+    const rows = await LISTERS[role](call.db, { userId, rank, activity, limit: limit + 1 });
+    const { items, nextCursor } = toPage(rows, limit, (row) => [row.rank, row.activity]);
+
+    for (const { clientId } of items) call.audit.clientIds.add(clientId);
+    const recordCipherOf = await clientCiphers(call, [...call.audit.clientIds], KEY_OF.provider);
+
+    const present = async (thread: IListedThread): Promise<TThread> => {
+        const { id, clientId, kind, last } = thread;
+        const cipher = last && (kind === 'provider' ? recordCipherOf(clientId) : await threadCipher(call, thread));
+        return {
+            id,
+            clientId,
+            kind,
+            client: { id: clientId, displayName: thread.clientName },
+            isOpen: isOpen(thread),
+            unreadCount: thread[`${role}Unread`],
+            lastMessage: last && cipher && presentMessage(last, cipher),
+        };
+    };
+    return { items: await Promise.all(items.map(present)), nextCursor };
+}
