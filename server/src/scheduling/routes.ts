@@ -14,6 +14,7 @@ import { catchUpJob } from './lifecycle/catchUp';
 import { settleChargeJob } from './money/charges';
 import { refundCharge } from './money/refundCharge';
 import { sendChangeNoticeJob } from './notices/changeNotices';
+import { sendDeclineNoticeJob } from './notices/declineNotice';
 import { getCalendarFile } from './notices/getCalendarFile';
 import { sendReminderJob } from './notices/reminders';
 import { acceptProposal, declineProposal, withdrawProposal } from './proposals/answer';
@@ -59,6 +60,7 @@ export const scheduling: IFeature<typeof schedulingRoutes> = {
         catchUpJob,
         settleChargeJob,
         sendChangeNoticeJob,
+        sendDeclineNoticeJob,
         sendReminderJob,
         offerEarlierTimesJob,
         sendEarlierOfferJob,

@@ -19,6 +19,7 @@ import { OUTGOING_TIMEOUT } from '@/platform/tls/outgoing';
 import { inTransaction, type ITransaction } from '@/platform/transaction';
 import { lockAndCatchUp } from '@/scheduling/lifecycle/catchUp';
 import { moveByClient, placeAppointment } from '@/scheduling/lifecycle/place';
+import { sendDeclineNoticeJob } from '@/scheduling/notices/declineNotice';
 import { claimTime, findUnpaidSession, releaseTime, type TSession } from '@/scheduling/time/claims';
 import { lockSchedules } from '@/scheduling/time/locks';
 
@@ -32,7 +33,7 @@ async function confirmLateMove(tx: ITransaction, session: TSession, charge: TLed
     else await refund(tx, appointment, { chargeId: charge.id, cause: 'move_lapsed' });
 }
 
-async function settle(context: IContext, charge: TLedgerEntry): Promise<TChargeOutcome> {
+async function settle(context: IContext, charge: TLedgerEntry, by: 'request' | 'job'): Promise<TChargeOutcome> {
     if (charge.status !== 'pending') return charge.status;
     const outcome = await processorOf(context, charge).charge(charge);
 
@@ -43,8 +44,12 @@ async function settle(context: IContext, charge: TLedgerEntry): Promise<TChargeO
         if (!(await recordOutcome(tx, charge, outcome))) return;
 
         await releaseTime(tx, session, 'payment');
-        if (outcome === 'declined') return;
-        await (charge.cause === 'booking' ? placeAppointment : confirmLateMove)(tx, session, charge);
+        if (outcome === 'succeeded') {
+            await (charge.cause === 'booking' ? placeAppointment : confirmLateMove)(tx, session, charge);
+        } else if (by === 'job') {
+            // The client last heard that the time was held for them, and no reply will tell them otherwise.
+            tx.enqueue(sendDeclineNoticeJob, { clientId: session.clientId, startAt: session.startAt });
+        }
     });
     return outcome;
 }
@@ -53,7 +58,7 @@ export const settleChargeJob: IJob<{ chargeId: string }> = {
     kind: 'settleCharge',
     async run(context, { chargeId }) {
         const charge = await findEntry(context, chargeId);
-        if (charge) await settle(context, charge);
+        if (charge) await settle(context, charge, 'job');
     },
 };
 
@@ -72,7 +77,7 @@ export async function awaitCharge(context: IContext, operationId: string): Promi
     const charge = await findEntry(context, operationId);
     if (!charge) return;
 
-    const outcome = await settle(context, charge).catch((error: unknown) => {
+    const outcome = await settle(context, charge, 'request').catch((error: unknown) => {
         context.log.warn({ error, chargeId: charge.id }, 'The outcome of a charge is not known yet');
         throw new Refusal('payment_pending');
     });

@@ -63,7 +63,7 @@ describe('with a gateway', async () => {
         },
     );
 
-    test('bookings that are being paid for count towards the cap, until they are declined', async () => {
+    test('bookings that are being paid for count towards the cap, until they are declined and the client told', async () => {
         const { client } = await practice(clinic);
         clinic.setFaults({ gateway: { mode: 'drop' } });
         for (const day of [8, 9, 10, 11]) await outcomeOf(book(client, feb(day)));
@@ -72,6 +72,7 @@ describe('with a gateway', async () => {
         clinic.setFaults({ gateway: { mode: 'decline', times: 4 } });
         await clinic.advance(MINUTE);
 
+        expect(await clinic.mailTo(client.email)).toMatchObject(Array(4).fill({ subject: 'That time was not booked' }));
         expect(await outcomeOf(book(client, feb(8)))).toBe('ok');
         expect((await clinic.gatewayTotals(client)).chargedCents).toBe(2500);
     });

@@ -18,6 +18,9 @@ export const noticeText = createCatalogue({
         keptBody: 'The proposed change is off. Your appointment stays on {{time}}.',
         reminderSubject: 'Appointment reminder',
         reminderBody: 'A reminder of your appointment on {{time}}.',
+        declinedSubject: 'That time was not booked',
+        declinedBody:
+            'Your card was declined, so {{time}} was not booked and nothing was charged or changed. You can use another card: {{link}}',
         earlierSubject: 'An earlier time has opened',
         earlierBody: '{{otherTime}} is free right now. Your appointment stays on {{time}} unless you move it.',
     },
@@ -37,6 +40,9 @@ export const noticeText = createCatalogue({
         keptBody: 'El cambio propuesto quedó sin efecto. Su cita sigue siendo el {{time}}.',
         reminderSubject: 'Recordatorio de cita',
         reminderBody: 'Le recordamos su cita del {{time}}.',
+        declinedSubject: 'Ese horario no se reservó',
+        declinedBody:
+            'Su tarjeta fue rechazada, así que no se reservó el {{time}} y no se cobró ni se cambió nada. Puede usar otra tarjeta: {{link}}',
         earlierSubject: 'Se abrió un horario más próximo',
         earlierBody: 'El {{otherTime}} está libre ahora. Su cita sigue siendo el {{time}} a menos que la cambie.',
     },
