@@ -14,7 +14,7 @@ module.exports = (config) =>
             'expo-contacts',
             {
                 contactsPermission:
-                    "Leeward adds our number if you don't have it yet. Your contacts never leave your phone.",
+                    'Leeward adds our number if you don’t have it yet. Your contacts never leave your phone.',
             },
         ],
         ['expo-local-authentication', { faceIDPermission: 'Leeward uses Face ID so that only you can open it.' }],

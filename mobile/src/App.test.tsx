@@ -73,7 +73,7 @@ it('opens signed in on a cold start with no network', async () => {
     fakeApi({ getMe: noReply, getHealth: noReply });
     await startWithStoredSession(waiting);
     expect(await screen.findByText(/matching you/)).toBeOnTheScreen();
-    expect(await screen.findByText(/You're offline/)).toBeOnTheScreen();
+    expect(await screen.findByText(/You’re offline/)).toBeOnTheScreen();
 });
 
 it('logs out only once that is confirmed', async () => {

@@ -229,7 +229,7 @@ test('A full calendar says so early, and can all be read offline', async ({ page
 
     await clinic.setFaults({ api: { mode: 'drop' } });
     await page.reload();
-    await expectText(page, "You're offline");
+    await expectText(page, 'You’re offline');
     await expect(button(page, 'Book')).toBeDisabled();
     await tap(page, 'Next month');
     await expectText(page, 'No sessions on this day');

@@ -18,10 +18,10 @@ test('A refused certificate has its own message, which goes once the connection 
 
     await clinic.setFaults({ api: { mode: 'drop' } });
     await page.goto('/app/payments');
-    await expect(page.getByRole('heading', { name: "This connection isn't private" }).first()).toBeVisible();
-    await expect(page.getByText("You're offline")).toHaveCount(0);
+    await expect(page.getByRole('heading', { name: 'This connection isn’t private' }).first()).toBeVisible();
+    await expect(page.getByText('You’re offline')).toHaveCount(0);
     await capture(page, 'connection-not-private');
 
     await clinic.setFaults({});
-    await expect(page.getByText("isn't private")).toHaveCount(0);
+    await expect(page.getByText('isn’t private')).toHaveCount(0);
 });

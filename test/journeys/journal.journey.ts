@@ -30,7 +30,7 @@ test('Acceptance check 10: an entry written in airplane mode is pending, and syn
     await page.context().setOffline(true);
     await write(page, 'Kept replaying the meeting.');
     await expect(card(page, 'Kept replaying')).toContainText('Pending');
-    await expect(text(page, "You're offline. New entries will sync later.")).toBeVisible();
+    await expect(text(page, 'You’re offline. New entries will sync later.')).toBeVisible();
     await capture(page, 'journal-offline');
     await page.context().setOffline(false);
     await expect(card(page, 'Kept replaying')).not.toContainText('Pending');
@@ -53,7 +53,7 @@ test('Acceptance check 10: an entry written in airplane mode is pending, and syn
 
         await button(page, /^Account/).click();
         await button(page, 'Log out').click();
-        await expect(text(page, "1 journal entry hasn't synced yet")).toBeVisible();
+        await expect(text(page, '1 journal entry hasn’t synced yet')).toBeVisible();
         await button(page, 'Cancel').click();
 
         await clinic.setFaults({});

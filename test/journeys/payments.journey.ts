@@ -107,7 +107,7 @@ test('A lost reply and a silent gateway each end as booked and charged once', as
     await tap(page, 'Book a session', /^Tue 12 January/, '2:00 PM');
     await clinic.setFaults({ api: { mode: 'drop-reply', path: '/appointments' } });
     await tap(page, 'Book and pay $25');
-    await expectText(page, "We can't tell yet if this went through");
+    await expectText(page, 'We can’t tell yet if this went through');
     await clinic.setFaults({ api: { mode: 'drop' } });
     await expect(button(page, 'Book and pay $25')).toBeDisabled();
     await capture(page, 'book-no-answer');

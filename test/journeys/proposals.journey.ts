@@ -43,7 +43,7 @@ test('Acceptance check 6: an accepted proposal shows in both calendars as schedu
     await capture(provider, 'provider-appointment-proposed');
     await button(provider, 'Back').click();
     await tab(provider, 'Today').click();
-    await expect(button(provider, /^Waiting for Sam's answer/)).toContainText('Fri, Jan 15 at 6:00 PM');
+    await expect(button(provider, /^Waiting for Sam’s answer/)).toContainText('Fri, Jan 15 at 6:00 PM');
     await capture(provider, 'today');
 
     await expect(button(page, BANNER)).toContainText('Move Thu, Jan 14 to Fri, Jan 15?');

@@ -39,7 +39,7 @@ test('A new provider sets hours and days off, and a client’s open times follow
 
         await clinic.setFaults({ api: { mode: 'refuse', path: '/availability', times: 1 } });
         await button(page, 'Save').click();
-        await expect(text(page, "Saving didn't finish")).toBeVisible();
+        await expect(text(page, 'Saving didn’t finish')).toBeVisible();
         await capture(page, 'hours-not-saved');
         await save(page);
         await expect(dayOnOffer('Thu 14')).toHaveAccessibleName(/22 times/);
@@ -117,12 +117,12 @@ test('On a sick day, a provider cancels the day’s sessions together with one n
     const sheet = page.getByRole('dialog');
     await expect(sheet, 'a session that was moved meanwhile drops out').toContainText('Cancel 2 sessions?');
     await expect(sheet).toContainText('$50.00');
-    await sheet.getByRole('textbox').fill("I'm unwell today. I'm sorry for the short notice.");
+    await sheet.getByRole('textbox').fill('I’m unwell today. I’m sorry for the short notice.');
     await capture(page, 'cancel-sessions');
     await button(sheet, 'Cancel 2 sessions').click();
 
     await expect(text(client, 'Cancelled by provider')).toBeVisible();
-    await expect(text(client, "I'm unwell today.").first()).toBeVisible();
+    await expect(text(client, 'I’m unwell today.').first()).toBeVisible();
     await button(page, 'Done').click();
     await expect(button(page, /^1 session outside your hours/)).toBeVisible();
     await capture(page, 'hours-outside');

@@ -7,7 +7,7 @@ import { button, tab, text } from './support/locators';
 import { addClientNamed, jan, openPractice } from './support/practice';
 import { answerQuestions } from './support/questionnaire';
 
-const resources = (page) => page.getByRole('dialog', { name: "You're not alone" });
+const resources = (page) => page.getByRole('dialog', { name: 'You’re not alone' });
 
 async function acknowledge(page) {
     await button(page, 'Acknowledge').click();
@@ -94,7 +94,7 @@ test('Item 9 reaches the provider on the tap, once, and opens the chart', async 
     await expect(tab(office, 'Clients')).toHaveAccessibleName('Clients');
 
     await office.goto(`/app/clients/${(await clinic.addClient()).id}`);
-    await expect(text(office, "This chart isn't available")).toBeVisible();
+    await expect(text(office, 'This chart isn’t available')).toBeVisible();
 });
 
 test('Offline, item 9 shows help, says it is unsent, and outlives a restart and a forced sign-out', async ({

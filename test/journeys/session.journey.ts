@@ -1,7 +1,7 @@
 import { capture, expect, storedText, test } from './support';
 
 const button = (scope, name) => scope.getByRole('button', { name, exact: true });
-const offlineBanner = (page) => page.getByText("You're offline").first();
+const offlineBanner = (page) => page.getByText('You’re offline').first();
 const answered = (page, path) => page.waitForResponse((reply) => reply.url().endsWith(path) && reply.ok());
 
 function requestsOf(source) {

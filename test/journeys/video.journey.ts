@@ -75,7 +75,7 @@ test('Acceptance check 7: Join opens video, and the provider’s tile appears on
         await expect(text(page, 'Maya is muted')).toBeHidden();
 
         await button(page, 'Camera off').click();
-        await expect(text(mayas, "Sam's camera is off")).toBeVisible();
+        await expect(text(mayas, 'Sam’s camera is off')).toBeVisible();
         await expect(roomOf(mayas).locator('#other')).toHaveCSS('opacity', '0');
         expect(await cameraOn(page)).toBeNull();
         await capture(mayas, 'video-camera-off');
@@ -222,7 +222,7 @@ test('alone: too early, blocked, unable to connect, and then a no-show', async (
         await clinic.setFaults({ api: { mode: 'drop', path: SOCKET_PATH } });
         await Promise.all([page.waitForEvent('websocket'), button(page, 'Join now').click()]);
         await page.clock.fastForward(STALLED_AFTER);
-        await expect(text(page, "We can't connect the call")).toBeVisible();
+        await expect(text(page, 'We can’t connect the call')).toBeVisible();
         await expect(button(page, /555-\d{4}/)).toBeVisible();
         await capture(page, 'video-stalled');
         await clinic.setFaults({});

@@ -14,8 +14,8 @@ const view = (query) => (
 test.each([
     ['cached data, though the refresh failed offline', { data: ['Therapy'], isError: true }, true, 'Therapy'],
     ['the empty state', { data: [] }, false, 'Nothing yet'],
-    ['that it is offline, with nothing cached', { isError: true }, true, "You're offline"],
-    ['that it is offline, while the query waits for a connection', { isPaused: true }, false, "You're offline"],
+    ['that it is offline, with nothing cached', { isError: true }, true, 'You’re offline'],
+    ['that it is offline, while the query waits for a connection', { isPaused: true }, false, 'You’re offline'],
 ])('it shows %s', (_, query, isOffline, text) => {
     renderScreen(view(query), { isOffline });
 

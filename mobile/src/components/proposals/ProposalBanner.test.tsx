@@ -41,14 +41,14 @@ test('it expires by the clock, before the server has said so', async () => {
 test('a time so near that cancelling would no longer be free comes with a warning', async () => {
     await openSheet('2027-01-07T20:00:00Z');
 
-    expect(await screen.findByText(/your \$25 copay isn't refunded/)).toBeOnTheScreen();
+    expect(await screen.findByText(/your \$25 copay isn’t refunded/)).toBeOnTheScreen();
 });
 
 test('offline it can be read but not answered', async () => {
     await openSheet('2027-01-20T15:00:00Z', { isOffline: true });
 
     expect(screen.getByText('Expires Tue, Jan 19 at 12:00 PM')).toBeOnTheScreen();
-    expect(screen.queryByText(/isn't refunded/)).toBeNull();
-    expect(screen.getByText("You're offline")).toBeOnTheScreen();
+    expect(screen.queryByText(/isn’t refunded/)).toBeNull();
+    expect(screen.getByText('You’re offline')).toBeOnTheScreen();
     for (const name of ['Accept', 'Decline']) expect(screen.getByRole('button', { name })).toBeDisabled();
 });

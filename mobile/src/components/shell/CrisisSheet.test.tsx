@@ -47,7 +47,7 @@ test('a notice can change while the sheet is open, and goes with it', async () =
     expect(screen.getByText('Your provider was told.')).toBeOnTheScreen();
 
     await press('Close');
-    await waitFor(() => expect(screen.queryByText("You're not alone")).not.toBeOnTheScreen(), { timeout: 30_000 });
+    await waitFor(() => expect(screen.queryByText('You’re not alone')).not.toBeOnTheScreen(), { timeout: 30_000 });
     await press('Get help now');
 
     expect(screen.queryByText(/your provider/i)).not.toBeOnTheScreen();

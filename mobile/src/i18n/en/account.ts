@@ -5,12 +5,12 @@ export const account = {
     timeZone: 'Time zone',
     logOut: 'Log out',
     logOutTitle: 'Log out of Leeward?',
-    logOutBody: "This removes your data from this device. To come back, you'll need a new code.",
+    logOutBody: 'This removes your data from this device. To come back, you’ll need a new code.',
     zoneOffer: {
         title: 'In a different time zone?',
         body: 'This device is on {{phone}}. Leeward shows times in {{profile}}.',
         hoursFollow:
-            "If you switch, your weekly hours follow: 9:00 AM will mean 9:00 AM in the new zone. Booked sessions don't move.",
+            'If you switch, your weekly hours follow: 9:00 AM will mean 9:00 AM in the new zone. Booked sessions don’t move.',
         switch: 'Switch to {{zone}}',
         keep: 'Keep {{zone}}',
     },

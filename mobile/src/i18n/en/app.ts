@@ -1,10 +1,10 @@
 export const app = {
-    offline: "You're offline. Check your connection and try again.",
+    offline: 'You’re offline. Check your connection and try again.',
     unexpected: 'Something went wrong. Please try again.',
     crashTitle: 'Something went wrong',
-    crashBody: "It wasn't anything you did. What you saved is safe.",
+    crashBody: 'It wasn’t anything you did. What you saved is safe.',
     reopen: 'Open Leeward again',
-    insecureTitle: "Leeward can't start",
+    insecureTitle: 'Leeward can’t start',
     insecureBody: 'This copy has no secure server address. Build it again with {{setting}} set to an https:// address.',
     unsaved: {
         title: 'Leave without saving?',

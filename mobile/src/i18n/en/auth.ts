@@ -1,7 +1,7 @@
 export const auth = {
     welcome: 'Welcome',
     headline: 'A calmer place\nfor your care',
-    promise: "Meet your therapist by video, keep a private journal and see how far you've come.",
+    promise: 'Meet your therapist by video, keep a private journal and see how far you’ve come.',
     email: 'Email',
     emailOrPhone: 'Email or phone number',
     example: { email: 'name@example.com', phone: '(212) 555-0142' },
@@ -18,7 +18,7 @@ export const auth = {
     changeEmail: 'Change email',
     changeNumber: 'Change number',
     ended: {
-        idle: "Leeward wasn't in use, so we signed you out to keep it private.",
+        idle: 'Leeward wasn’t in use, so we signed you out to keep it private.',
         expired: 'You were signed out. Sign in again to carry on.',
         deleted: 'Your account was deleted, and its data was removed from this device.',
     },

@@ -24,11 +24,11 @@ export const common = {
     nextMonth: 'Next month',
     tabWithBadge_one: '{{label}}, {{count}} new',
     tabWithBadge_other: '{{label}}, {{count}} new',
-    errorTitle: "We couldn't load this",
+    errorTitle: 'We couldn’t load this',
     errorBody: 'Nothing was lost. Please try again.',
-    untrustedTitle: "This connection isn't private",
+    untrustedTitle: 'This connection isn’t private',
     untrustedBody:
-        "Leeward won't use it. Try another network, and check your phone's date. If that doesn't help, call your clinic.",
-    offlineTitle: "You're offline",
-    offlineBody: "This will load when you're connected again.",
+        'Leeward won’t use it. Try another network, and check your phone’s date. If that doesn’t help, call your clinic.',
+    offlineTitle: 'You’re offline',
+    offlineBody: 'This will load when you’re connected again.',
 };

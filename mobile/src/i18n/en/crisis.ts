@@ -1,7 +1,7 @@
 export const crisis = {
     getHelp: 'Get help now',
     getHelpShort: 'Get help',
-    title: "You're not alone",
+    title: 'You’re not alone',
     body: 'If you have thoughts of hurting yourself, or need someone to talk to now, a trained counselor will answer. It is free and confidential, day and night.',
     lifeline: '988 Suicide & Crisis Lifeline',
     lifelineHint: 'Call or text, as you prefer',
@@ -14,5 +14,5 @@ export const crisis = {
     textLineKeyword: 'HOME',
     danger: 'In danger right now?',
     notForEmergencies: 'Leeward messages are not for emergencies.',
-    cannotOpen: "This device can't call or text. Please use any phone to reach {{number}}.",
+    cannotOpen: 'This device can’t call or text. Please use any phone to reach {{number}}.',
 };

@@ -5,5 +5,5 @@ export const home = {
     details: 'View details',
     later: 'Also coming up',
     emptyTitle: 'Nothing booked yet',
-    emptyBody: "Pick a time with {{name}} whenever you're ready.",
+    emptyBody: 'Pick a time with {{name}} whenever you’re ready.',
 };

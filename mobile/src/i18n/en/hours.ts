@@ -9,7 +9,7 @@ export const hours = {
     aroundTheClock: 'All 24 hours',
     midnight: 'Midnight',
     dayTitle: '{{day}} hours',
-    closedDay: "With no hours, clients can't book this day.",
+    closedDay: 'With no hours, clients can’t book this day.',
     from: 'From',
     until: 'Until',
     add: 'Add hours',
@@ -18,7 +18,7 @@ export const hours = {
     copy: 'Copy to other days',
     copyHint: 'This replaces the hours of the days you pick.',
     saved: 'Hours saved',
-    notSaved: "Saving didn't finish",
+    notSaved: 'Saving didn’t finish',
     dates: {
         section: 'Days off and other hours',
         add: 'Add days off or other hours',
@@ -30,9 +30,9 @@ export const hours = {
         daysOff_one: 'Day off',
         daysOff_other: '{{count}} days off',
         past: 'Choose today or a later day.',
-        order: "The last day can't be before the first.",
+        order: 'The last day can’t be before the first.',
         tooLong: 'Choose up to a year at a time.',
-        nothingCancelled: "Nothing is cancelled. If sessions are affected, you'll see them next.",
+        nothingCancelled: 'Nothing is cancelled. If sessions are affected, you’ll see them next.',
     },
     outside: {
         title: 'Outside your hours',
@@ -44,6 +44,6 @@ export const hours = {
         selectAll: 'Select all',
         open: 'Open the session with {{name}}, {{when}}',
         emptyTitle: 'Everything fits',
-        emptyBody: 'No coming session is outside your hours.',
+        emptyBody: 'No upcoming session is outside your hours.',
     },
 };

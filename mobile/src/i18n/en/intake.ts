@@ -9,7 +9,7 @@ export const intake = {
     checkAnswers: 'Please check the marked answers.',
     finish: 'Finish',
     offline: 'What you type is kept.',
-    draftNotKept: 'This phone couldn’t keep your typing. Finish this step before you close the app.',
+    draftNotKept: 'This device couldn’t keep your typing. Finish this step before you close the app.',
     saved: 'Your changes are saved.',
     editOffline: 'You can save once you’re connected.',
     personal: {

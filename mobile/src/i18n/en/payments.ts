@@ -21,7 +21,7 @@ export const payments = {
     refunded: { card: '{{amount}} refunded · {{card}}', clinic: '{{amount}} taken off your bill' },
     refundedDetail: { card: 'Your bank may take a few days', clinic: 'Credited to your clinic account' },
     refundPending: '{{amount}} refund pending',
-    refundPendingDetail: "It's on its way. There's nothing to do.",
+    refundPendingDetail: 'It’s on its way. There’s nothing to do.',
     kept: {
         cancelled: 'Not refunded: cancelled late',
         no_show: 'Not refunded: the session was missed',
@@ -31,7 +31,7 @@ export const payments = {
         booking: 'Session booking',
         late_move: 'Late reschedule',
         cancellation: 'Refund for a cancellation',
-        provider_absent: "Refund: provider didn't join",
+        provider_absent: 'Refund: provider didn’t join',
         move_lapsed: 'Refund: session not moved',
         goodwill: 'Refund from the clinic',
     },
@@ -46,7 +46,7 @@ export const payments = {
         code: 'Security code',
         privacy: 'Your card goes straight to the payment service. The clinic never sees the full number.',
         save: 'Save card',
-        rejected: "That card wasn't accepted. Check the details, or try another.",
-        unreachable: "We couldn't reach the payment service, so the card wasn't saved. Please try again.",
+        rejected: 'That card wasn’t accepted. Check the details, or try another.',
+        unreachable: 'We couldn’t reach the payment service, so the card wasn’t saved. Please try again.',
     },
 };

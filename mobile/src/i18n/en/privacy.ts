@@ -1,20 +1,20 @@
 export const privacy = {
     download: {
         title: 'Download my data',
-        body: "You'll get one ZIP file with everything of yours, your journal included. It isn't encrypted, so keep it somewhere private.",
+        body: 'You’ll get one ZIP file with everything of yours, your journal included. It isn’t encrypted, so keep it somewhere private.',
         action: 'Download',
         saved: 'Your data was saved',
     },
     deletion: {
         title: 'Data deletion',
-        intro: "Here is what happens if you delete your account. It can't be undone.",
+        intro: 'Here is what happens if you delete your account. It can’t be undone.',
         request: 'Request data deletion',
         confirmTitle: 'Delete your account?',
-        confirmBody: "The clinic's coordinator will carry this out. You can take it back until they begin.",
+        confirmBody: 'The care coordinator will carry this out. You can take it back until they begin.',
         keep: 'Keep my account',
         send: 'Send request',
         withdraw: 'Take back my request',
-        next: "When it's done, we'll tell you, and every device will be signed out and wiped.",
+        next: 'When it’s done, we’ll tell you, and every device will be signed out and wiped.',
     },
     status: { received: 'Request received', processing: 'The clinic is working on it', done: 'Deleted' },
     erased: {
@@ -23,7 +23,7 @@ export const privacy = {
         writingDetail: 'Your journal and the care assistant thread',
         photos: 'Photos and cards',
         photosDetail: 'Every image, and your payment card',
-        appointments: 'Coming appointments',
+        appointments: 'Upcoming appointments',
         appointmentsDetail: 'Cancelled, and refunded in full',
         hours: 'Your hours',
         hoursDetail: 'Once your clients have a new provider',

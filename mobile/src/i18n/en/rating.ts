@@ -21,7 +21,7 @@ export const rating = {
     send: 'Send rating',
     leaving: {
         title: 'Leave without sending?',
-        body: "Your comment won't be kept.",
+        body: 'Your comment won’t be kept.',
         stay: 'Keep writing',
         leave: 'Leave',
     },
@@ -31,8 +31,8 @@ export const rating = {
             body: 'Your feedback went to {{name}}. It helps shape your next sessions.',
         },
         not_completed: {
-            title: "This session hasn't ended yet",
-            body: "You can rate it once it's over. Home will remind you.",
+            title: 'This session hasn’t ended yet',
+            body: 'You can rate it once it’s over. Home will remind you.',
         },
         rating_too_late: {
             title: 'Rating has closed',
@@ -40,7 +40,7 @@ export const rating = {
         },
         appointment_closed: {
             title: 'Nothing to rate',
-            body: "This session didn't take place.",
+            body: 'This session didn’t take place.',
         },
     },
 };

@@ -11,7 +11,7 @@ export const safety = {
     },
     notWatched: 'No one watches Leeward around the clock.',
     helpNow: 'For help right now, call or text 988.',
-    willSend: "It will go when you're online with Leeward open.",
+    willSend: 'It will go when you’re online with Leeward open.',
     resultSent: 'Your care team was told about your answer to the last question.',
     talkNow: 'Talk to someone now',
     lostAtLogOut:
@@ -31,7 +31,7 @@ export const safety = {
     acknowledgedBy: { provider: 'Acknowledged · {{time}}', operator: 'Acknowledged by the clinic · {{time}}' },
     seeAnswers: 'See answers',
     earlier: 'Earlier flags',
-    notLoaded: "We couldn't check for safety flags",
+    notLoaded: 'We couldn’t check for safety flags',
     acknowledge: 'Acknowledge',
     acknowledgeTitle: 'Will you follow up with {{name}}?',
     acknowledgeBody: 'Acknowledging records that you have taken this on. The on-call clinician will no longer see it.',

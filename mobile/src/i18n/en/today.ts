@@ -8,14 +8,14 @@ export const today = {
     answers: {
         accepted: '{{name}} accepted',
         declined: '{{name}} declined',
-        expired: "{{name}} didn't answer",
+        expired: '{{name}} didn’t answer',
     },
     movedTo: 'Now {{when}}',
     stays: 'Still {{when}}',
-    agenda: "Today's agenda",
+    agenda: 'Today’s agenda',
     restOfAgenda: 'Also on your agenda',
     emptyTitle: 'No sessions today',
     emptyBody: 'New bookings will show up here.',
     noHours: 'Set your hours',
-    noHoursBody: "Clients can't book until you do",
+    noHoursBody: 'Clients can’t book until you do',
 };

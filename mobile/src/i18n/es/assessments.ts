@@ -21,7 +21,7 @@ export const assessments: TTranslation<typeof english> = {
     offlineResults: 'Se muestran sus resultados guardados.',
     notSent: 'No pudimos obtener su resultado',
     tryAgain: 'Sus respuestas siguen aquí. Toque Terminar para intentarlo de nuevo.',
-    notSaved: 'Este teléfono no pudo guardar su respuesta. Mantenga Leeward abierto hasta terminar.',
+    notSaved: 'Este dispositivo no pudo guardar su respuesta. Mantenga Leeward abierto hasta terminar.',
     result: 'Su resultado',
     noSuchResult: 'No encontramos ese resultado',
     outOf: 'de {{max}}',

@@ -15,7 +15,7 @@ export const clients: TTranslation<typeof english> = {
     notYoursBody: 'Solo puede abrir los expedientes de los clientes que tiene asignados.',
     since: 'desde {{month}} de {{year}}',
     call: 'Llamar a {{name}}',
-    sections: { scores: 'Puntajes', intake: 'Ingreso', sessions: 'Citas', ratings: 'Opiniones' },
+    sections: { scores: 'Puntajes', intake: 'Admisión', sessions: 'Citas', ratings: 'Opiniones' },
     results: 'Resultados y respuestas',
     noScores: 'Aún no hay puntajes',
     noScoresBody: 'Los resultados del PHQ-9 y del GAD-7 aparecen en cuanto se terminan.',

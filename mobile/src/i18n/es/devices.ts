@@ -6,7 +6,7 @@ export const devices: TTranslation<typeof english> = {
     purpose: 'Tiene la sesión abierta en estos. Desconecte los que no reconozca o ya no tenga.',
     thisOne: 'Este dispositivo',
     unnamed: 'Dispositivo sin nombre',
-    lastUsed: 'Usado el {{day}}, {{time}}',
+    lastUsed: 'Último uso: {{day}}, {{time}}',
     signOut: 'Desconectar',
     question: '¿Desconectar {{name}}?',
     consequence: 'Perderá el acceso ahora y borrará su copia de sus datos cuando vuelva a conectarse.',

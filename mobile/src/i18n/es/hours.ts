@@ -43,7 +43,7 @@ export const hours: TTranslation<typeof english> = {
         count_other: '{{count}} sesiones fuera de su horario',
         stillBooked_one: 'Sigue reservada',
         stillBooked_other: 'Siguen reservadas',
-        intro: 'Estas sesiones siguen reservadas. Consérvelas, abra una para proponer otra hora o seleccione varias para cancelarlas juntas.',
+        intro: 'Estas sesiones siguen reservadas. Consérvelas, abra una para proponer otro horario o seleccione varias para cancelarlas juntas.',
         selectAll: 'Seleccionar todas',
         open: 'Abrir la sesión con {{name}}, {{when}}',
         emptyTitle: 'Todo encaja',

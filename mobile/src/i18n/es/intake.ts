@@ -12,7 +12,7 @@ export const intake: TTranslation<typeof english> = {
     checkAnswers: 'Revise las respuestas marcadas.',
     finish: 'Terminar',
     offline: 'Lo que escriba se guarda.',
-    draftNotKept: 'Este teléfono no pudo guardar lo que escribió. Termine este paso antes de cerrar la aplicación.',
+    draftNotKept: 'Este dispositivo no pudo guardar lo que escribió. Termine este paso antes de cerrar la aplicación.',
     saved: 'Sus cambios se guardaron.',
     editOffline: 'Podrá guardar cuando tenga conexión.',
     personal: {
@@ -54,10 +54,10 @@ export const intake: TTranslation<typeof english> = {
     },
     reasonNames: reasonNames.es,
     payment: {
-        name: 'Seguro o pago propio',
+        name: 'Seguro o pago particular',
         title: '¿Cómo va a pagar?',
         purpose: 'Siempre verá el costo antes de reservar.',
-        modes: { insurance: 'Seguro', self_pay: 'Pago propio' },
+        modes: { insurance: 'Seguro', self_pay: 'Pago particular' },
         usePlan: 'Usar mi plan',
         byCard: 'Pagar con tarjeta',
         billed: 'Sin tarjeta',

@@ -2,9 +2,9 @@ import type { lock as english } from '@/i18n/en/lock';
 import type { TTranslation } from '@/i18n/types';
 
 export const lock: TTranslation<typeof english> = {
-    title: 'Bloqueo de la app',
+    title: 'Bloqueo de la aplicación',
     offer: 'Abrir con rostro, huella o código',
-    needsPasscode: 'Primero cree un código en los Ajustes de su teléfono.',
+    needsPasscode: 'Primero cree un código en la Configuración de su teléfono.',
     confirm: 'Confirme que es usted',
     prompt: 'Desbloquear Leeward',
     locked: 'Leeward está bloqueado',

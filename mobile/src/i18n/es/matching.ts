@@ -9,7 +9,7 @@ export const matching: TTranslation<typeof english> = {
     finding: 'Con licencia en {{state}}',
     now: 'Ahora',
     book: 'Reserve su primera sesión',
-    bookDetail: 'Elija la hora que le convenga',
+    bookDetail: 'Elija el horario que le convenga',
     whySave: 'Así reconocerá nuestras llamadas.',
     meet: 'Conozca a su profesional',
     licensedHere: 'Con licencia en su estado',

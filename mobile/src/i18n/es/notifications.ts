@@ -28,7 +28,7 @@ export const notifications: TTranslation<typeof english> = {
         cancelled: 'Se canceló una cita.',
         proposed: 'Un nuevo horario espera su respuesta.',
         kept: 'Una cita conserva su horario.',
-        earlier: 'Se abrió un horario más próximo.',
+        earlier: 'Se liberó un horario antes.',
         waiting: 'Alguien espera a que usted entre.',
         message: 'Tiene un mensaje nuevo.',
     },

@@ -4,7 +4,7 @@ import type { TTranslation } from '@/i18n/types';
 export const payments: TTranslation<typeof english> = {
     title: 'Pagos',
     method: 'Cómo paga',
-    prices: { insurance: 'Su copago', self_pay: 'Precios sin seguro' },
+    prices: { insurance: 'Su copago', self_pay: 'Precios de pago particular' },
     price: { insurance: 'copago', self_pay: 'importe' },
     priceLabel: { insurance: 'Copago', self_pay: 'Importe' },
     priceTag: { insurance: 'copago {{amount}}', self_pay: '{{amount}}' },

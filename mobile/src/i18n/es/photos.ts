@@ -12,7 +12,7 @@ export const photos: TTranslation<typeof english> = {
         library: 'No pudimos abrirlo como foto. Elija otra.',
     },
     deniedTitle: 'Leeward no puede usar su cámara',
-    deniedBody: 'Permita la cámara en Ajustes o use una foto que ya tenga.',
+    deniedBody: 'Permita la cámara en Configuración o use una foto que ya tenga.',
     useLibrary: 'Usar una foto guardada',
     offline: 'Se verá con conexión',
     unavailable: 'No se pudo cargar',

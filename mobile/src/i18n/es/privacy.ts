@@ -37,9 +37,9 @@ export const privacy: TTranslation<typeof english> = {
         label: 'Lo que se conserva',
         client: 'Su expediente clínico',
         clientDetail_one:
-            'Admisión, citas, puntuaciones, mensajes con su profesional y pagos. Queda fuera de la app y se borra después de {{count}} año.',
+            'Admisión, citas, puntajes, mensajes con su profesional y pagos. Queda fuera de la aplicación y se borra después de {{count}} año.',
         clientDetail_other:
-            'Admisión, citas, puntuaciones, mensajes con su profesional y pagos. Queda fuera de la app y se borra después de {{count}} años.',
+            'Admisión, citas, puntajes, mensajes con su profesional y pagos. Queda fuera de la aplicación y se borra después de {{count}} años.',
         provider: 'Su parte en los expedientes',
         providerDetail: 'Su nombre permanece en las citas y los mensajes anteriores.',
     },

@@ -3,7 +3,7 @@ import type { TTranslation } from '@/i18n/types';
 
 export const provider: TTranslation<typeof english> = {
     actions: {
-        propose: 'Proponer otra hora',
+        propose: 'Proponer otro horario',
         markNoShow: 'Marcar inasistencia',
         cancel: 'Cancelar cita',
     },
@@ -12,8 +12,8 @@ export const provider: TTranslation<typeof english> = {
         title_other: '¿Cancelar {{count}} sesiones?',
         refund: 'Reembolso completo',
         note: 'Nota',
-        noteHint_one: 'Avisamos a su cliente de inmediato, y podrá leer la nota en la app.',
-        noteHint_other: 'Avisamos a cada cliente de inmediato, y todos podrán leer la misma nota en la app.',
+        noteHint_one: 'Avisamos a su cliente de inmediato, y podrá leer la nota en la aplicación.',
+        noteHint_other: 'Avisamos a cada cliente de inmediato, y todos podrán leer la misma nota en la aplicación.',
         confirm_one: 'Cancelar sesión',
         confirm_other: 'Cancelar {{count}} sesiones',
         keep_one: 'Conservarla',
@@ -24,8 +24,8 @@ export const provider: TTranslation<typeof english> = {
     noShow: {
         title: '¿{{name}} faltó a esta sesión?',
         body: '{{name}} la verá como una inasistencia. No se puede deshacer.',
-        kept: 'Se conserva el cargo de {{amount}}. Puede reembolsarlo después.',
-        refunded: 'Usted tampoco entró, así que se reembolsa el cargo de {{amount}}.',
+        kept: 'Se conserva el cobro de {{amount}}. Puede reembolsarlo después.',
+        refunded: 'Usted tampoco entró, así que se reembolsa el cobro de {{amount}}.',
         back: 'Ahora no',
     },
     refund: {

@@ -79,7 +79,7 @@ it('says why booking is blocked, with the clinic’s number', async () => {
     const api = serve({ getClinic: () => ({ name: 'Harbor', phone: '+12125550100' }) });
     await renderSignedIn(BookScreen, { user: aClient({ bookingBlock: 'state_not_covered' }), now: NOW });
     expect(await screen.findByText('Call (212) 555-0100')).toBeOnTheScreen();
-    expect(screen.getByText(/isn't licensed in your state/)).toBeOnTheScreen();
+    expect(screen.getByText(/isn’t licensed in your state/)).toBeOnTheScreen();
     expect(api.calls('listSlots')).toEqual([]);
 });
 

@@ -50,7 +50,7 @@ test('a failed save is shown, and can be repeated as it was', async () => {
     fireEvent.press(button('Monday, 9 AM – 12 PM'));
     fireEvent.press(button('Wed'));
     fireEvent.press(button('Save'));
-    await screen.findByText("Saving didn't finish");
+    await screen.findByText('Saving didn’t finish');
     server.isDown = false;
     fireEvent.press(button('Save'));
 
@@ -60,7 +60,7 @@ test('a failed save is shown, and can be repeated as it was', async () => {
 
 test.each([
     ['First day', 'Jan 6 2027', 'Choose today or a later day.'],
-    ['Last day', 'Jan 6 2027', "The last day can't be before the first."],
+    ['Last day', 'Jan 6 2027', 'The last day can’t be before the first.'],
     ['Last day', 'Jan 20 2072', 'Choose up to a year at a time.'],
     ['Last day', '', 'This can’t be left empty.'],
 ])('%s "%s" is refused with its cause', async (label, typed, message) => {

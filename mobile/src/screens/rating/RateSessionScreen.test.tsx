@@ -37,7 +37,7 @@ test('a double tap sends one rating, and the form is gone', async () => {
 });
 
 test.each([
-    ["This session hasn't ended yet", { status: 'scheduled', completedAt: null }],
+    ['This session hasn’t ended yet', { status: 'scheduled', completedAt: null }],
     ['Rating has closed', { completedAt: '2027-01-05T19:50:00Z' }],
     ['Nothing to rate', { status: 'no_show', completedAt: null }],
 ])('in place of the form: %s', async (title, changes) => {

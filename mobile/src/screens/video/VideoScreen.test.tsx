@@ -107,7 +107,7 @@ test('a bad certificate is an error with Retry', async () => {
     await openLobby();
     await screen.findByText('Only you can see this');
     await emit({ type: 'failed', isUntrusted: true });
-    expect(screen.getByText("This connection isn't private")).toBeOnTheScreen();
+    expect(screen.getByText('This connection isn’t private')).toBeOnTheScreen();
     expect(button('Join now')).toBeDisabled();
 
     press('Retry');

@@ -27,7 +27,7 @@ it.each([
     'An SSL error has occurred and a secure connection to the server cannot be made.',
     'Se ha producido un error de SSL y no puede establecerse una conexión segura con el servidor.',
 ])('says that the connection is not private after "%s"', async (reason) => {
-    expect(await failWith(reason)).toMatch(/^This connection isn't private/);
+    expect(await failWith(reason)).toMatch(/^This connection isn’t private/);
 });
 
 it.each([
@@ -36,7 +36,7 @@ it.each([
     'The Internet connection appears to be offline.',
     '',
 ])('says offline after "%s"', async (reason) => {
-    expect(await failWith(reason)).toMatch(/^You're offline/);
+    expect(await failWith(reason)).toMatch(/^You’re offline/);
 });
 
 it('says so in the banner and the error state too, until a call gets through', async () => {
@@ -47,7 +47,7 @@ it('says so in the banner and the error state too, until a call gets through', a
             <ErrorState isOffline onRetry={jest.fn()} />
         </>,
     );
-    expect(screen.getAllByText(/isn't private/)).toHaveLength(2);
+    expect(screen.getAllByText(/isn’t private/)).toHaveLength(2);
     expect(screen.queryByText(/offline/)).toBeNull();
 
     fakeApi({ getHealth: () => ({ status: 'ok' }) });
