@@ -8,11 +8,13 @@ import { ChartScreen } from '@/screens/clients/ChartScreen';
 import { ClientsScreen } from '@/screens/clients/ClientsScreen';
 import { HoursScreen } from '@/screens/hours/HoursScreen';
 import { OutsideHoursScreen } from '@/screens/hours/OutsideHoursScreen';
+import { InboxScreen } from '@/screens/messages/InboxScreen';
 import { ProposeTimeScreen } from '@/screens/provider/ProposeTimeScreen';
 import { ProviderAppointmentScreen } from '@/screens/provider/ProviderAppointmentScreen';
 import { ProviderCalendarScreen } from '@/screens/provider/ProviderCalendarScreen';
 import { TodayScreen } from '@/screens/today/TodayScreen';
 
+import { messagesTab, threadScreen } from './messageScreens';
 import type { IScreenSet } from './screenSet';
 import { videoScreen } from './videoScreen';
 
@@ -32,9 +34,11 @@ export const providerScreens: IScreenSet = {
             icon: Users,
             useBadge: useOpenFlagCount,
         },
+        Messages: { ...messagesTab, component: InboxScreen },
         Hours: { component: HoursScreen, path: 'hours', title: 'hours.title', icon: Clock },
     },
     stack: {
+        Thread: threadScreen,
         Video: videoScreen,
         Appointment: { component: ProviderAppointmentScreen, path: 'appointments/:id', title: 'appointments.title' },
         Chart: { component: ChartScreen, path: 'clients/:id', title: 'clients.chart' },

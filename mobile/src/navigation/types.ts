@@ -31,6 +31,7 @@ export interface IStackParams {
     Payments: undefined;
     NewEntry: undefined;
     JournalEntry: { id: string };
+    Thread: { id: string };
 }
 
 export interface ITabParams {
@@ -41,6 +42,7 @@ export interface ITabParams {
     Today: undefined;
     Clients: undefined;
     Hours: undefined;
+    Messages: undefined;
 }
 
 // React Navigation takes type aliases, not interfaces.

@@ -31,3 +31,5 @@ export { usStates } from './usStates';
 export { journal } from './journal';
 export { privacy } from './privacy';
 export { video } from './video';
+export { messages } from './messages';
+export { assistant } from './assistant';

@@ -1,9 +1,4 @@
 export const safety = {
-    notice: {
-        sending: 'Sending this to your care team. No one watches Leeward around the clock.',
-        sent: 'This was sent to your care team. No one watches Leeward around the clock.',
-        waiting: 'This has not been sent to your care team yet. No one watches Leeward around the clock.',
-    },
     delivery: {
         sending: 'Sending your answer to your care team…',
         sent: 'Your answer was sent to your care team.',

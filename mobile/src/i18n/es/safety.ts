@@ -2,11 +2,6 @@ import type { safety as english } from '@/i18n/en/safety';
 import type { TTranslation } from '@/i18n/types';
 
 export const safety: TTranslation<typeof english> = {
-    notice: {
-        sending: 'Enviando esto a su equipo de atención. Nadie revisa Leeward las 24 horas.',
-        sent: 'Esto se envió a su equipo de atención. Nadie revisa Leeward las 24 horas.',
-        waiting: 'Esto aún no se ha enviado a su equipo de atención. Nadie revisa Leeward las 24 horas.',
-    },
     delivery: {
         sending: 'Enviando su respuesta a su equipo de atención…',
         sent: 'Su respuesta se envió a su equipo de atención.',

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { UnsyncedEntriesWarning } from '@/components/journal/UnsyncedEntriesWarning';
+import { UnsentMessagesWarning } from '@/components/messages/UnsentMessagesWarning';
 import { UnsentAnswerWarning } from '@/components/safety/DeliveryNote';
 import { Button, Dialog } from '@/components/ui';
 import { useLogOut } from '@/hooks/useAuth';
@@ -37,6 +38,7 @@ export function LogOutDialog({ isOpen, onClose }: ILogOutDialogProps): ReactElem
         >
             <UnsentAnswerWarning />
             <UnsyncedEntriesWarning />
+            <UnsentMessagesWarning />
         </Dialog>
     );
 }

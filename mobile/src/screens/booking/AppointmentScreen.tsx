@@ -7,6 +7,7 @@ import { NotificationOffer } from '@/components/account/NotificationOffer';
 import { AppScreen } from '@/components/app';
 import { AppointmentSummary } from '@/components/appointments';
 import { QueryView } from '@/components/feedback';
+import { MessageButton } from '@/components/messages/MessageButton';
 import { ProposalBanner } from '@/components/proposals/ProposalBanner';
 import { RatingPrompt } from '@/components/rating/RatingPrompt';
 import { JoinButton } from '@/components/video/JoinButton';
@@ -18,7 +19,7 @@ import { AppointmentDetails } from './AppointmentDetails';
 function Appointment({ appointment }: { appointment: TAppointment }): ReactElement {
     return (
         <>
-            <AppointmentSummary appointment={appointment}>
+            <AppointmentSummary appointment={appointment} accessory={<MessageButton to={appointment.provider} />}>
                 <JoinButton appointment={appointment} />
             </AppointmentSummary>
             <ProposalBanner appointment={appointment} />

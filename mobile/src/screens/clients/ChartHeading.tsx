@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { MessageButton } from '@/components/messages/MessageButton';
 import { Avatar, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
@@ -31,6 +32,7 @@ export function ChartHeading({ chart: { client, intake } }: { chart: TChart }): 
                     {facts.filter(Boolean).join(' · ')}
                 </Text>
             </View>
+            <MessageButton to={client} />
         </View>
     );
 }

@@ -1,7 +1,6 @@
 import { INSTRUMENTS } from '@leeward/core/assessments/instruments';
 import type { TClientSummary } from '@leeward/core/charts/schemas';
 import { matchesSearch } from '@leeward/core/text/search';
-import Search from 'lucide-react-native/icons/search';
 import Users from 'lucide-react-native/icons/users';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,10 +10,12 @@ import { useWording } from '@/components/assessments';
 import { EmptyState, QueryView } from '@/components/feedback';
 import { OpenFlags } from '@/components/safety/OpenFlags';
 import { ScreenTitle } from '@/components/shell';
-import { Avatar, Hint, ListRow, RowGroup, TextField } from '@/components/ui';
+import { Avatar, Hint, ListRow, RowGroup } from '@/components/ui';
 import { useClients } from '@/hooks/clients/useClients';
 import { useOpenFlags } from '@/hooks/clients/useFlags';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+
+import { ClientSearch } from './ClientSearch';
 
 function ClientRow({ client: { id, displayName, scores } }: { client: TClientSummary }): ReactElement {
     const { t } = useTranslation();
@@ -44,16 +45,7 @@ function SearchableClients({ clients }: { clients: TClientSummary[] }): ReactEle
 
     return (
         <>
-            <TextField
-                label={t('clients.search')}
-                placeholder={t('clients.search')}
-                isLabelHidden
-                icon={Search}
-                inputMode="search"
-                autoCorrect={false}
-                value={search}
-                onChangeText={setSearch}
-            />
+            <ClientSearch value={search} onChange={setSearch} />
             {rows.length > 0 ? <RowGroup>{rows}</RowGroup> : <Hint isCentered>{t('common.noMatches')}</Hint>}
         </>
     );

@@ -6,6 +6,7 @@ import { AppScreen, TimeZoneOffer } from '@/components/app';
 import { AppointmentList } from '@/components/appointments';
 import { DueQuestionnaires } from '@/components/assessments';
 import { JournalTile } from '@/components/journal/JournalTile';
+import { MessagesTile } from '@/components/messages/MessagesTile';
 import { DeliveryNote } from '@/components/safety/DeliveryNote';
 import { SectionLabel } from '@/components/ui';
 import { OtherCalls } from '@/components/video/OtherCalls';
@@ -35,6 +36,7 @@ export function HomeScreen(): ReactElement {
             <SessionPrompts appointments={appointments.data ?? []} now={now} />
             <DueQuestionnaires />
             <View className="flex-row gap-3">
+                <MessagesTile />
                 <JournalTile />
             </View>
             {later.length > 0 && <SectionLabel>{t('home.later')}</SectionLabel>}

@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { RowGroup, SectionLabel } from '@/components/ui';
 
 import { useHoursRows } from './useHoursRows';
+import { useMessageRows } from './useMessageRows';
 import { useProposalRows } from './useProposalRows';
 
 /** Each source gives its rows, the most urgent source first. With none, the section is left out. */
 export function NeedsYou(): ReactElement | null {
     const { t } = useTranslation();
-    const rows = [...useProposalRows(), ...useHoursRows()];
+    const rows = [...useMessageRows(), ...useProposalRows(), ...useHoursRows()];
     if (rows.length === 0) return null;
 
     return (

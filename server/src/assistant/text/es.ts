@@ -3,9 +3,9 @@ import { type TSentence } from './en';
 export const es: Record<TSentence, string> = {
     crisis: 'Siento que esté sufriendo, y me alegra que lo haya dicho. Soy un asistente automático, y usted merece hablar con una persona ahora. Llame al 988 y oprima 2, o envíe AYUDA al 988 o al 741741. Es gratis, de día y de noche. Si está en peligro, llame al 911.',
     crisisToldProvider:
-        'Envié una alerta a su equipo de atención. No pueden ver lo que escribió, y nadie vigila Leeward a toda hora, así que no los espere, por favor.',
+        'Envié una alerta a su equipo de atención. No pueden ver lo que escribió, y nadie revisa Leeward las 24 horas, así que no los espere, por favor.',
     crisisToldClinic:
-        'Envié una alerta a la clínica. No pueden ver lo que escribió, y nadie vigila Leeward a toda hora, así que no los espere, por favor.',
+        'Envié una alerta a la clínica. No pueden ver lo que escribió, y nadie revisa Leeward las 24 horas, así que no los espere, por favor.',
 
     greeting:
         'Hola. Soy el asistente automático de Leeward. Pregúnteme sobre citas, pagos, seguro, video o privacidad.',

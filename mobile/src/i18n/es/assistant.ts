@@ -1,0 +1,43 @@
+import type { assistant as english } from '@/i18n/en/assistant';
+import type { TTranslation } from '@/i18n/types';
+
+export const assistant: TTranslation<typeof english> = {
+    name: 'Asistente de atención',
+    section: 'Ayuda automática',
+    private: 'Su equipo de atención no puede leer esta conversación.',
+    hello: 'Hola, {{name}}. Soy un asistente automático y puedo ayudarle con pagos, citas y su seguro.',
+    addPhoto: 'Agregar una foto',
+    sendPhoto: 'Enviar una foto',
+    photoAdvice: 'Si es la tarjeta del seguro, póngala plana, con buena luz y con las cuatro esquinas a la vista.',
+    camera: 'Tomar una foto',
+    library: 'Elegir de la galería',
+    fileCard: { front: 'Frente de mi tarjeta', back: 'Reverso de mi tarjeta' },
+    ask: {
+        next_appointment: 'Mi próxima cita',
+        book: 'Reservar una cita',
+        move: 'Cambiar una cita',
+        cancel: 'Cómo cancelar',
+        price: '¿Cuál es mi copago?',
+        refund: '¿Y mi reembolso?',
+        card: 'Mi tarjeta de pago',
+        insurance: 'Mi seguro',
+        questionnaires: '¿Qué tengo pendiente?',
+        video: 'Ayuda con el video',
+        privacy: '¿Quién ve mis datos?',
+        deletion: 'Eliminar mi cuenta',
+        human: 'Hablar con una persona',
+        greeting: 'Hola',
+        thanks: 'Gracias',
+    },
+    open: {
+        openAppointment: 'Ver la cita',
+        reviewCancelling: 'Abrirla para cancelar',
+        reschedule: 'Elegir otro horario',
+        book: 'Ver horarios libres',
+        openPayments: 'Pagos',
+        openInsurance: 'Datos del seguro',
+        openPrivacyNotice: 'Aviso de privacidad',
+        openProfile: 'Perfil y ajustes',
+        openDeletion: 'Ver qué se elimina',
+    },
+};

@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { cn, Text } from '@/components/ui';
+
+export function Bubble({ text, isOwn }: { text: string; isOwn?: boolean }): ReactElement {
+    return (
+        <View
+            className={cn(
+                'max-w-[84%] rounded-panel px-3.5 py-2.5',
+                isOwn ? 'self-end rounded-br-md bg-accent' : 'self-start rounded-bl-md bg-surface',
+            )}
+        >
+            <Text selectable tone={isOwn ? 'accent-foreground' : 'foreground'}>
+                {text}
+            </Text>
+        </View>
+    );
+}
