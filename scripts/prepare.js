@@ -2,6 +2,7 @@
 
 import { execSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
+import { sep } from 'node:path';
 
 const run = (command) => execSync(command, { stdio: ['ignore', 2, 2] });
 
@@ -9,4 +10,5 @@ if (existsSync('node_modules/patch-package')) run('patch-package');
 else await import('./install.js');
 
 const { npm_command: command, INIT_CWD: startedIn = process.cwd() } = process.env;
-if (command === 'pack' || command === 'publish' || !startedIn.startsWith(process.cwd())) run('tsx scripts/build.ts');
+const isInstalledElsewhere = !(startedIn + sep).startsWith(process.cwd() + sep);
+if (command === 'pack' || command === 'publish' || isInstalledElsewhere) run('tsx scripts/build.ts');

@@ -11,6 +11,7 @@ import { runCommand } from '../support/command';
 
 const [MAYA, SAM] = ['maya@example.com', 'sam@example.com'];
 const CONSENT = 'Fairwinds Therapy gives care by video.';
+const ENTRY = 'Booked my first session today.';
 
 function commandFor({ caFile }, dataDir, server) {
     return async (line, answers = []) => {
@@ -91,6 +92,14 @@ test('With only the command and the app, an empty database becomes a clinic, whi
         .click();
     await tap(sam, 'Book session');
     await expect(button(sam, 'Cancel appointment')).toBeVisible();
+
+    await sam.goto(server.url);
+    await tab(sam, 'Journal').click();
+    await tap(sam, 'New entry');
+    await sam.getByRole('radio', { name: 'Low', exact: true }).click();
+    await sam.getByRole('textbox', { name: 'Entry' }).fill(ENTRY);
+    const isEntrySaved = (reply) => reply.url().endsWith('/journal') && reply.request().method() === 'POST';
+    await Promise.all([sam.waitForResponse(isEntrySaved), tap(sam, 'Save entry')]);
     await sam.close();
 
     const records = await recordsFrom(leeward, home);
@@ -103,5 +112,8 @@ test('With only the command and the app, an empty database becomes a clinic, whi
     await commandFor(world, newHome)(['restore', backup]);
     const restored = await serve(newHome);
     expect(await recordsFrom(commandFor(world, newHome, restored), newHome)).toEqual(records);
-    await expectText(await openPhone(restored, SAM), /Maya Okafor/);
+    const newPhone = await openPhone(restored, SAM);
+    await expectText(newPhone, /Maya Okafor/);
+    await tab(newPhone, 'Journal').click();
+    await expectText(newPhone, ENTRY);
 });

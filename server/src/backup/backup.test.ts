@@ -83,6 +83,7 @@ test.for(['the same kind of', 'an embedded'])('everything comes back in %s datab
     await client.cancelAppointment({ params });
     await book(client, feb(9));
     await uploadPhoto(client);
+    await client.saveJournalEntry({ body: { title: '', body: 'A quiet day.', mood: 3, tags: [] } });
     await clinic.provider({ displayName: String.raw`Zoë "Z" O'Hara, \N (NULL) {🌊}` });
     await clinic.standIn.server.sweep();
 
@@ -92,7 +93,7 @@ test.for(['the same kind of', 'an embedded'])('everything comes back in %s datab
     await target.migrate(assets.migrations);
 
     const original = await contentsOf(db);
-    expect(original['public.uploads']).not.toEqual([]);
+    for (const table of ['uploads', 'journal_entries']) expect(original[`public.${table}`]).not.toEqual([]);
     expect(await contentsOf(target.db)).toEqual(original);
 });
 

@@ -21,7 +21,7 @@ interface IFixtures {
 
 export const test = base.extend<IFixtures>({
     async world({ browserName: _ }, use) {
-        await buildPackage(COMMAND_DIR);
+        if (!process.env.LEEWARD_COMMAND) await buildPackage(COMMAND_DIR);
         const world = await startWorld();
         await use(world);
         await world.close();

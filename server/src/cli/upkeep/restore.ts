@@ -39,7 +39,7 @@ export const restoreCommand = new Command('restore')
         const backup = await reading('Checking', (entries) => checkBackup(entries, assets.migrations));
         const madeAt = toIso(backup.manifest.madeAt);
         if (check) {
-            report(command, { madeAt }, [`The backup of ${madeAt} is whole, and the master key opens it.`]);
+            report(command, { madeAt }, [`The backup of ${madeAt} is whole, and ${locations.masterKeyFile} opens it.`]);
             return;
         }
 
