@@ -2,7 +2,7 @@ import { spawn } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { once } from 'node:events';
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
-import { join, resolve } from 'node:path';
+import { delimiter, join, resolve } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 
@@ -38,8 +38,10 @@ export async function buildWebApp(): Promise<void> {
     if (existsSync(stamp) && readFileSync(stamp, 'utf8') === wanted) return;
 
     console.error('Building the app. The first time takes a few minutes…');
-    const env = { ...process.env, NODE_ENV: 'production', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
-    const expo = spawn('npx expo export --platform web', {
+    // Not through npx, which during a global install from git looks for Expo among the global packages.
+    const PATH = [join(ROOT, 'node_modules/.bin'), process.env.PATH].join(delimiter);
+    const env = { ...process.env, PATH, NODE_ENV: 'production', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+    const expo = spawn('expo export --platform web', {
         shell: true,
         cwd: join(ROOT, 'mobile'),
         env,
