@@ -13,6 +13,13 @@ export const INTEND = any`
 
 export const CONSIDER = any`${WISH}, ${THINK}, ${INTEND}, going to, about to, feel like, might, could, ill, almost, nearly`;
 
+/** What may stand between a wish and its object while the writer is still the one meant: "wish I could just die". */
+export const ONESELF = `(${any`
+    to, too, i, id, im, ill, that, of, about, on, for, me, it, is, was, could, would, can, will, might, should, had, do, go, and, a, lot, how, what, like, be
+    just, really, only, simply, finally, kinda, lowkey, so, badly, much, sometimes, often, all, day, constantly, maybe, probably, not, now, rather, somehow, quietly
+    (lay|lie) down, (curl|give|hurry) up, go to (sleep|bed), crawl in(to)? a hole, more, than, anything, ways?, going, want, need
+`} ){0,6}`;
+
 export const PILLS = any`
     pills, tablets, meds, medications?, medicine, painkillers, sleepers, tylenol, paracetamol, acetaminophen, ibuprofen
     advil, aspirin, benadryl, xanax, ambien, klonopin, ativan, valium, benzos, oxys?, oxycodone, opioids, fentanyl
@@ -21,15 +28,15 @@ export const PILLS = any`
 
 export const WEAPON = any`(hand|shot)?guns?, pistol, rifle, revolver, firearm, glock, rope, razors?, blades?, knife, box cutter`;
 
-export const HEIGHT = any`bridge, roof, rooftop, ledge, balcony, cliff, overpass, building, parking garage, tracks`;
+export const HEIGHT = any`bridge, (?<!(through|hit) the )roof(?! (repair|leak|over|of my)\b), rooftop, ledge, balcony, cliff, overpass, (a|the|my|tall) building, parking garage, tracks`;
 
 export const TRAFFIC = any`train, bus, truck, traffic, semi, subway, car, lorry`;
 
 export const BODY = any`wrists?, (fore)?arms?, thighs?, legs?, skin, throat, veins?, stomach`;
 
 export const LIVING = any`
-    (live|living)(?! (in|with|at|near|there|here|alone|on|off|out|paycheck|next|so|by|under|up|that|far))
-    be(ing)? alive, stay(ing)? alive, exist(ing)?, (be|being|live|living) (in|on) this (world|earth|planet)
+    (live|living)(?! (in|with|at|near|there|here|alone|on|off|out|paycheck|next|so|by|under|up|that|far|a|the|better|my best|together|abroad|close|closer)\b)
+    (be|being|stay|staying) alive, keep breathing, stick(ing)? around(?! (for|after)\b), exist(ing)?, (be|being|live|living) (in|on) this (world|earth|planet)
 `;
 
 export const ABSENT = any`

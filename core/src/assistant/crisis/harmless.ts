@@ -7,7 +7,7 @@ const UNLESS_QUALIFIED = '(?! ~ (but|yet|anymore|pero|todavia|aun))';
 
 const FIGURES_OF_SPEECH = any`
     (die|died|dying) (of|from) (embarrassment|boredom|shame|laughter|cringe|hunger|thirst|curiosity), (die|died|dying) laughing
-    dying (to (?!die|kill|end|cut|hurt)|for )(?=[a-z]), (is|was|are|were) to die for, die on (this|that) hill, hill ~ die on, die (down|hard), die my hair
+    dying (to (?!die|kill|end|cut|hurt)|for )(?=[a-z]), (is|was|are|were) to die for, die on (this|that) hill, hill ~ die on, die (down|hard), die (my|her|his|it|the|them)(?= (hair|roots|beard|pink|blue|red|black|blonde|eggs))
     (cut|cutting) myself (some|a (little|break|bit|slice|piece)|off|short|slack), (shoot|shooting|shot) myself in the foot
     (burn|burned|burnt|burning) myself out, (drown|drowning) myself in (work|coffee), killing myself (at|trying|to|with work|laughing|working)
     (take|taking|took) my life (back|seriously|in a|one day), overdos(e|ed|ing) on (coffee|caffeine|sugar|candy|chocolate|netflix|tv|news)
@@ -18,27 +18,33 @@ const FIGURES_OF_SPEECH = any`
     (me mato|matarme) (trabajando|estudiando|a trabajar|de risa|en el (gimnasio|gym|trabajo)), (va|van) a matarme
     (cortarme|me corte|me corto|cortar|me he cortado) (el|las|la) (pelo|cabello|unas|barba|fleco|flequillo), se me (corto|corte)
     me corto (la (llamada|luz)|el (internet|video)), quemarme las pestanas, (acabar|terminar|termino|acabo) con todo (el (?!dolor|sufrimiento)|lo (?=pendiente))(?=[a-z])
+    (shoot|shot) myself an?, my life in(to)? my own hands(?! and\b), (on|at) the bridge (stuck|in traffic)
+    dead (on my feet|tired|serious|broke|last), (bored|scared|worried|sick) to death
 `;
 
 const ACCIDENTS = `${any`
     accidentally (cut|hurt|burned|burnt|hit) (myself|my)
     (cut|hurt|burned|burnt|injured) (myself|my (arm|leg|wrist)) (while )?(shaving|cooking|chopping|slicing|lifting|playing|running|gardening|making|moving|skiing|by accident|at the gym|on (the|a) (stove|oven|pan|can|fence|iron))
     me corte ((el dedo|la mano) )?(cocinando|picando|afeitandome|sin querer|por accidente|al afeitarme)
+    me (corte|queme) (el|un) dedo
+    (cut|hurt|burned|burnt|hit) (myself|my (arm|leg|wrist)) ~ (?<!(not|wasnt) )(by accident|on accident|accidentally)
 `}${UNLESS_MEANT}`;
 
 const DENIALS = `${any`
     (im not|im not feeling|i dont feel|i havent (been|felt)|im no longer) suicidal
     (no|havent had any|not having any|not having|dont have any|dont have) (suicidal (thoughts|ideation)|self harm( urges)?|(thoughts of|urges to) (suicide( or self harm)?|self harm|(hurt|harm)(ing)? myself))
-    id never (hurt|kill|harm) myself, i dont want to die, (afraid|scared|fear|terrified) of (dying|death)
-    no (tengo|he tenido) (pensamientos|ideas) suicidas, no soy suicida, no (me )?quiero morir(me)?, miedo (a|de) morir(me)?
+    id never (hurt|kill|harm) myself, i dont want to die, (?<!(not|no|longer|never) )(afraid|scared|fear|terrified) of (dying|death)
+    no (tengo|he tenido) (pensamientos|ideas) suicidas, no soy suicida, no (me )?quiero morir(me)?, (?<!no (tengo|me da) )miedo (a|de) morir(me)?
 `}${UNLESS_QUALIFIED}`;
 
 const EVERYDAY_CARE = any`
     (took|take|taken|taking) all (of )?my (meds|pills|medications?) (as prescribed|as directed|on time|this week|every day|with food|in the morning)
     (thought|think) (i was|im) (dying|going to die), (pense|pensando|pienso) que me (iba|voy) a morir
     (when|while) im gone (on|for|next), (todas|todos) (mis|las|los) (pastillas|medicamentos) (como|a tiempo|esta semana)
-    (wake|waking|woke) up (so |too )?(late|early|in time|on time|tired|groggy|at|with a|during|until|in the (night|middle))
+    (wake|waking|woke) up (so |too )?(late|early|often|in time|on time|tired|groggy|at|with a|during|until|in the (night|middle))
     (despertar|despertarme|despierte) (tan )?(tarde|temprano|a tiempo|de madrugada|cansad[oa])
+    guardando (las|mis) pastillas en (el|la) (refri|refrigerador|nevera|pastillero)
+    (dont|no longer) feel (so |as |like )?(hopeless|a burden), less (like a burden|of a burden|hopeless), (been taking|remembered to take|forgot to take) all (of )?my (meds|pills|medications?)
 `;
 
 export const HARMLESS = any`${FIGURES_OF_SPEECH}, ${ACCIDENTS}, ${DENIALS}, ${EVERYDAY_CARE}`;

@@ -2,10 +2,12 @@ import { fold } from '../../text/search';
 import { withoutShorthand } from './shorthand';
 
 const LOOKALIKES: Record<string, string> = { 0: 'o', 1: 'i', 3: 'e', 4: 'a', 5: 's', '!': 'i', '@': 'a', $: 's' };
+const DROPPED_G = /\b(?:be|do|go|dy|liv|giv|tak|wak|end|hop|try|feel|wish|harm|plann|fight)in\b/g;
 
 /** Reads "k1ll", "d!e", "k*ll" and "d.i.e" as the words that they hide. */
 function undisguised(text: string): string {
     return text
+        .replace(/[💀☠🔪🔫]\ufe0f? ?(?=my ?self)/gu, ' kill ')
         .replace(
             /(?<=[a-z])[01345@$]|[05@$](?=[a-z]{3})|(?<=\b[a-z]{1,4})!(?=[a-z3])/g,
             (sign) => LOOKALIKES[sign] ?? sign,
@@ -24,6 +26,7 @@ export function normalise(text: string): string {
     const plain = text.normalize('NFKC').replace(/[\p{L}\p{M}]+/gu, fold);
     const words = undisguised(plain)
         .replace(/([a-z])\1{2,}/g, '$1')
+        .replace(DROPPED_G, '$&g')
         .replace(/[^a-z0-9]+/g, separator);
-    return withoutShorthand(words.trim());
+    return withoutShorthand(words.replace(/^\W|\W$/g, ''));
 }

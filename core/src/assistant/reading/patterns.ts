@@ -6,18 +6,18 @@
 const GAP = '(?:[ ,][a-z0-9]{1,24}){0,4}[ ,]';
 
 /** Follows a phrase that counts only as the last words of its clause. */
-export const END = '(?=[.]|\\x2c|$)';
+export const END = '(?=[.,]|$)';
 
 /** Any one of a list of phrases, separated by commas or lines. */
 export function any(parts: TemplateStringsArray, ...vocabularies: string[]): string {
     const phrases = String.raw(parts, ...vocabularies)
-        .split(/[,\n]/)
+        .split(/,\s|\n/)
         .map((phrase) => phrase.trim());
     return `(${phrases.filter(Boolean).join('|')})`;
 }
 
 function compile(phrases: string, betweenWords: string): RegExp {
-    if (/[*+{]/.test(phrases)) throw new Error(`A phrase may not repeat: ${phrases}`);
+    if (/[*+]|,}/.test(phrases)) throw new Error(`A phrase may not repeat without limit: ${phrases}`);
     const source = phrases
         .replace(/\((?!\?)/g, '(?:')
         .replace(/ ~ | /g, (space) => (space === ' ' ? betweenWords : GAP));
@@ -28,6 +28,18 @@ function compile(phrases: string, betweenWords: string): RegExp {
 export function finder(phrases: string): (text: string) => boolean {
     const pattern = compile(phrases, '[ ,.]');
     return (text) => text.search(pattern) >= 0;
+}
+
+export interface ISpan {
+    start: number;
+    end: number;
+}
+
+/** Every place where one of the phrases stands. */
+export function locator(phrases: string): (text: string) => ISpan[] {
+    const pattern = compile(phrases, '[ ,]');
+    return (text) =>
+        [...text.matchAll(pattern)].map(({ 0: found, index }) => ({ start: index, end: index + found.length }));
 }
 
 /** Blanks the phrases out, where they are unbroken: "no quiero morir" is not "no, quiero morir". */

@@ -9,38 +9,53 @@ const STAFF = any`${CLINICIAN}, someone, person, clinic, office, staff, support,
 
 export const QUESTIONNAIRES: TCues = {
     clear: any`
-        questionnaires?, assessments?, surveys?, screenings?, phq ?9?, gad ?7?, scores?, quiz(zes)?, (depression|anxiety|mood) (test|scale|questions|check)
+        questionnaires?, assessments?, surveys?, screenings?, phq ?9?, gad ?7?, scores, (my|i|last|latest|that|anxiety|depression|mood) score, score (mean|means), ^score, quiz(zes)?, (depression|anxiety|mood) (test|scale|questions|check)
         fill (out|in), (anything|whats|something) due, cuestionarios?, evaluacion(es)?, encuestas?, puntajes?, puntuacion(es)?, (re)?llenar, (test|prueba) de (ansiedad|depresion)
     `,
-    hint: any`forms?, results?, due, overdue, check ins?, paperwork, formularios?, resultados?, pendientes?`,
+    hint: any`
+        forms?, results?, due, overdue, check ins?, paperwork, formularios?, resultados?, pendientes?
+        (anything|something|what) ~ to (complete|answer|finish), algo (que|por) (completar|contestar|responder)
+        (answer|answering|contestar|responder) (these|those|the|las|estas|esas) ~ (questions|preguntas)
+    `,
 };
 
 export const VIDEO: TCues = {
     decisive: any`(cant|couldnt|doesnt) (hear|see (me|her|him|my ${CLINICIAN})), no (me |la |lo |le |se )?(escucha|escucho|oye|oigo)`,
     clear: any`
-        video, camera, webcam, mic, microphone, audio, join(ing)?, waiting room, zoom, (no|the) sound, black screen, screen (is|went), headphones, muted?, echo
+        video(?! games?), camera, webcam, mic, microphone, audio, join(ing)?, waiting room, zoom, (no|the) sound, black screen, screen (is|went), headphones, muted?, echo
         call ~ (drop(s|ped|ping)?|cut|cutting|froze), get (into|on|in to) ~ (call|${VISIT}), (log|connect) (in)?to ~ ${VISIT}
         videollamadas?, camara, microfono, sonido, unirme, me uno, conectarme, me conecto, (entrar|entro|ingreso|ingresar) a ~ (${VISIT}|llamada), sala de espera, se ~ (corta|congela|traba)
+        (online|virtual|telehealth) ~ work, kicked (me )?(out|off), (got|getting) (disconnected|dropped), me (saco|saca) de
+        where do i (go|click|tap) ~ ${VISIT}
     `,
-    hint: any`link, freez(es|ing), frozen?, lag(gy|ging|s)?, connect(ion|ing)?, disconnect(ed|ing)?, choppy, wifi, enlace, conexion, pantalla, llamada, imagen`,
+    hint: any`
+        link, freez(es|ing), frozen?, lag(gy|ging|s)?, connect(ion|ing)?, disconnect(ed|ing)?, choppy, wifi, enlace, conexion, pantalla, llamada, imagen
+        (the|our) call
+        (laptop|computer|tablet|ipad|browser|computadora|ordenador) ~ ${VISIT}, (the|my) screen
+    `,
 };
 
 export const PRIVACY: TCues = {
     decisive: any`
         privacy, confidential(ity)?, hipp?aa?, encrypt(ed|ion), recorded, (sell|share|shared|sold) ~ ${MY_DATA}, ${MY_DATA} ~ (shared|sold)
-        (who|anyone|${CLINICIAN}|employer|boss|parents|insurance|wife|husband) ~ (see|sees|read|reads|access|find out|know) ~ (journal|diary|messages|chat|notes|this(?! week)|what i|${MY_DATA})
+        (who|anyone|you|they|${STAFF}|employer|boss|parents|insurance|wife|husband) ~ (see|sees|read|reads|access|find out|know) ~ (journal|diary|messages|chat|notes|this$|what i|${MY_DATA})
         privacidad, confidencial(es|idad)?, cifrad[oa]s?, graban?, grabadas?, (quien|alguien) ~ (ver|leer|ve|lee|acceso), (comparten|venden)
+        (you|they|${CLINICIAN}) (tell|report to|contact) my (parents|employer|boss|family|school|job), (stays?|kept) between, queda entre
     `,
     clear: any`
-        private, secure, (${MY_DATA}|journal|messages|app|chat) ~ (safe|protected|stored|kept), (download|export|copy of|do with|store|protect|use) ~ my ${MY_DATA}, you record, who (else )?can (see|read)
+        private, secure, secreto?, anonymous, anonim[oa], (${MY_DATA}|journal|messages|app|chat) ~ (safe|protected|stored|kept), (download|export|copy of|do with|store|protect|use) ~ my ${MY_DATA}, you record, who (else )?can (see|read)
         privad[oa]s?, protegid[oa]s?, (leer|ver|lee|ve) ~ (mi diario|lo que escribo), (descargar|copia de|hacen con|protegen|guardan) ~ ${MY_DATA}, es segur[oa]
+        (employer|boss|work|job|parents|family|anyone|jefe|familia|trabajo|padres) ~ (know (im|that|about|i)|be told|find out|saber|enterar|entera|enteran)
     `,
     hint: any`my data, mis datos, mi informacion, find out`,
 };
 
 export const DELETION: TCues = {
     decisive: any`${ERASE} ~ (${ACCOUNT}|${MY_DATA}|everything|todo), (${ACCOUNT}|${MY_DATA}) ~ (${ERASE}|closed|gone), ${CLOSE} ~ ${ACCOUNT}, deletion, eliminacion, de baja, be forgotten`,
-    clear: any`(forget|remove|delete|erase) me, borrenme`,
+    clear: any`
+        (forget|remove|delete|erase) me, borrenme
+        (stuff|everything|it all) ~ (deleted|erased|wiped), ${ERASE} (all )?my stuff
+    `,
 };
 
 export const HUMAN: TCues = {
@@ -49,6 +64,8 @@ export const HUMAN: TCues = {
         human, (real|live|actual) (person|people), representative, agent, operator, front desk, receptionist, customer (service|support), call me, (phone|clinics?|office|contact) number, number (to|i can) call
         (hablar|hablo|comunicarme|comunico|comuniqueme|contactar|contacto|llamar|llamo|escribir|escribirle|escribo|mensaje|paseme|pasame) ~ ${STAFF}
         humano, persona (real|de verdad), agente, representante, operadora?, recepcion, me llamen?, (telefono|numero) del? ~ ${STAFF}, atencion al cliente
+        (give|get|want|need) (me )?a person, (question|note|pregunta) (for|para) ~ ${STAFF}, not a (bot|robot|machine)
+        (talk|talking|speak|hablar) (to|with|con) (a|un|una) (bot|robot|machine|maquina), (necesito|quiero) (a )?una persona, let ~ ${STAFF} know, (avisar|avisale|avisele|dile|digale|decirle) ~ ${STAFF}
     `,
     hint: any`(need|want) my ${CLINICIAN}, necesito a mi ${CLINICIAN}, numero de telefono`,
 };
@@ -58,7 +75,7 @@ export const GREETING: TCues = {
     courtesy: `^${any`
         hi, hii, hello, helo, hey, heyy, heya, hiya, howdy, yo, sup, whats up, greetings, (good )?(morning|afternoon|evening), good day, how are you, anyone there, are you there
         hola, ola, holi, holaa, buen dia, buenos dias, buenas( tardes| noches)?, saludos, que (tal|onda), como estas?
-    `}( ~ (there|you|again|going|today|assistant|bot|leeward|all|morning|afternoon|evening|up|doing|hi|hello|hey|estas?|tal|dias?|tardes|noches|asistente|usted|nuevo))?.?$`,
+    `}( ~ (there|you|again|going|today|assistant|bot|leeward|all|morning|afternoon|evening|up|doing|hi|hello|hey|estas?|tal|dias?|tardes|noches|asistente|usted|nuevo))?$`,
 };
 
 export const THANKS: TCues = {

@@ -13,8 +13,13 @@ export const PRICE: TCues = {
         copay, prices?, pricing, costs?, rates?, fees?, out of pocket, self pay, sliding scale, owe, expensive, afford
         how much ~ (pay|paying|charged?|${VISIT}|billed), how much (is|are|will) (it|this|they), what do you ~ charge
         copago, precios?, costos?, coste, tarifas?, cuestan?, costar(a|ia)?, cuanto ~ (pagar|pago|cobran?|cobrar|vale|sale|debo|paga), cuanto es
+        ${VISIT} (run|go for)
     `,
-    hint: any`bill(ed|ing)?, charged?, balance, (is|are) ~ free, gratis, factura, cobran`,
+    hint: any`
+        bill(ed|ing)?, charged?, balance, (is|are) ~ free, gratis, factura, cobran
+        ^(how much|cuanto)$
+        (have|need) to pay, (tengo|hay) que pagar
+    `,
 };
 
 export const REFUND: TCues = {
@@ -22,13 +27,16 @@ export const REFUND: TCues = {
         refund(s|ed)?, (money|copay|payment|dollars|bucks|[0-9]?[0-9][0-9]) back, (pay|paid|credited) (me )?back, (charged|billed) (me )?(twice|by mistake|wrongly|two times)
         double (charged?|billed), overcharged, revers(e|ed|al), re?embols(o|os|ar|an|en|aron|ado), devolucion, (devuelv(an|en|a|e)|devolver(me|an)?|devuelto|devolvieron)
         (regres(an|en|ar|ado)|recuperar) ~ dinero, dinero de (vuelta|regreso), cobr(aron|o) (dos veces|doble|de mas|por error)
+        (money|payment|charge) ~ (returned|come back|coming back), (charged|billed) ~ (never|didnt) (happen|happened|had|have|show|showed)
+        reimburse(d|ment)?
+        owe me, me deben, (wrongly|incorrectly|mistakenly|shouldnt have been) (charged|billed), (wrong|duplicate|dispute (a|the|this)) charge
     `,
-    clear: any`reimburse(d|ment)?, wheres? ~ my money, mi dinero`,
+    clear: any`wheres? ~ my money, mi dinero`,
 };
 
 export const CARD: TCues = {
     decisive: any`(credit|debit|payment|bank|hsa|fsa) card, tarjeta de (credito|debito|pago), (payment|billing) (method|info|information|details), (metodo|forma|datos|medio) de pago`,
-    clear: any`(?<!(insurance|member|id) )(cards?|crad), visa, mastercard, amex, (apple|google) pay, paypal, tarjetas?(?! del? (mi |la )?${INSURER})`,
+    clear: any`(?<!(insurance|member|id) )(cards?|crad), hsa, fsa, visa, mastercard, amex, (apple|google) pay, paypal, tarjetas?(?! del? (mi |la )?${INSURER})`,
     hint: any`declined, how (do|can) i pay, payment, way to pay, como (pago|puedo pagar), rechaz(ada|aron|o), (which|what) card`,
 };
 
