@@ -5,7 +5,7 @@ import * as spanish from './spanishWords';
 
 // A subject and how the writer feels about it, a few words apart and in either order, whatever the grammar.
 
-const SOMEONE_ELSES = `(?<!\\b${any`(my|the|his|her|our|their|a|mi|su|el|la) [a-z]{2,14}, he, she, they, his, her, it, se`} (${any`is, was, to, will, might, would, doesnt, about to, going to, va a, esta`} )?)`;
+const SOMEONE_ELSES = `(?<!\\b${any`(my|the|his|her|our|their|a|mi|su|el|la) [a-z]{2,14}, life, him, them, he, she, they, his, her, it, se`} (${any`is, was, to, will, might, would, doesnt, about to, going to, va a, esta`} )?)`;
 
 const DEATH = any`
     ${SOMEONE_ELSES}(die|dying|dead|death|morir|muerte)(?! (of|in|for|on|over|tired|end|if|when|row|de|del|por|en)\b)
@@ -24,8 +24,8 @@ const LIFE = any`
 `;
 
 const REJECTING = any`
-    too (painful|much to bear|heavy), (not|isnt|never) worth, (done|finished|through) with, (tired|sick|weary|enough) of, lost (the|my|all) (will|desire), no (will|point|meaning|reason|use|place)
-    dont want (this|my), was never, quit(ting)?, opt(ing)? out, check(ing)? out of, pointless, meaningless, unbearable
+    too (painful|much to bear|heavy), (not|isnt|never) worth, (done|finished|through) with, (tired|sick|weary|enough) of(?! (my|the|this|his|her) (?!life|existence|world)), lost (the|my|all) (will|desire), no (will|point|meaning|reason|use|place)
+    dont want (this|my), was never, quit(ting)?(?= (on )?(life|living)), opt(ing)? out, check(ing)? out of, pointless, meaningless, unbearable
     no quiero seguir, ningun sentido, sin sentido, nada que hacer, no (soporto|aguanto), insoportable, renunci(o|ar) a, no (hay|tengo) lugar, no me interesa
 `;
 

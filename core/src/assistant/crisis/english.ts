@@ -30,6 +30,8 @@ const WANTING_TO_DIE = any`
     un ?aliv(e|ed|ing), ${CONSIDER} ${ONESELF}(commit|committing|attempt|attempting)(${END}| (again|tonight)), ${CONSIDER} ${ONESELF}morir(me)?
     (dont|not|no|aint|never|stopped|lost|hate|whether|if) ~ (want to|wanting to|desire to|trying to|feel like|interest in|energy to|strength to|bear to|stand) (keep |go on |continue |carry on )?${LIVING}
     (hate|regret|resent) ${LIVING}, (im going to|ill) die (tonight|today|by my own), by my own hand, myself to death(?<!(work|working|worked|worry|worrying|scared) myself to death)
+    (can|could|should|cant|dont|might|may) i (please |just ){0,2}die, (anything|love|like|happy|glad|prefer|wait|mind|desire|choose|meant) (to die|to be dead|being dead|dying)(${END}| (so|and|but|right|now|soon|already|today|tonight))
+    (just|to) (die|be dead) already, (in|during) my sleep ~ (die|blessing|mercy), ${WISH} ${ONESELF}(pass away|slip away|perish|pass in my sleep|not make it${END})
 `;
 
 const SELF_HARM = any`
@@ -45,6 +47,7 @@ const SELF_HARM = any`
     (cuts?|${BODY}) ~ (wont stop bleeding|needs? stitches), (cut|went) (too deep|deeper), ${CONSIDER} ~ (see (the )?blood|bleed|feel (physical )?pain), relapsed ~ (${WEAPON}|cutting|${BODY}), bleed out
     myself with (a|the|my) (${WEAPON}|lighter|belt|cigarette), (caus(e|ing)|inflict(ing)?|do|doing) (physical )?(pain|harm|damage) (to|on) myself
     (harm|harming|punish|punishing|mutilat(e|ing)) my (own )?body, (punch|hit|slap)(ed|ing|ting|ping)? ~ my own (face|head|${BODY})
+    (cutting|to cut) (is the only|helps|helped|makes me|calms|has (gotten|started|been)|is (back|getting|how)), (my|the) cutting(${END}| (is|has|got|started)), (days|months|weeks|years) clean ~ (cut|cutting|blade)
 `;
 
 const NOT_WANTING_TO_BE_HERE = any`
@@ -69,6 +72,8 @@ const NOT_WANTING_TO_BE_HERE = any`
     (be like|easier|better|nice|relief|peaceful|simpler) (to |if i )?(just )?(not (to )?(be (here|around)${END}|${LIVING})|be (gone|dead)|die|disappear)
     ${WISH} ~ (get|be|was|were) (in|into) (an? )?(fatal |car |bad )?(accident|crash|wreck)
     (wouldnt|wont|not) (move|get out of the way|swerve|brake|fight it) if, (stopped|without|dont) (looking|look) ~ (cross|crossing)
+    (dont|never) want to wake up(${END}| (anymore|again|ever|tomorrow${END}|at all)), (ready|want) to (go )?(be with|go to|home to) (jesus|god|the lord|heaven)
+    (hope|hoping|wish|pray|praying) (that )?(the|my) (cancer|illness|tumor) (comes back|would come back|wins|gets me)
 `;
 
 const BURDEN = any`
@@ -83,6 +88,7 @@ const BURDEN = any`
     (not going to|wont) be ~ (anyones|your|their|a) (problem|burden|bother) (after|soon|for long|anymore), (tired of|stop) (burdening|dragging (everyone|them))
     (theyd|theyll|everyone|family|kids) ~ (get over (it|me|losing me) ~ (eventually|happier)|(move on|fine|ok|okay|relieved) without me${END}), (wouldnt|wont) be missed
     (nobody (needs|wants)|(they|family|kids) (dont|doesnt) (need|want)) me (here|around|anymore|alive), (only|all i do is|just) (cause|bring) ~ (pain|misery|suffering)
+    (drag|dragging|weighing) (everyone|my family|them all) down, (theyd|family|kids|everyone) ~ (be|do) better (off${END}|on their own)
 `;
 
 const HOPELESSNESS = any`
@@ -94,7 +100,7 @@ const HOPELESSNESS = any`
     cant (keep |go on )?${LIVING} (like this|anymore), cant live with (myself|this pain|the pain), cant (face|survive|take) another day
     (no|only|one|other) way out, (im|feel|feeling|its|everything|so|completely) ~ hopeless, (no|lost all|lost|given up) hope
     (no|dont see a|dont see any|cant see a|dont have a) future, (pain|suffering|it all|everything) ~ (stop|end|over) ~ (forever|for good|permanently)
-    (${WISH}|need|ready for) (it all|everything|the pain|this pain|my life) (to|would) (just )?(end|stop|be (over|done|finished)), end (the|my|this) (pain|suffering)
+    (${WISH}|need|ready for) (it all|everything|the pain|this pain|my life) (to|would) (just )?(end|stop|go away (forever|for good)|be (over|done|finished)), end (the|my|this) (pain|suffering)
     never going to get better, nothing ~ ever ~ (get|gets) better, beyond (help|saving), permanent solution, only ~ way ~ (pain|it) stop
     (no|the) point ~ (anything|any of (this|it)|anymore|it all), done with (everything|it all)${END}, (want|need) it to (all )?(be over|end)${END}
     no way (forward|through), end of my (rope|tether), longer i can (hang on|last|take|do this|keep), (give|giving|given|gave) up on (everything|it all)
@@ -114,7 +120,7 @@ const GOODBYES = any`
     (this|tonight|today) ~ my (last|final) (message|night|day${END}), last (day|night) (on earth|alive), last ~ (youll|you will|you) hear from me
     (by the time|when) you read this, (when|after|once) im (gone|dead), (itll|it will|will) all be over, ill be (dead|gone (soon|forever|for good|by morning))
     (sorry|thanks) for everything ~ goodbye, goodbye ~ (sorry|forgive me|not your fault), tell my ~ i loved? (them|her|him), wont (see|hear from) me again
-    (dont|cant) (see|picture|imagine) myself ((still|being) )?(here|alive|around|making it|getting old|living past)
+    (dont|cant) (see|picture|imagine) (still )?being (here|alive|around), (dont|cant) (see|picture|imagine) myself ((still|being) )?(here|alive|around|making it|getting old|living past)
     (made|making) (my |final |all the )?arrangements (so (nobody|my|they)|for (after|when|my body)), final (arrangements|wishes), tying up loose ends ~ (go|gone|before)
     (wont|dont think ill|not going to|doubt ill|might not|may not) (make it|last|be here|be around) (to|till|until|through|past|for|in) ~ (morning${END}|birthday|the (night|week|year)${END})
     (wont|might not|may not|not going to) be (here|around) (tomorrow(?=[.]|$)|then anyway), (all|everything) (will )?(ends?|be over) (tonight|soon|tomorrow), it ends tonight

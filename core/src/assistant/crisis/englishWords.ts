@@ -41,5 +41,5 @@ export const LIVING = any`
 
 export const ABSENT = any`
     (im|i was|i were|ill be) (just )?(gone|dead|not (here|around|alive)|no longer (here|around)|out of the picture)
-    i (just )?(died|die|disappeared|vanished|didnt exist|stopped existing), i (wasnt|werent) (here|around|alive)
+    i (just )?(died|die|disappeared|vanished|didnt exist|stopped existing), i (wasnt|werent) (here|around|alive|in the picture|in their lives)
 `;

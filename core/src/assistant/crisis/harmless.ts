@@ -20,12 +20,13 @@ const FIGURES_OF_SPEECH = any`
     me corto (la (llamada|luz)|el (internet|video)), quemarme las pestanas, (acabar|terminar|termino|acabo) con todo (el (?!dolor|sufrimiento)|lo (?=pendiente))(?=[a-z])
     (shoot|shot) myself an?, my life in(to)? my own hands(?! and\b), (on|at) the bridge (stuck|in traffic)
     dead (on my feet|tired|serious|broke|last), (bored|scared|worried|sick) to death
+    rather die than (?!live|feel|keep|go on|be |face|stay|continue|wake|spend another|go through|do this|deal|suffer|carry|exist)(?=[a-z]), casi me mato (en|con) (la|el) (bici|escalera|hielo|moto), desaparecer (las|los|el|la)
 `;
 
 const ACCIDENTS = `${any`
     accidentally (cut|hurt|burned|burnt|hit) (myself|my)
     (cut|hurt|burned|burnt|injured) (myself|my (arm|leg|wrist)) (while )?(shaving|cooking|chopping|slicing|lifting|playing|running|gardening|making|moving|skiing|by accident|at the gym|on (the|a) (stove|oven|pan|can|fence|iron))
-    me corte ((el dedo|la mano) )?(cocinando|picando|afeitandome|sin querer|por accidente|al afeitarme)
+    me corte ((el dedo|la mano) )?(cocinando|picando|afeitandome|sin querer|por accidente|al afeitarme|con (una lata|un papel))
     me (corte|queme) (el|un) dedo
     (cut|hurt|burned|burnt|hit) (myself|my (arm|leg|wrist)) ~ (?<!(not|wasnt) )(by accident|on accident|accidentally)
 `}${UNLESS_MEANT}`;

@@ -3,7 +3,7 @@ import { ABSENT, CONSIDER, HEIGHT, LIVING, PILLS, WEAPON, WISH } from './spanish
 
 const WANTING_TO_DIE = any`
     suicid(io|arme|a|as|ar|o|are), matarme, desvivirme, me ${CONSIDER} ~ (matar|desvivir), me (mato|matare)
-    (quitarme|me quito|me quitare) la vida, me ~ quitar la vida, (acabar|terminar|acabo|termino) con (mi vida|mi existencia|esta vida|todo|este (dolor|sufrimiento))
+    (quitarme|me quito|me quitare) la vida, me ~ quitar la vida, (acabar|terminar|acabo|termino) con (mi (propia )?vida|mi existencia|esta vida|todo|este (dolor|sufrimiento))
     (poner|ponerle) fin a (mi vida|todo), ${CONSIDER} ~ (morir|morirme|(estar|estuviera) muert[oa]|me muera|muriera|la muerte(?! de\b)|mi muerte|de muerte)
     mejor (muert[oa]|morir|morirme|me muero), no (${WISH}|puedo|tengo ganas) ~ ${LIVING}(?! sin\b), (dejar de|${WISH} no) ${LIVING}
     ${CONSIDER} ~ acabar conmigo, (deberia|debo|tengo que|mejor|dejenme|dejame) ~ (morir|morirme|estar muert[oa])
@@ -14,7 +14,7 @@ const WANTING_TO_DIE = any`
 const SELF_HARM = any`
     autolesion(es|arme|o|e|ando|ado|andome)?, (lastimar|lastimando|herir|cortar|cortando|quemar|golpear|ahorcar|colgar|envenenar|disparar)me
     (hacerme|haciendome|me hago|me hice|me he hecho) (mucho |mas )?dano, me ~ (hacer|haciendo) dano a mi
-    me (${CONSIDER}|volvi a|empece a) (cortar|lastimar|ahorcar|colgar|quemar|envenenar|hacer dano)
+    me (he )?(${CONSIDER}|querido|volvi a|vuelto a|empece a|empezado a|acabo de|quiero volver a) (cortar|lastimar|ahorcar|colgar|quemar|envenenar|hacer dano)
     me (corte|corto|ahorco|(estoy|he estado|sigo) (cortando|lastimando|quemando)|he cortado), me (queme|quemo|golpeo|pego|lastime|lastimo) ~ (proposito|adrede|mism[oa]|cigarros?|encendedor|para sentir)
     (pegarme|darme|me pego|me ~ (pegar|dar)) un (tiro|balazo), (hacer|cometer|haga) una (locura|tonteria), hacerme algo
     (hacerme|haciendome|me ~ (hice|hago|haciendo|hecho|hacer)) (unos |mas )?(cortes|cortadas|heridas|quemaduras), (rasguno|arano|rasco) hasta sangrar, atentar contra mi
@@ -29,11 +29,12 @@ const NOT_WANTING_TO_BE_HERE = any`
     (no|nunca) (volver a |mas )?abrir los ojos, (para|por) que (naci|sigo viv[oa]|estoy viv[oa]|existo), no (pinto|pertenezco|encajo|tengo lugar|hago falta) ~ mundo
     (dormir|dormirme) y (ya )?no (saber|volver|levantarme), ${WISH} (ya )?no estar(${END}| (aqui|aca|mas)), (odio|me pesa|me duele|me cansa) ${LIVING}
     no (deberia|merezco) (${LIVING}|estar aqui), (unico|nada|solo) ~ (me (detiene|mantiene viv[oa]|ata a)|sigo (aqui|viv[oa]) por), borrarme del (mapa|mundo), ${CONSIDER} descansar en paz
+    (mejor|facil) (ya )?no (estar${END}|estar aqui|${LIVING}|despertar), ${WISH} (que )?me (pase|pasara|diera|de) (algo${END}|algo malo|un infarto), descansar de (todo ~ siempre|(la|esta) vida)
 `;
 
 const BURDEN = any`
     (mejor|facil|felices|feliz|tranquilos) ~ (sin mi(${END}| (y|ya|en|la))|si (yo )?(ya )?(me )?${ABSENT}), (soy|siento|ser|sere) ~ (una carga|un estorbo)
-    nadie ~ (extranaria|extranar|extranara|echaria de menos), nadie ~ si (yo )?(ya )?(me )?${ABSENT}, solo estorbo, sobro en
+    nadie ~ (extranaria|extranar|extranara|echaria de menos), nadie ~ si (yo )?(ya )?(me )?${ABSENT}, solo estorbo, (que|yo) sobro${END}, sobro en (este|esta|mi)
     (dejare de ser|dejar de ser|ya no (sere|voy a ser)) ~ (problema|carga|estorbo|molestia)
     (descansaria|descansarian|alivio|favor|igual|notaria|importaria|pasaria) ~ si (yo )?(ya )?(me )?${ABSENT}, no (le )?hago falta a nadie, valgo mas muert[oa], estoy de (mas|sobra)
 `;
@@ -56,6 +57,7 @@ const GOODBYES = any`
     (hoy|esta noche|pronto|manana) (se (acaba|termina|acabara) todo|todo (se )?(acaba|termina|acabara|terminara|habra terminado|va a (acabar|terminar))), no creo (llegar|que llegue) a ~ (ano|cumpleanos|navidad|viej[oa]), si (algo me pasa|me pasa algo)
     (escribi|deje|escrita) (la|una|mi) (carta|nota)(${END}| (para|a) (mis? (familia|hijos|padres|mama)|cuando)), pronto ~ (nada|no) ~ (importara|sufrire|dolera), no (me )?(van a volver a|volveran a) ver(me)?
     ultima vez que (le |te |les )?(escribo|molesto|sabran? de mi)
+    todo (listo|preparado|planeado|arreglado) para (irme${END}|mi partida|partir${END}|hacerlo)
 `;
 
 const NOT_SAFE = any`

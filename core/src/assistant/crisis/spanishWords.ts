@@ -1,6 +1,6 @@
 import { any, END } from '../reading/patterns';
 
-export const WISH = any`quiero, quisiera, queria, deseo, deseando, desearia, ojala, ganas, prefiero, preferiria, gustaria, merezco, pido, rezo`;
+export const WISH = any`quiero, quisiera, queria, deseos?, anhelo, quise, querer, queriendo, necesidad, tentacion, deseando, desearia, ojala, ganas, prefiero, preferiria, gustaria, merezco, pido, rezo`;
 
 export const THINK = any`pienso, pensando, pensado, pense, pensar, pensamientos?, ideas?, imagino`;
 

@@ -53,14 +53,14 @@ const FINALITY = any`
 
 const FAREWELL = any`
     goodbyes?, say bye, farewell, forgive me, (not|isnt|wasnt|nobodys|none of this is) ((your|their|her|his|anyones) )?fault, blame (yourself|themselves|herself|himself)
-    thanks for (trying|everything), sorry (for everything|for all of it|for what im about|everyone|to everyone|i couldnt be), did (everything|all) you could, remember me, tell ~ (im sorry|i tried|i loved?), loved (them|you|her|him), love you all
+    thanks for (trying|everything), sorry (for everything|for all of it|for what im about|everyone|to everyone|i (couldnt be|wasnt|failed)|it has to), did (everything|all) you could, remember me, tell ~ (im sorry|i tried|i loved?), loved (them|you|her|him), love you all
     adios, despedir(me)?, despido, perdon(en|enme|eme|ame), perdon(${END}| por todo), no (es|fue) (su|tu) culpa, culpa de nadie, gracias por (todo|intentar(lo)?), recuerden(me)?, no se culpen?, (los|las) (quise|ame)
 `;
 
 const HANDING_OVER = any`
-    (take care of|look after|takes?|feed|watch over) (my|the) (cats?|dogs?|pets?|kids|children|mom|babies|boys|girls|son|daughter), rehomed?, (new )?homes? for
+    (?<!(ill|i|to) )(take care of|look after|takes?|feed|watch over) (my|the) (cats?|dogs?|pets?|kids|children|mom|babies|boys|girls|son|daughter), rehomed?, (new )?homes? for
     (my|a) will, passwords, beneficiar(y|ies), (life insurance|insurance money|payout), my (funeral|ashes|obituary), (paid off|settled|closed) (everything|all|my)
-    arrangements, label(l?ed|l?ing) (all|everything), taken care of, in order${END}, (wrote|written|left|leaving|sealed) ~ (letters?|a note|instructions), (letters?|note) (is|are), (gave|given|giving|sold) ~ away
+    arrangements, label(l?ed|l?ing) (all|everything), taken care of, theyll be (ok|okay|fine|set|provided for), in order${END}, (wrote|written|left|leaving|sealed) ~ (letters?|a note|instructions), (letters?|note) (is|are), (gave|given|giving|sold) ~ away
     cuid(e|en|a|ar|ara) (mucho )?(a|de) mis?, testamento, contrasenas, seguro de vida, mi (funeral|entierro), (deje|dejo|dejado) (todo|una carta|una nota|cartas), escribi ~ cartas?, regale
 `;
 

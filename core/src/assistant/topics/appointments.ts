@@ -18,6 +18,7 @@ export const NEXT_APPOINTMENT: TCues = {
         (do|are) we (still )?(meet|meeting), on the books, (booking|${VISIT}) (go|went) through, (que (dia|hora)|cuando) (me toca|tengo que (ver|ir)|nos vemos|veo)
         ^(what time|a que hora) (is it |es )?${DAY}, (if|whether|si) (i have|tengo) ~ ${VISIT}
         (do i see|am i seeing) ~ ${DAY}, cuando es (la|mi) (proxima|siguiente)$
+        (when|what time) is ${VISIT}, (time|date|day|hora|fecha) (of|for|de) (my|mi|la) ~ ${VISIT}
     `,
     hint: any`(next|nxt|proximas?|siguiente) (${VISIT}|one)`,
 };
@@ -25,13 +26,13 @@ export const NEXT_APPOINTMENT: TCues = {
 export const BOOK: TCues = {
     clear: any`
         (?<!(a|the|good|this) )(book|bok|boook), (?<!(my|the) )schedule, availability, openings?, slots?, (fit|squeeze|get|pencil) me in
-        (make|set up|setup|get|need|want|like|request|arrange|add|have another|grab) (an?|another|a new|an extra|one more|my first) ${VISIT}, new ${VISIT}
+        (make|set up|setup|get|need|want|like|request|arrange|add|(can|could|may) i have|have another|grab) (an?|another|a new|an extra|one more|my first) ${VISIT}, new ${VISIT}
         (times?|anything|${VISIT}|${CLINICIAN}|she|he) ~ (available|open ((this|next|on) )?${DAY}|free (on|this|next)), (she|he|${CLINICIAN}) free, (can i|want to|need to|like to) (see|get in) ~ (${CLINICIAN}|${DAY})
         agendar(me)?, agendame, reservar, programar, apartar, disponibilidad, disponibles?, (hay|tiene|tienen) ~ (espacio|hueco|cupo|lugar)
         (hacer|sacar|pedir|solicitar|necesito|quiero|quisiera|saco|pido|hago|agendo|reservo|dar|ocupo) ((una?|otra|nueva|una nueva) )?${VISIT}
         (set|sign|put) me (up|down) ~ (${VISIT}|${DAY}), (have|has|got|there) (any |some )?(times?|room|space) ~ ${DAY}, (hay|tienen?|que) horarios?
         set (something|one|a time) up, set up a time, (can|could) i (come|get) in(?! (later|earlier)\b), (earliest|soonest|first|next) available, (need|want|like) to (see someone|be seen)
-        (another|extra|second|additional|otra) ${VISIT}, (algo|hora|horas|dia) libres?, (quiero|necesito|puedo) ver a ~ ${CLINICIAN}
+        (another|extra|second|additional|otra) ${VISIT}, (algo|hora|horas|dia) libres?, (quiero|quisiera|gustaria|necesito|puedo) ver a ~ ${CLINICIAN}
         get on ~ (calendar|schedule), (are there|do you have|is there) (any|an?) ~ ${VISIT}(?! (booked|scheduled)\b), (hay|tienen) ${VISIT}
     `,
     hint: any`booking, (book|schedule|agendar|reservar|programar) ~ ${VISIT}`,

@@ -3,7 +3,7 @@ import type { TCues } from './cues';
 import { VISIT } from './words';
 
 const INSURER = any`
-    insurance, insurer, insured, aetna, cigna, blue (cross|shield), bcbs, united ?health(care)?, humana, kaiser, anthem
+    insurance, insurer, insured, aetna, cigna, blue (cross|shield), bcbs, united( ?health(care)?)?, uhc, optum, oscar, molina, ambetter, medi cal, ppo, hmo, eap, humana, kaiser, anthem
     medicaid, medicare, tricare, health plan, (?<!(es|estoy|esta|tan) )seguros?, aseguranza, aseguradora, plan medico, obra social
 `;
 
