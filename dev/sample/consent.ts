@@ -27,7 +27,7 @@ export const SAMPLE_CONSENT = {
         ),
         privacy: text(
             'Guardamos lo que nos cuenta al registrarse, sus citas, respuestas a cuestionarios, mensajes y pagos. Los usamos para atenderle, para facturarle a usted o a su seguro y para administrar la clínica. Nunca los vendemos ni los usamos para publicidad.',
-            'Su profesional ve sus respuestas iniciales, puntuaciones y mensajes. Nuestra coordinación ve lo necesario para asignarle un profesional y facturar a su seguro. Nadie en la clínica puede abrir su diario en Leeward.',
+            'Su profesional ve sus respuestas iniciales, puntajes y mensajes. Nuestra coordinación ve lo necesario para asignarle un profesional y facturar a su seguro. Nadie en la clínica puede abrir su diario en Leeward.',
             'Solo compartimos su información sin pedirle permiso cuando la ley lo exige o lo permite: para evitar un daño grave, para denunciar un abuso o por orden judicial.',
             'Puede pedir una copia de su expediente, una corrección o la eliminación de sus datos. La ley nos obliga a conservar el expediente clínico durante algunos años. Para preguntas o quejas, llame al (212) 555-0100.',
         ),

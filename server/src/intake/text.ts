@@ -11,6 +11,6 @@ export const refusals: TTranslations<keyof typeof intakeRefusals> = {
         intake_incomplete: 'Primero termine el paso {{step}} de su admisión.',
         consent_changed: 'La clínica acaba de actualizar estos textos. Léalos de nuevo, por favor.',
         insurance_card_required:
-            'Agregue fotos del frente y del reverso de su tarjeta del seguro, o elija pago propio.',
+            'Agregue fotos del frente y del reverso de su tarjeta del seguro, o elija pago particular.',
     },
 };

@@ -3,7 +3,7 @@ import type { TTranslation } from '@/i18n/types';
 
 export const auth: TTranslation<typeof english> = {
     welcome: 'Bienvenida',
-    headline: 'Un lugar más tranquilo\npara cuidarse',
+    headline: 'Un lugar sereno\npara cuidarse',
     promise: 'Hable con su terapeuta por video, lleve un diario privado y vea cuánto ha avanzado.',
     email: 'Correo electrónico',
     emailOrPhone: 'Correo electrónico o celular',

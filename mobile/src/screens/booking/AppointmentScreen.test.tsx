@@ -48,7 +48,7 @@ it.each([
     ['$25 copay paid · Visa 4242', 'Free to cancel until Jan 18, 2:00 PM', {}],
     [
         '$25 fee paid · Visa 4242',
-        'Free cancelling ended Jan 18, 2:00 PM',
+        'Free cancellation ended Jan 18, 2:00 PM',
         { billing: { paymentMode: 'self_pay' }, now: '2027-01-19T12:00:00Z' },
     ],
     [
