@@ -1,5 +1,5 @@
 import { type Server } from 'node:https';
-import { type Socket } from 'node:net';
+import { Socket } from 'node:net';
 
 import { type RequestHandler } from 'express';
 import { createProxyMiddleware } from 'http-proxy-middleware';
@@ -27,7 +27,7 @@ export function createMetroProxy(port: string): IMetroProxy {
             const [serve] = listener.listeners('upgrade') as (typeof proxy.upgrade)[];
             listener.removeAllListeners('upgrade').on('upgrade', (request, socket, head) => {
                 const isMetros = METRO_PATHS.test(new URL(request.url ?? '/', target).pathname);
-                (isMetros ? proxy.upgrade : serve)?.(request, socket as Socket, head);
+                if (socket instanceof Socket) (isMetros ? proxy.upgrade : serve)?.(request, socket, head);
             });
         },
     };

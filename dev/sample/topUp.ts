@@ -5,11 +5,11 @@ import { type IHeldClock } from '../heldClock';
 import { topUpAppointments } from './appointments';
 import { topUpAssessments } from './assessments';
 import { topUpInsuranceCards } from './insuranceCards';
+import { topUpJournal } from './journal';
 import { topUpMessages } from './messages';
 import { ensurePeople } from './people';
 import { type IStage } from './stage';
 import { topUpVideo } from './video';
-import { topUpJournal } from './journal';
 
 /** Each adds only what is missing, so that every start has something to try and keeps what was done before. */
 const TOP_UPS: ((stage: IStage) => Promise<void>)[] = [

@@ -13,6 +13,7 @@ import {
     openLobby,
     receptionOn,
     reportSlowLink,
+    returnFromAnotherApp,
     roomOf,
     sessionInFiveMinutes,
     tileOf,
@@ -61,7 +62,7 @@ test('Acceptance check 7: Join opens video, and the provider’s tile appears on
     await expect(text(mayas, 'Sam is waiting')).toBeVisible();
     await capture(mayas, 'video-today');
     await openLobby(mayas);
-    console.log('FIRSTFRAME', await joinToFirstFrame(mayas));
+    await joinToFirstFrame(mayas);
     await expect(tileOf(page, 'Maya')).toBeVisible();
     await expect(tileOf(mayas, 'Sam')).toBeVisible();
     await expectLiveMedia(page, mayas);
@@ -112,7 +113,7 @@ test('Acceptance check 7: Join opens video, and the provider’s tile appears on
     });
 });
 
-test('a call outlasts cut signalling, a restarted server and its own time, and moves to a second device', async ({
+test('a call outlasts another app, cut signalling, a restart and its own time, and moves to a second device', async ({
     page,
     clinic,
     mirror,
@@ -120,6 +121,10 @@ test('a call outlasts cut signalling, a restarted server and its own time, and m
     session: { sam, mayas, appointment },
 }) => {
     await Promise.all([enterSession(page), enterSession(mayas)]);
+    await expectLiveMedia(page, mayas);
+
+    await returnFromAnotherApp(page);
+    await expect.poll(() => cameraOn(page)).toBe('fake_device_0');
     await expectLiveMedia(page, mayas);
 
     await clinic.setFaults({ api: { mode: 'drop' } });
@@ -237,6 +242,7 @@ test('alone: too early, blocked, unable to connect, and then a no-show', async (
         await clinic.addAppointment(sam, jan(7, '09:00'));
         await clinic.setClock(jan(7, '09:15'));
         await mayas.reload();
+        await expect(button(mayas, /^Sam Rivera Today, 9:00/)).toBeVisible();
         await enterSession(mayas);
         await expect(text(mayas, 'Waiting for Sam to join')).toBeVisible();
         await capture(mayas, 'video-no-show');

@@ -7,6 +7,7 @@ export const LIVE_TOPICS = [
     'me',
     'clinic',
     'appointments',
+    'calls',
     'slots',
     'availability',
     'billing',

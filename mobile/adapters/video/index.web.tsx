@@ -33,9 +33,9 @@ export function VideoRoom({ ref, onEvent }: IVideoRoomProps): ReactElement {
             allow="camera; microphone; autoplay"
             tabIndex={-1}
             style={CLEAR_FRAME}
-            // A frame has no error event. One that failed holds an error page, which cannot be read.
+            // A frame has no error event. One that failed holds some other page.
             onLoad={({ currentTarget }) =>
-                currentTarget.contentDocument ?? onEvent({ type: 'failed', isUntrusted: false })
+                currentTarget.contentDocument?.querySelector('video') ?? onEvent({ type: 'failed', isUntrusted: false })
             }
         />
     );

@@ -4,6 +4,7 @@ import { Command, Option } from 'commander';
 
 import { assignCommand, dischargeCommand, reassignCommand } from './coordinator/assignment';
 import { clientsCommand } from './coordinator/clients';
+import { deletionsCommand } from './coordinator/deletions';
 import { auditLogCommand, ledgerCommand } from './coordinator/exports';
 import { flagsCommand } from './coordinator/flags';
 import { clinicCommand, initCommand } from './coordinator/init';
@@ -17,7 +18,6 @@ import { printableLines } from './terminal/output';
 import { backupCommand } from './upkeep/backup';
 import { restoreCommand } from './upkeep/restore';
 import { rotateKeyCommand } from './upkeep/rotateKey';
-import { deletionsCommand } from './coordinator/deletions';
 
 const COMMANDS = {
     'The clinic:': [initCommand, clinicCommand, providersCommand],

@@ -2,8 +2,8 @@
 
 import { type TRole } from '@leeward/core/accounts/schemas';
 import { can } from '@leeward/core/scheduling/states';
-import { RETURN_GRACE, type TClosure } from '@leeward/core/video/policy';
 import { SECOND } from '@leeward/core/time/units';
+import { RETURN_GRACE, type TClosure } from '@leeward/core/video/policy';
 
 import { type IContext } from '@/platform/context';
 import { type IAppointmentRecord } from '@/scheduling/appointments/records';

@@ -7,7 +7,9 @@ import { openClinic } from '@leeward/test/support/clinic';
 import { relaySettings } from '@leeward/test/support/relay';
 import { openRoomPage } from '@leeward/test/support/roomPage';
 import { bookedPractice, feb } from '@leeward/test/support/scheduling';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
+
+import { toUser } from '@/platform/live/channels';
 
 import { findSeats } from './seats';
 
@@ -74,6 +76,16 @@ describe('joining', () => {
         expect(roomUrl).toBe(`${clinic.standIn.url}/room/`);
         expect([status, data]).toEqual([200, expect.stringContaining('<video')]);
         expect(headers['content-security-policy']).toContain("frame-ancestors 'self'");
+    });
+
+    test('tells the other person that someone is waiting, once', async () => {
+        const { client, provider, params } = await session();
+        const news = [];
+        for (const { id } of [client, provider])
+            onTestFinished(clinic.context.bus.subscribe(toUser(id), ({ kind }) => kind && news.push([id, kind])));
+
+        for (const person of [client, client, provider]) await person.joinSession({ params });
+        await eventually(() => news).toEqual([[provider.id, 'waiting']]);
     });
 
     test('gives a token that opens its own room alone, and is neither stored nor logged', async () => {

@@ -4,7 +4,6 @@ import { type IContext } from '@/platform/context';
 import { toSignIn, toUser } from '@/platform/live/channels';
 import { inTransaction, type ITransaction } from '@/platform/transaction';
 import { findAppointment, type IAppointmentRecord } from '@/scheduling/appointments/records';
-import { announce } from '@/scheduling/lifecycle/history';
 
 import { type ILine, type ILineListener } from './line';
 import { iceAccessFor } from './relay/access';
@@ -66,8 +65,8 @@ export class Visit implements ILineListener {
         const review = (): void => line.inTurn(() => this.review(place));
         this.subscriptions = [
             context.bus.subscribe(toSignIn(seat.signInId), review),
-            context.bus.subscribe(toUser(seat.userId), ({ topic, id }) => {
-                if (topic === 'appointments' && id === seat.appointmentId) review();
+            context.bus.subscribe(toUser(seat.userId), ({ id }) => {
+                if (id === seat.appointmentId) review();
             }),
             // In turn, so that a page hears of a newcomer before it hears from them.
             onSignal(context, seat, (signal) => {
@@ -115,9 +114,10 @@ export class Visit implements ILineListener {
 
     /** Both people's lines and apps hear of it, whichever server they are on. */
     private change({ appointment }: IPlace, work: (tx: ITransaction) => Promise<void>): Promise<void> {
+        const { id, clientId, providerId } = appointment;
         return inTransaction(this.context, async (tx) => {
             await work(tx);
-            announce(tx, appointment);
+            for (const userId of [clientId, providerId]) tx.publish(toUser(userId), { topic: 'calls', id });
         });
     }
 }

@@ -50,7 +50,9 @@ const room: IVideoRoom = {
     },
     mute: (isMuted) => choose({ isMuted }),
     setCamera: (isCameraOn) => choose({ isCameraOn, isAudioOnly: false }),
-    flipCamera: () => void video.flips++,
+    flipCamera() {
+        video.flips += 1;
+    },
     setAudioOnly: (isAudioOnly) => choose({ isAudioOnly }),
     placePreview: () => undefined,
 };

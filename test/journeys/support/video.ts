@@ -117,6 +117,15 @@ export function reportSlowLink(page: Page): Promise<void> {
     });
 }
 
+/** As on a phone that took the camera, the microphone and the speaker while the app was out of view. */
+export function returnFromAnotherApp(page: Page): Promise<void> {
+    return roomOf(page).evaluate(() => {
+        for (const { track } of (window as IWatched).connection?.getSenders() ?? []) track?.stop();
+        for (const player of document.querySelectorAll<HTMLMediaElement>('audio, video')) player.pause();
+        document.dispatchEvent(new Event('visibilitychange'));
+    });
+}
+
 /** The name of the camera in the preview, or null while it is released. */
 export function cameraOn(page: Page): Promise<string | null> {
     return roomOf(page).evaluate(() => {

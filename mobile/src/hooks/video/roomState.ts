@@ -55,7 +55,7 @@ function afresh({ attempt, devices, pass, hasMet, closure }: IRoomState): IRoomS
 }
 
 export function advance(state: IRoomState, action: TRoomAction): IRoomState {
-    if (state.closure && action.type !== 'retry') return state;
+    if (state.closure && action.type !== 'retry') return action.type === 'lost' ? { ...state, page: 'none' } : state;
 
     switch (action.type) {
         case 'retry':
@@ -68,7 +68,12 @@ export function advance(state: IRoomState, action: TRoomAction): IRoomState {
         case 'ready':
             return { ...state, page: 'ready' };
         case 'failed':
-            return { ...state, page: 'none', obstacle: action.isUntrusted ? 'untrusted' : 'unreachable' };
+            return {
+                ...state,
+                page: 'none',
+                isCapturing: false,
+                obstacle: action.isUntrusted ? 'untrusted' : 'unreachable',
+            };
         case 'devices': {
             const { obstacle } = action.devices;
             return { ...state, devices: action.devices, obstacle, isCapturing: obstacle === null };

@@ -32,7 +32,7 @@ export function useDoor(appointment: TAppointment): IDoor {
     const { now, can } = useAppointmentClock(appointment);
     const enabled = mayHaveCall(appointment, now);
     const { data } = useQuery({
-        queryKey: ['appointments', 'call', appointment.id],
+        queryKey: ['calls', appointment.id],
         queryFn: ({ signal }) => fetchCall(appointment.id, { signal }),
         meta: { isPersisted: false },
         staleTime: 0,
@@ -50,9 +50,13 @@ export function useDoor(appointment: TAppointment): IDoor {
 }
 
 export function useJoinSession(onSuccess: (pass: IPass) => void): IApiMutation<TAppointment, IPass> {
-    return useApiMutation({ mutationFn: joinSession, invalidates: ['appointments'], onSuccess });
+    return useApiMutation({ mutationFn: joinSession, invalidates: ['calls'], onSuccess });
 }
 
 export function useEndSession(): IApiMutation<string, TAppointment> {
-    return useApiMutation({ mutationFn: endSession, invalidates: ['appointments'], onSuccess: useKeepAppointment() });
+    return useApiMutation({
+        mutationFn: endSession,
+        invalidates: ['appointments', 'calls'],
+        onSuccess: useKeepAppointment(),
+    });
 }

@@ -1,6 +1,6 @@
 import Headphones from 'lucide-react-native/icons/headphones';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import WifiLow from 'lucide-react-native/icons/wifi-low';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +11,7 @@ import { Button, Note } from '@/components/ui';
 import { useClinic } from '@/hooks/useClinic';
 import type { IRoom } from '@/hooks/video/useRoom';
 
-const ICONS = { reconnecting: RefreshCw, participantAway: WifiOff, weak: WifiLow, audioOnly: Headphones };
+const ICONS = { reconnecting: RefreshCw, participantAway: WifiOff, weak: TriangleAlert, audioOnly: Headphones };
 
 function troubleIn({ phase, devices, isWeak, other }: IRoom): keyof typeof ICONS | null {
     if (phase === 'reconnecting' || phase === 'participantAway') return phase;

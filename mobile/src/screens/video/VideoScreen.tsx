@@ -1,5 +1,4 @@
 import type { TAppointment } from '@leeward/core/scheduling/schemas';
-import { VideoRoom } from '@ports/video';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,6 +8,7 @@ import { reserveMicrophone } from '@/dictation/microphone';
 import { useAppointment } from '@/hooks/appointments/useAppointments';
 import { useRoom } from '@/hooks/video/useRoom';
 import type { TScreenProps } from '@/navigation/types';
+import { VideoRoom } from '@ports/video';
 
 import { Call } from './Call';
 import { Farewell } from './Farewell';
