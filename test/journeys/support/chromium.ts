@@ -14,14 +14,14 @@ function findChromium(): string {
     throw new Error('No browser found. Install Chromium (apt install chromium), or set CHROMIUM_PATH to a Chrome.');
 }
 
-/** A Chromium that trusts the given certificate's key besides its usual authorities, and has two fake cameras. */
+/** A Chromium that trusts the given certificate's key besides its usual authorities, and has three fake cameras. */
 export function chromiumTrusting(certificate: X509Certificate): LaunchOptions {
     const key = certificate.publicKey.export({ type: 'spki', format: 'der' });
     return {
         executablePath: findChromium(),
         args: [
             `--ignore-certificate-errors-spki-list=${createHash('sha256').update(key).digest('base64')}`,
-            '--use-fake-device-for-media-stream=device-count=2,fps=10',
+            '--use-fake-device-for-media-stream=device-count=3,fps=10',
             // It then offers a peer none of this machine's addresses, only what a STUN server on loopback tells it.
             '--webrtc-ip-handling-policy=default_public_interface_only',
         ],

@@ -1,3 +1,4 @@
+import type { IPass } from '@leeward/core/video/bridge';
 import { STALLED_AFTER } from '@leeward/core/video/policy';
 import { useEffect, useEffectEvent, useReducer, useState } from 'react';
 
@@ -12,6 +13,7 @@ export interface IRoom extends IRoomState {
     port: IVideoRoom | null;
     dispatch: (action: TRoomAction) => void;
     retry: () => void;
+    enter: (pass: IPass) => void;
 }
 
 /** Takes a room from the permissions to the call. The second item is the `ref` of the `VideoRoom` to draw. */
@@ -24,7 +26,15 @@ export function useRoom(): [IRoom, (port: IVideoRoom | null) => void] {
     const open = (room: IVideoRoom): void => room.open(choicesOf(state));
     // A room that is carrying a call only tries its devices again.
     const retry = (): void => (port && pass && !closure ? open(port) : dispatch({ type: 'retry' }));
-    const onReady = useEffectEvent(open);
+    const enter = (given: IPass): void => {
+        // The room first, so that it is already dialling while the call is drawn.
+        port?.join(given);
+        dispatch({ type: 'admitted', pass: given });
+    };
+    const onReady = useEffectEvent((room: IVideoRoom) => {
+        open(room);
+        if (pass) room.join(pass);
+    });
     const onPermitted = useEffectEvent(retry);
 
     useEffect(() => {
@@ -52,9 +62,5 @@ export function useRoom(): [IRoom, (port: IVideoRoom | null) => void] {
         if (port) onReady(port);
     }, [port]);
 
-    useEffect(() => {
-        if (pass) port?.join(pass);
-    }, [port, pass]);
-
-    return [{ ...state, port, dispatch, retry }, setDrawn];
+    return [{ ...state, port, dispatch, retry, enter }, setDrawn];
 }

@@ -27,8 +27,8 @@ export function Lobby({ appointment, room }: ISceneProps): ReactElement {
     const { name } = useOtherPerson(appointment);
     const { door, opening, presence } = useJoinWords(appointment);
     const isOffline = useIsOffline();
-    const { devices, isCapturing, obstacle, level, dispatch } = room;
-    const joining = useJoinSession((pass) => dispatch({ type: 'admitted', pass }));
+    const { devices, isCapturing, obstacle, level, enter } = room;
+    const joining = useJoinSession(enter);
 
     return (
         <>
