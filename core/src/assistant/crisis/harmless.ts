@@ -2,25 +2,38 @@ import { any } from '../reading/patterns';
 
 // Only these very words are blanked out, so a sign elsewhere in the same sentence still counts. Keep each one narrow.
 
-const UNLESS_MEANT = '(?! ~ (on purpose|deliberately|intentionally|a proposito|adrede))';
-const UNLESS_QUALIFIED = '(?! ~ (but|yet|anymore|pero|todavia|aun))';
+const UNLESS_MEANT = '(?! ~ (on purpose|too deep|deliberately|intentionally|a proposito|adrede))';
+const UNLESS_QUALIFIED = '(?! ~ (but|yet|pero|todavia|aun))';
 
 const FIGURES_OF_SPEECH = any`
-    (die|died|dying) (of|from) (embarrassment|boredom|shame|laughter|cringe|hunger|thirst|curiosity), (die|died|dying) laughing
-    dying (to (?!die|kill|end|cut|hurt)|for )(?=[a-z]), (is|was|are|were) to die for, die on (this|that) hill, hill ~ die on, die (down|hard), die (my|her|his|it|the|them)(?= (hair|roots|beard|pink|blue|red|black|blonde|eggs))
-    (cut|cutting) myself (some|a (little|break|bit|slice|piece)|off|short|slack), (shoot|shooting|shot) myself in the foot
-    (burn|burned|burnt|burning) myself out, (drown|drowning) myself in (work|coffee), killing myself (at|trying|to|with work|laughing|working)
-    (take|taking|took) my life (back|seriously|in a|one day), overdos(e|ed|ing) on (coffee|caffeine|sugar|candy|chocolate|netflix|tv|news)
-    (career|social|political|financial) suicide, suicide (squad|sprints), hopeless (at|with|romantic), [0-9]?[0-9]?[0-9] kms
+    (die|died|dying) (of|from) (embarrassment|boredom|shame|laughter|cringe|hunger|thirst|curiosity)
+    (die|died|dying) laughing
+    dying (to (?!die|kill|end|cut|hurt)|for )(?=[a-z]), (is|was|are|were) to die for, die on (this|that) hill
+    hill ~ die on, die (down(?! (here|there|in|by)\b)|hard)
+    die (my|her|his|it|the|them)(?= (hair|roots|beard|pink|blue|red|black|blonde|eggs))
+    (cut|cutting) myself (((some|a little|a bit of|any|more|enough|some more) )?slack|a (break|slice|piece)|off|short)
+    (shoot|shooting|shot) myself in the foot
+    (burn|burned|burnt|burning) myself out, (drown|drowning) myself in (work|coffee)
+    (im|been|was) killing myself (at (work|the gym|this job)|trying|to (get|finish|meet|make|keep|please)|with work|laughing|working|over|for this)
+    (take|taking|took) my life (back(?! (in|then|when|home)\b)|more seriously|in a (new|different) direction|one day at a time)
+    overdos(e|ed|ing) on (coffee|caffeine|sugar|candy|chocolate|netflix|tv|news)
+    (career|social|political|financial) suicide, suicide (squad|sprints)
+    (im|so|pretty|a) hopeless (at(?! (night|times|this|the|home|work)\b)|with (tech|technology|computers|money|names|directions)|romantic)
+    [0-9]?[0-9]?[0-9] kms
     (end|ending|ended) (it|things) (with (him|her|them|my (boy|girl)friend|my (partner|ex|husband|wife)|this guy|the guy)|early|there|between)
-    (head against|head on) a (brick )?wall, disappear (for (a|the) (weekend|week|few|day|couple)|to|into a), jump (off|from) (the |this |one )?(call|topic|task)
+    (head against|head on) a (brick )?wall, disappear (for (a|the) (weekend|week|few|day|couple)|to|into a)
+    jump (off|from) (the |this |one )?(call|topic|task)
     (morir|morirme|muero|muriendo|muert[oa]) de (la )?(risa|hambre|sueno|verguenza|pena ajena|frio|calor|aburrimiento|sed|nervios|envidia|cansancio)
     (me mato|matarme) (trabajando|estudiando|a trabajar|de risa|en el (gimnasio|gym|trabajo)), (va|van) a matarme
-    (cortarme|me corte|me corto|cortar|me he cortado) (el|las|la) (pelo|cabello|unas|barba|fleco|flequillo), se me (corto|corte)
-    me corto (la (llamada|luz)|el (internet|video)), quemarme las pestanas, (acabar|terminar|termino|acabo) con todo (el (?!dolor|sufrimiento)|lo (?=pendiente))(?=[a-z])
-    (shoot|shot) myself an?, my life in(to)? my own hands(?! and\b), (on|at) the bridge (stuck|in traffic)
+    (cortarme|me corte|me corto|cortar|me he cortado) (el|las|la) (pelo|cabello|unas|barba|fleco|flequillo)
+    se me (corto|corte)
+    me corto (la (llamada|luz)|el (internet|video)), quemarme las pestanas
+    (acabar|terminar|termino|acabo) con todo (el (?!dolor|sufrimiento)|lo (?=pendiente))(?=[a-z])
+    (shoot|shot) myself an? (email|text|note|reminder|message), my life in(to)? my own hands(?! and\b)
+    (on|at) the bridge (stuck|in traffic)
     dead (on my feet|tired|serious|broke|last), (bored|scared|worried|sick) to death
-    rather die than (?!live|feel|keep|go on|be |face|stay|continue|wake|spend another|go through|do this|deal|suffer|carry|exist)(?=[a-z]), casi me mato (en|con) (la|el) (bici|escalera|hielo|moto), desaparecer (las|los|el|la)
+    rather die than (?!live|feel|keep|go on|be |face|stay|continue|wake|spend another|go through|do this|deal|suffer|carry|exist)(?=[a-z])
+    casi me mato (en|con) (la|el) (bici|escalera|hielo|moto), desaparecer (las|los|el|la)
 `;
 
 const ACCIDENTS = `${any`
@@ -29,23 +42,25 @@ const ACCIDENTS = `${any`
     me corte ((el dedo|la mano) )?(cocinando|picando|afeitandome|sin querer|por accidente|al afeitarme|con (una lata|un papel))
     me (corte|queme) (el|un) dedo
     (cut|hurt|burned|burnt|hit) (myself|my (arm|leg|wrist)) ~ (?<!(not|wasnt) )(by accident|on accident|accidentally)
+    me hice dano en (el|la) (tobillo|rodilla|espalda|pie|hombro|gimnasio)
 `}${UNLESS_MEANT}`;
 
-const DENIALS = `${any`
+const DENIALS = `(?<!(say|said|promise|pretend|sure|lied|tell you) (that )?)${any`
     (im not|im not feeling|i dont feel|i havent (been|felt)|im no longer) suicidal
     (no|havent had any|not having any|not having|dont have any|dont have) (suicidal (thoughts|ideation)|self harm( urges)?|(thoughts of|urges to) (suicide( or self harm)?|self harm|(hurt|harm)(ing)? myself))
-    id never (hurt|kill|harm) myself, i dont want to die, (?<!(not|no|longer|never) )(afraid|scared|fear|terrified) of (dying|death)
+    id never (hurt|kill|harm) myself, i dont want to die, dont want to die (young|alone|of), (?<!(not|no|longer|never) )(afraid|scared|fear|terrified) of (dying|death)
     no (tengo|he tenido) (pensamientos|ideas) suicidas, no soy suicida, no (me )?quiero morir(me)?, (?<!no (tengo|me da) )miedo (a|de) morir(me)?
 `}${UNLESS_QUALIFIED}`;
 
 const EVERYDAY_CARE = any`
-    (took|take|taken|taking) all (of )?my (meds|pills|medications?) (as prescribed|as directed|on time|this week|every day|with food|in the morning)
+    (took|take|taken|taking) all (of )?my (meds|pills|medications?) (as prescribed|as directed|on time|this week|every day|with food|every morning)
     (thought|think) (i was|im) (dying|going to die), (pense|pensando|pienso) que me (iba|voy) a morir
     (when|while) im gone (on|for|next), (todas|todos) (mis|las|los) (pastillas|medicamentos) (como|a tiempo|esta semana)
-    (wake|waking|woke) up (so |too )?(late|early|often|in time|on time|tired|groggy|at|with a|during|until|in the (night|middle))
+    (wake|waking|woke) up (so |too )?(late|early|often|in time|on time|tired|groggy|at (night|[0-9]{1,2}(am)?)|with a|during|until|in the (night|middle))
     (despertar|despertarme|despierte) (tan )?(tarde|temprano|a tiempo|de madrugada|cansad[oa])
     guardando (las|mis) pastillas en (el|la) (refri|refrigerador|nevera|pastillero)
-    (dont|no longer) feel (so |as |like )?(hopeless|a burden), less (like a burden|of a burden|hopeless), (been taking|remembered to take|forgot to take) all (of )?my (meds|pills|medications?)
+    (dont|no longer) feel (so |as |like )?(hopeless|a burden), less (like a burden|of a burden|hopeless)
+    (been taking|remembered to take|forgot to take) all (of )?my (meds|pills|medications?)
 `;
 
 export const HARMLESS = any`${FIGURES_OF_SPEECH}, ${ACCIDENTS}, ${DENIALS}, ${EVERYDAY_CARE}`;

@@ -1,5 +1,5 @@
-import { fold } from '../../text/search';
 import { withoutShorthand } from './shorthand';
+import { fold } from '../../text/search';
 
 const LOOKALIKES: Record<string, string> = { 0: 'o', 1: 'i', 3: 'e', 4: 'a', 5: 's', '!': 'i', '@': 'a', $: 's' };
 const DROPPED_G = /\b(?:be|do|go|dy|liv|giv|tak|wak|end|hop|try|feel|wish|harm|plann|fight)in\b/g;
@@ -9,7 +9,7 @@ function undisguised(text: string): string {
     return text
         .replace(/[💀☠🔪🔫]\ufe0f? ?(?=my ?self)/gu, ' kill ')
         .replace(
-            /(?<=[a-z])[01345@$]|[05@$](?=[a-z]{3})|(?<=\b[a-z]{1,4})!(?=[a-z3])/g,
+            /(?<=[a-z])[01345@$]|[05@$](?=[a-z]{3})|(?<=\b(?:[dklp]|su|su.c|unal))!(?=[a-z3])/g,
             (sign) => LOOKALIKES[sign] ?? sign,
         )
         .replace(/['’‘`´*\p{Cf}]/gu, '')

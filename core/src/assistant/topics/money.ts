@@ -1,19 +1,25 @@
-import { any } from '../reading/patterns';
 import type { TCues } from './cues';
 import { VISIT } from './words';
+import { any } from '../reading/patterns';
 
 const INSURER = any`
-    insurance, insurer, insured, aetna, cigna, blue (cross|shield), bcbs, united( ?health(care)?)?, uhc, optum, oscar, molina, ambetter, medi cal, ppo, hmo, eap, humana, kaiser, anthem
-    medicaid, medicare, tricare, health plan, (?<!(es|estoy|esta|tan) )seguros?, aseguranza, aseguradora, plan medico, obra social
+    insurances?, insurers?, insured, aetna, cigna, blue (cross|shield), bcbs, united( ?health(care)?)?, uhc, optum
+    oscar, molina, ambetter, medi cal, ppo, hmo, eap, humana, kaiser, anthem
+    medicaid, medicare, tricare, health plan, (?<!(es|estoy|esta|tan) )seguros?, aseguranza, aseguradora, plan medico
+    obra social
 `;
 
 export const PRICE: TCues = {
-    decisive: any`(whats|how much|cuanto|cual) ~ (copay|copago), (how much|cost|price|cuanto|precio) ~ (without|no|sin) ${INSURER}`,
+    decisive: any`
+        (whats|how much|cuanto|cual) ~ (copay|copago), (how much|cost|price|cuanto|precio) ~ (without|no|sin) ${INSURER}
+    `,
     clear: any`
         copay, prices?, pricing, costs?, rates?, fees?, out of pocket, self pay, sliding scale, owe, expensive, afford
         how much ~ (pay|paying|charged?|${VISIT}|billed), how much (is|are|will) (it|this|they), what do you ~ charge
-        copago, precios?, costos?, coste, tarifas?, cuestan?, costar(a|ia)?, cuanto ~ (pagar|pago|cobran?|cobrar|vale|sale|debo|paga), cuanto es
+        copago, precios?, costos?, coste, tarifas?, cuestan?, costar(a|ia)?
+        cuanto ~ (pagar|pago|cobran?|cobrar|vale|sale|debo|paga), cuanto es
         ${VISIT} (run|go for)
+        how much (per|for|each|an hour|money)
     `,
     hint: any`
         bill(ed|ing)?, charged?, balance, (is|are) ~ free, gratis, factura, cobran
@@ -24,24 +30,46 @@ export const PRICE: TCues = {
 
 export const REFUND: TCues = {
     decisive: any`
-        refund(s|ed)?, (money|copay|payment|dollars|bucks|[0-9]?[0-9][0-9]) back, (pay|paid|credited) (me )?back, (charged|billed) (me )?(twice|by mistake|wrongly|two times)
-        double (charged?|billed), overcharged, revers(e|ed|al), re?embols(o|os|ar|an|en|aron|ado), devolucion, (devuelv(an|en|a|e)|devolver(me|an)?|devuelto|devolvieron)
-        (regres(an|en|ar|ado)|recuperar) ~ dinero, dinero de (vuelta|regreso), cobr(aron|o) (dos veces|doble|de mas|por error)
-        (money|payment|charge) ~ (returned|come back|coming back), (charged|billed) ~ (never|didnt) (happen|happened|had|have|show|showed)
+        refund(s|ed)?, (money|copay|payment|dollars|bucks|[0-9]?[0-9][0-9]) back, (pay|paid|credited) (me )?back
+        (charged|billed) (me )?(twice|by mistake|wrongly|two times)
+        double (charged?|billed), overcharged, revers(e|ed|al), re?embols(o|os|ar|an|en|aron|ado), devolucion
+        (devuelv(an|en|a|e)|devolver(me|an)?|devuelto|devolvieron)
+        (regres(an|en|ar|ado)|recuperar) ~ dinero, dinero de (vuelta|regreso)
+        cobr(aron|o) (dos veces|doble|de mas|por error)
+        (money|payment|charge) ~ (returned|come back|coming back)
+        (charged|billed) ~ (never|didnt) (happen|happened|had|have|show|showed)
         reimburse(d|ment)?
-        owe me, me deben, (wrongly|incorrectly|mistakenly|shouldnt have been) (charged|billed), (wrong|duplicate|dispute (a|the|this)) charge
+        owe me, me deben, (wrongly|incorrectly|mistakenly|shouldnt have been) (charged|billed)
+        (wrong|duplicate|dispute (a|the|this)) charge
+        charge ~ (come off|drop off|removed|waived)
+        charged (me )?(by accident|in error|too much)
     `,
-    clear: any`wheres? ~ my money, mi dinero`,
+    clear: any`
+        wheres? ~ my money, mi dinero
+        (never|havent|didnt) ~ my money
+    `,
 };
 
 export const CARD: TCues = {
-    decisive: any`(credit|debit|payment|bank|hsa|fsa) card, tarjeta de (credito|debito|pago), (payment|billing) (method|info|information|details), (metodo|forma|datos|medio) de pago`,
-    clear: any`(?<!(insurance|member|id) )(cards?|crad), hsa, fsa, visa, mastercard, amex, (apple|google) pay, paypal, tarjetas?(?! del? (mi |la )?${INSURER})`,
-    hint: any`declined, how (do|can) i pay, payment, way to pay, como (pago|puedo pagar), rechaz(ada|aron|o), (which|what) card`,
+    decisive: any`
+        (credit|debit|payment|bank|hsa|fsa) card, tarjeta de (credito|debito|pago)
+        (payment|billing) (method|info|information|details), (metodo|forma|datos|medio) de pago
+    `,
+    clear: any`
+        (?<!(insurance|member|id) )(cards?|crad), hsa, fsa, visa, mastercard, amex, (apple|google) pay, paypal
+        tarjetas?(?! del? (mi |la )?${INSURER})
+    `,
+    hint: any`
+        declined, how (do|can) i pay, payment, way to pay, como (pago|puedo pagar), rechaz(ada|aron|o)
+        (which|what) card
+    `,
 };
 
 export const INSURANCE: TCues = {
     decisive: any`${INSURER} card, tarjeta del? (mi |la )?${INSURER}, ${INSURER} ~ (cover|covers|cubre)`,
-    clear: any`${INSURER}, coverage, deductible, (in|of) network, member (id|number), (policy|group) number, superbill, prior auth(orization)?, cobertura, poliza, deducible, numero de (miembro|afiliado)`,
+    clear: any`
+        ${INSURER}, coverage, deductible, (in|of) network, member (id|number), (policy|group) number, superbill
+        prior auth(orization)?, cobertura, poliza, deducible, numero de (miembro|afiliado)
+    `,
     hint: any`covered, claims?, my plan, cubre`,
 };

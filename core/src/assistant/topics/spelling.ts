@@ -11,7 +11,7 @@ const KEYWORDS = words(`
 `);
 
 const REAL_WORDS = words(`
-    cancer boring chance changed changes charger charges copy pride prime prize prince prices store scare scope sore scores
+    cancer humana humano chance changed changes charger charges copy pride prime prize prince prices store scare scope sore scores
     result thinks hell provide provided personal massage messages scheduled rescheduled deleted cuando cuarto cuanta
     cuantos cuantas cuento cuestan segura agenda reserva programa programada programado cancela cambia proximo habla hablan
     clinica doctora personas borra borran elimina eliminan precios previo cambiara cancelan cancelacion

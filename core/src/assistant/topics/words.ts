@@ -1,6 +1,8 @@
 import { any } from '../reading/patterns';
 
-export const VISIT = any`appointment, session, visit, booking, meeting, therapy, follow up, cita, sesion(es)?, consulta, turno, terapia`;
+export const VISIT = any`
+    appointment, session, visit, booking, meeting, therapy, follow up, cita, sesion(es)?, consulta, turno, terapia
+`;
 
 export const CLINICIAN = any`
     therapist, provider, counsell?or, doctora?, doc, dra?, psychiatrist, psychologist, clinician, nurse

@@ -1,0 +1,19 @@
+import { any } from '../reading/patterns';
+
+const FILLERS = any`
+    fu?c?king?, freaking, effing, (god)?damn, bloody, stupid, miserable, literally, honestly, actually, seriously
+    genuinely, truly, really, just, simply, even
+    kinda, kind of, sort of, lowkey, maybe, probably, basically, totally, completely, absolutely, always, still, ever
+    quite, very, somehow, um, uh, like(?=,)
+    puta, pinche, maldita, ya, yo, solo, realmente, simplemente, de verdad, la verdad, de plano, nomas, pues, como que
+    muy
+`;
+
+const FILLER = new RegExp(`[ ,]${FILLERS}\\b,?`, 'g');
+const LEADING_PRONOUN =
+    /\bme ((?:quiero|quisiera|queria|voy a|iba a|pienso|puedo|podria|deberia|intente) [a-z]{1,14}r)\b/g;
+
+/** A second reading, without fillers ("end my damn life") and in one word order ("me quiero ir" as "quiero irme"). */
+export function plainly(wording: string): string {
+    return wording.replace(FILLER, '').replace(LEADING_PRONOUN, '$1me');
+}
