@@ -1,7 +1,7 @@
 /** What a backup file holds: gzipped lines of JSON, the manifest first. */
 
 import { createReadStream } from 'node:fs';
-import { Readable } from 'node:stream';
+import { Readable, type Transform } from 'node:stream';
 import { constants, createGunzip, createGzip } from 'node:zlib';
 
 import { type ICipher } from '@/platform/keys/cipher';
@@ -25,6 +25,10 @@ export type TArchiveEntry = IManifest | IBatch;
 
 const ZLIB_OPTIONS = { chunkSize: BLOCK_BYTES, level: constants.Z_BEST_SPEED };
 
+function through(transform: Transform, source: AsyncIterable<Buffer | string>): AsyncIterable<Buffer> {
+    return Readable.from(source, { objectMode: false }).compose<Transform>(transform);
+}
+
 /** Unlike readline, it reads nothing ahead, and a line here can hold an image. */
 async function* linesOf(source: AsyncIterable<Buffer>): AsyncGenerator<string> {
     let parts: Buffer[] = [];
@@ -43,7 +47,7 @@ async function* asLines(entries: AsyncIterable<TArchiveEntry>): AsyncGenerator<s
 }
 
 export function writeArchive(entries: AsyncIterable<TArchiveEntry>, master: ICipher): AsyncIterable<Buffer> {
-    return seal(Readable.from(asLines(entries), { objectMode: false }).compose(createGzip(ZLIB_OPTIONS)), master);
+    return seal(through(createGzip(ZLIB_OPTIONS), asLines(entries)), master);
 }
 
 /** `onProgress` is told how many of the file's bytes have been read. */
@@ -53,7 +57,7 @@ export async function* readArchive(
     onProgress?: (bytes: number) => void,
 ): AsyncGenerator<TArchiveEntry> {
     const file = createReadStream(path, { highWaterMark: BLOCK_BYTES });
-    const content = Readable.from(unseal(file, master), { objectMode: false }).compose(createGunzip(ZLIB_OPTIONS));
+    const content = through(createGunzip(ZLIB_OPTIONS), unseal(file, master));
     for await (const line of linesOf(content)) {
         yield JSON.parse(line) as TArchiveEntry;
         onProgress?.(file.bytesRead);
