@@ -1,5 +1,5 @@
 import type { IPage } from '@leeward/core/api/lists';
-import type { TMessage } from '@leeward/core/messaging/schemas';
+import type { TMessage, TThread } from '@leeward/core/messaging/schemas';
 import {
     type InfiniteData,
     type QueryClient,
@@ -14,7 +14,8 @@ import { fetchMessages } from '@/services/messages/messageService';
 
 type TPages = InfiniteData<IPage<TMessage>, string | null>;
 
-const keyOf = (threadId: string): string[] => ['messages', 'thread', threadId];
+const ANY_THREAD = ['messages', 'thread'];
+const keyOf = (threadId: string): string[] => [...ANY_THREAD, threadId];
 const flatten = ({ pages }: TPages): TMessage[] => pages.flatMap(({ items }) => items);
 
 /** Every page that is kept is fetched again with each new message, so a long look back is not kept. */
@@ -37,6 +38,14 @@ export function useMessages(threadId: string): UseInfiniteQueryResult<TMessage[]
         initialPageParam: null as string | null,
         getNextPageParam: ({ nextCursor }) => nextCursor,
         select: flatten,
+    });
+}
+
+/** A former client's messages must not stay on their provider's phone. */
+export function keepOnly(client: QueryClient, threads: TThread[]): void {
+    client.removeQueries({
+        queryKey: ANY_THREAD,
+        predicate: ({ queryKey }) => !threads.some(({ id }) => queryKey.includes(id)),
     });
 }
 

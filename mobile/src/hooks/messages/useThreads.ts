@@ -3,8 +3,17 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { fetchThreads } from '@/services/messages/messageService';
 
+import { keepOnly } from './useMessages';
+
 export function useThreads(): UseQueryResult<TThread[]> {
-    return useQuery({ queryKey: ['messages', 'threads'], queryFn: ({ signal }) => fetchThreads({ signal }) });
+    return useQuery({
+        queryKey: ['messages', 'threads'],
+        async queryFn({ client, signal }) {
+            const threads = await fetchThreads({ signal });
+            keepOnly(client, threads);
+            return threads;
+        },
+    });
 }
 
 export function useUnreadCount(): number {

@@ -1,8 +1,8 @@
 export const assistant = {
     name: 'Care assistant',
     section: 'Automated help',
-    private: "Your care team can't read this conversation.",
-    hello: "Hi {{name}}. I'm automated, and I can help with billing, scheduling and insurance.",
+    private: 'Your care team can’t read this conversation.',
+    hello: 'Hi {{name}}. I’m automated, and I can help with billing, scheduling and insurance.',
     addPhoto: 'Add a photo',
     sendPhoto: 'Send a photo',
     photoAdvice: 'For an insurance card, lay it flat in good light, with all four corners showing.',

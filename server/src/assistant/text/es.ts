@@ -42,7 +42,7 @@ export const es: Record<TSentence, string> = {
     cancelPolicy: 'Para un reembolso hay que avisar con {{hours}} horas. Si cancela su profesional, siempre lo recibe.',
     howToJoin: 'Puede entrar desde {{minutes}} minutos antes de su sesión, en Inicio o en la cita.',
     videoTrouble:
-        'Si no hay imagen o sonido, permita la cámara y el micrófono para Leeward en sus ajustes, y cierre otras aplicaciones que los usen. Si la llamada se entrecorta, acérquese al wifi o apague su cámara. Puede salir y volver a entrar.',
+        'Si no hay imagen o sonido, permita la cámara y el micrófono para Leeward en Configuración, y cierre otras aplicaciones que los usen. Si la llamada se entrecorta, acérquese al wifi o apague su cámara. Puede salir y volver a entrar.',
 
     price_insurance:
         'Su copago es de {{therapy, currency(USD)}} por una sesión de terapia de {{therapyMinutes}} minutos, y de {{checkIn, currency(USD)}} por un seguimiento de {{checkInMinutes}} minutos.',

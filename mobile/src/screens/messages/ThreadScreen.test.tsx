@@ -1,0 +1,69 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { useLockStore } from '@/stores/lockStore';
+
+import { ThreadScreen } from './ThreadScreen';
+import { aClient, aProvider, fakeApi, refusal, renderSignedIn } from '../../../../test/app/renderSignedIn';
+
+const id = '00000000-0000-4000-8000-0000000000c1';
+const fromMaya = {
+    id: '00000000-0000-4000-8000-0000000000d1',
+    threadId: id,
+    sequence: 1,
+    senderId: aProvider().id,
+    author: 'provider',
+    providerName: 'Maya Okafor',
+    text: 'How was the week?',
+    actions: [],
+    sentAt: '2027-01-07T14:00:00Z',
+    readAt: null,
+};
+
+async function openThread({ user = aClient(), ...handlers } = {}) {
+    const thread = { id, clientId: user.id, kind: 'provider', client: user, isOpen: user.provider !== null };
+    const api = fakeApi({
+        listThreads: () => ({ items: [thread], nextCursor: null }),
+        listMessages: () => ({ items: [fromMaya], nextCursor: null }),
+        getNextHours: () => ({ hours: null }),
+        getClinic: () => ({ name: 'Harbor Light', phone: '+12125550100' }),
+        markThreadRead: () => undefined,
+        ...handlers,
+    });
+    await renderSignedIn(ThreadScreen, { user, params: { id } });
+    await screen.findByText('How was the week?');
+    return api;
+}
+
+test('nothing is marked as read under the app lock', async () => {
+    useLockStore.setState({ isLocked: true });
+    const api = await openThread();
+    await screen.findByText(/Maya is away/);
+    expect(api.calls('markThreadRead')).toEqual([]);
+
+    act(() => useLockStore.setState({ isLocked: false }));
+    await waitFor(() => expect(api.calls('markThreadRead')).toMatchObject([{ body: { sequence: 1 } }]));
+});
+
+test('a refused message stays with its reason and the crisis line, and is retried as the same message', async () => {
+    const api = await openThread({ sendMessage: () => refusal('too_many_requests', 'Please wait a minute.') });
+
+    fireEvent.changeText(screen.getByLabelText('Write a message'), ' Hard. ');
+    fireEvent.press(screen.getByRole('button', { name: 'Send' }));
+    await screen.findByText('Not sent. Please wait a minute.');
+    expect(screen.getByText(/call or text 988/)).toBeOnTheScreen();
+    fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+
+    await waitFor(() => expect(api.calls('sendMessage')).toHaveLength(2));
+    const [first, second] = api.calls('sendMessage');
+    expect(first.body).toMatchObject({ text: 'Hard.', id: expect.any(String) });
+    expect(second.body).toEqual(first.body);
+    await screen.findByText('Not sent. Please wait a minute.');
+});
+
+test('after discharge it names who wrote, and offers the clinic in place of the composer', async () => {
+    await openThread({ user: aClient({ provider: null, bookingBlock: 'discharged' }) });
+
+    expect(screen.getByText(/^Maya Okafor · 9:00/)).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: /555-0100/ })).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Write a message')).toBeNull();
+});
