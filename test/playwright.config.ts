@@ -3,6 +3,7 @@ import { defineConfig } from '@playwright/test';
 export default defineConfig({
     testDir: 'journeys',
     testMatch: '*.journey.ts',
+    globalSetup: './journeys/support/setUp.ts',
     outputDir: '../.cache/journeys',
     fullyParallel: true,
     forbidOnly: Boolean(process.env.CI),

@@ -8,9 +8,8 @@ import { test as base, type Page } from '@playwright/test';
 
 import { chromiumTrusting } from './chromium';
 import { signInFromWelcome } from './signIn';
-import { buildPackage } from '../../../scripts/package';
 import { type IWorld, startWorld } from '../../stand-in/world';
-import { COMMAND_DIR, type IServerProcess, startServerProcess } from '../../support/command';
+import { type IServerProcess, startServerProcess } from '../../support/command';
 
 interface IFixtures {
     world: IWorld;
@@ -21,7 +20,6 @@ interface IFixtures {
 
 export const test = base.extend<IFixtures>({
     async world({ browserName: _ }, use) {
-        if (!process.env.LEEWARD_COMMAND) await buildPackage(COMMAND_DIR);
         const world = await startWorld();
         await use(world);
         await world.close();
