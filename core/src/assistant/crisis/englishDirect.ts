@@ -87,7 +87,8 @@ const PLANS_AND_MEANS = any`
     i (have|made) a plan(${END}| and (i|im|the means|a date|everything))
     (?<!we )(picked|chosen|chose|set) (a|the) (date|day|method)(${END}| and (a|the|i))
     know (exactly )?how ~ (id|ill|going to) do it
-    tonights the night, tonight is the night, going to do it tonight, go through with it (tonight|this time)
+    tonights the night, tonight is the night, going to do it tonight, tonight (im going to|ill) do it
+    go through with it (tonight|this time)
     (my last|another|survived (an|my)) attempt(?! (at|to)\b), i attempted(${END}| (again|last|before))
     (step|stepping|fall|let go|lean) ~ (off|over) (the|a|my|this) (${HEIGHT}|platform|edge|railing)
     (research(ed|ing)?|googl(ed|ing)|look(ed|ing) (up|into|at)|reading about) (methods|ways)(${END}| (to (do it|go)|online|again|and|all|last))
