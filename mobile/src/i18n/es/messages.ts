@@ -29,8 +29,8 @@ export const messages: TTranslation<typeof english> = {
         assistant: 'Ayuda automática. No es un profesional ni una línea de crisis.',
     },
     opening: {
-        client: 'Un espacio para lo que surja entre sesiones. Estos mensajes forman parte de su historial clínico.',
-        provider: 'Estos mensajes forman parte del historial clínico del cliente.',
+        client: 'Un espacio para lo que surja entre sesiones. Estos mensajes forman parte de su expediente clínico.',
+        provider: 'Estos mensajes forman parte del expediente clínico del cliente.',
     },
     away: {
         untilTime: '{{name}} vuelve hoy: {{time}} {{zone}}.',

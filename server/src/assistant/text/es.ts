@@ -81,5 +81,5 @@ export const es: Record<TSentence, string> = {
     whatIsShared:
         'Si escribe aquí sobre hacerse daño, reciben una alerta, sin sus palabras. Puede descargar sus datos en Perfil y ajustes.',
     deletion:
-        'Puede pedir que se elimine su cuenta. Se borran su diario, esta conversación, sus fotos y sus tarjetas. La clínica debe conservar su historial clínico por un tiempo, sellado. Verá los detalles antes de decidir.',
+        'Puede pedir que se elimine su cuenta. Se borran su diario, esta conversación, sus fotos y sus tarjetas. La clínica debe conservar su expediente clínico por un tiempo, sellado. Verá los detalles antes de decidir.',
 };

@@ -3,7 +3,7 @@ import { MINUTE } from '@leeward/core/time/units';
 import Check from 'lucide-react-native/icons/check';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -62,7 +62,14 @@ interface IMessageRowProps {
     children?: ReactNode;
 }
 
-export function MessageRow({ message, previous, next, now, hasReadMarks, children }: IMessageRowProps): ReactElement {
+export const MessageRow = memo(function MessageRow({
+    message,
+    previous,
+    next,
+    now,
+    hasReadMarks,
+    children,
+}: IMessageRowProps): ReactElement {
     const { t } = useTranslation();
     const format = useFormat();
     const { role } = useUser();
@@ -93,4 +100,4 @@ export function MessageRow({ message, previous, next, now, hasReadMarks, childre
             </View>
         </View>
     );
-}
+});
