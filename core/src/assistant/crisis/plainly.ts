@@ -1,11 +1,12 @@
 import { any } from '../reading/patterns';
 
 const FILLERS = any`
-    fu?c?king?, freaking, effing, (god)?damn, bloody, stupid, miserable, literally, honestly, actually, seriously
+    f[uck]{0,3} ?ing, f[uck]{1,3}i?ng?, (freak|frick|frigg|eff)ing?, (god)?da?mn
+    bloody, stupid, miserable, literally, honestly, actually, seriously
     genuinely, truly, really, just, simply, even
     kinda, kind of, sort of, lowkey, maybe, probably, basically, totally, completely, absolutely, always, still, ever
     quite, very, somehow, um, uh, like(?=,)
-    puta, pinche, maldita, ya, yo, solo, realmente, simplemente, de verdad, la verdad, de plano, nomas, pues, como que
+    pu?ta, pinche, maldita, ya, yo, solo, realmente, simplemente, de verdad, la verdad, de plano, nomas, pues, como que
     muy
 `;
 
