@@ -101,8 +101,7 @@ test('Acceptance check 7: Join opens video, and the provider’s tile appears on
         await button(panel, 'Close').last().click();
     });
 
-    await test.step('End completes the appointment, and leads the client to the rating', async () => {
-        await clinic.setClock(jan(7, '09:10'));
+    await test.step('End completes the appointment, and leads the client to the rating and to next week', async () => {
         await button(mayas, 'End').click();
         await capture(mayas, 'video-end');
         await button(mayas, 'End session').click();
@@ -112,7 +111,9 @@ test('Acceptance check 7: Join opens video, and the provider’s tile appears on
         await expect(text(mayas, 'Completed')).toBeVisible();
 
         await expect(page.getByRole('heading', { name: 'Rate your session' })).toBeVisible();
-        await expect(text(page, 'Same time next week')).toBeVisible();
+        await page.getByRole('radio', { name: /^4 stars/ }).click();
+        await button(page, 'Send rating').click();
+        await expect(text(page, 'Book your next session')).toBeVisible();
     });
 });
 

@@ -108,6 +108,7 @@ test('a bad certificate is an error with Retry', async () => {
     await screen.findByText('Only you can see this');
     await emit({ type: 'failed', isUntrusted: true });
     expect(screen.getByText('This connection isn’t private')).toBeOnTheScreen();
+    await screen.findByRole('button', { name: 'Call (212) 555-0100' });
     expect(button('Join now')).toBeDisabled();
 
     press('Retry');
