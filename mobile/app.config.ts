@@ -35,6 +35,8 @@ const config: ExpoConfig = {
     web: { output: 'single', favicon: './assets/favicon.png' },
     experiments: { baseUrl: '/app' },
     plugins: [
+        // First, because Expo applies the first plugin's changes last.
+        './plugins/withoutUnusedPermissions',
         './plugins/withAccount',
         './plugins/withCalendarSheet',
         './plugins/withDictation',

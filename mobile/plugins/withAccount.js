@@ -1,4 +1,4 @@
-const { AndroidConfig, withPlugins } = require('expo/config-plugins');
+const { withPlugins } = require('expo/config-plugins');
 
 const { withSpanishUsageTexts } = require('./withSpanishUsageTexts');
 
@@ -19,6 +19,4 @@ module.exports = (config) =>
         ],
         ['expo-local-authentication', { faceIDPermission: 'Leeward uses Face ID so that only you can open it.' }],
         [withSpanishUsageTexts, SPANISH_USAGE_TEXTS],
-        // expo-screen-capture declares it to detect screenshots, which Leeward does not do.
-        [AndroidConfig.Permissions.withBlockedPermissions, ['android.permission.READ_MEDIA_IMAGES']],
     ]);

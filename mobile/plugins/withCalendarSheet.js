@@ -1,9 +1,11 @@
-const { AndroidConfig, withPlugins } = require('expo/config-plugins');
+const { withPlugins } = require('expo/config-plugins');
 
-// Never shown, since the app never asks. The App Store wants a purpose from any app that links the calendar framework.
+const { withSpanishUsageTexts } = require('./withSpanishUsageTexts');
+
 const PURPOSE = 'Leeward only adds the sessions that you choose to your calendar.';
+const SPANISH_PURPOSE = 'Leeward solo agrega a su calendario las sesiones que usted elija.';
 
-/** The phone's new-event sheet needs no permission, so the ones that expo-calendar would add are left out. */
+/** The new-event sheet needs no permission, but the App Store wants a purpose from any app that links its framework. */
 module.exports = (config) =>
     withPlugins(config, [
         [
@@ -16,7 +18,10 @@ module.exports = (config) =>
             },
         ],
         [
-            AndroidConfig.Permissions.withBlockedPermissions,
-            ['android.permission.READ_CALENDAR', 'android.permission.WRITE_CALENDAR'],
+            withSpanishUsageTexts,
+            {
+                NSCalendarsUsageDescription: SPANISH_PURPOSE,
+                NSCalendarsWriteOnlyAccessUsageDescription: SPANISH_PURPOSE,
+            },
         ],
     ]);
