@@ -6,7 +6,7 @@ import { findPostgres } from './test/support/postgres.ts';
 const API_TESTS = ['server/**/*.test.ts', 'test/api/**/*.test.ts'];
 
 const projects: TestProjectInlineConfiguration['test'][] = [
-    { name: 'unit', include: ['core/**/*.test.ts', 'test/{native,transport}/**/*.test.ts'] },
+    { name: 'unit', include: ['core/**/*.test.ts', 'test/{native,text,transport}/**/*.test.ts'] },
     {
         name: 'pglite',
         include: [

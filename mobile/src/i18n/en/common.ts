@@ -3,7 +3,6 @@ export const common = {
     back: 'Back',
     cancel: 'Cancel',
     close: 'Close',
-    confirm: 'Confirm',
     continue: 'Continue',
     delete: 'Delete',
     done: 'Done',

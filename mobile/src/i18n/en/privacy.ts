@@ -37,7 +37,7 @@ export const privacy = {
             'Intake, appointments, scores, messages with your provider, and payments. It is sealed from the app, and erased after {{count}} year.',
         clientDetail_other:
             'Intake, appointments, scores, messages with your provider, and payments. It is sealed from the app, and erased after {{count}} years.',
-        provider: "Your part in clients' records",
+        provider: 'Your part in clients’ records',
         providerDetail: 'Your name stays on past appointments and messages.',
     },
 };

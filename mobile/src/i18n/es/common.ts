@@ -6,7 +6,6 @@ export const common: TTranslation<typeof english> = {
     back: 'Atrás',
     cancel: 'Cancelar',
     close: 'Cerrar',
-    confirm: 'Confirmar',
     continue: 'Continuar',
     delete: 'Eliminar',
     done: 'Listo',
