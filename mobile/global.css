@@ -98,6 +98,13 @@
 }
 
 @layer base {
+    /* A focused field is scrolled clear of the header and the footer, with its error. */
+    main [tabindex='0'] {
+        @variant web {
+            scroll-padding-block: 48px;
+        }
+    }
+
     :focus-visible {
         @variant web {
             outline: 2px solid var(--accent);

@@ -54,7 +54,8 @@ const A_SUNDAY = dateToDay('2023-01-01');
 const NEARBY_DAYS = ['common.yesterday', 'common.today', 'common.tomorrow'] as const;
 const SEASON = / (Standard|Daylight|Summer|estándar|de verano)/;
 
-const capitalized = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
+/** For a date that opens a heading: Spanish writes its days and months in lower case. */
+export const capitalized = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
 
 /** A calendar date stands for an instant after any clock change of that night. */
 const duringDay = (when: TWhen): TWhen => (isCalendarDate(when) ? `${when}T14:00:00Z` : when);
@@ -95,7 +96,7 @@ export function createFormat(language: TLanguage, timeZone: string, t: TFunction
         },
         relativeDay(when, now, length = 'short') {
             const name = NEARBY_DAYS[dateToDay(dateOf(when)) - dateToDay(dateOf(now)) + 1];
-            return name ? t(name) : styled(`${length}Day`)(when);
+            return name ? t(name) : capitalized(styled(`${length}Day`)(when));
         },
         weekday,
         weekdayName: (index, length) => weekday(dayToDate(A_SUNDAY + index), length),

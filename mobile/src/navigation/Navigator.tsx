@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useNavigationTheme } from '@/components/shell';
 
 import { Tabs } from './Tabs';
+import { focusScreen } from './focusScreen';
 import { linkingOf, stateAt } from './links';
 import { type IScreenSet, stackOf, tabsOf } from './screenSet';
 
@@ -34,6 +35,7 @@ export function Navigator({ screens, initialPath, children }: INavigatorProps): 
             initialState={initialState}
             documentTitle={{ formatter: titleOf }}
             onReady={hideSplash}
+            onStateChange={focusScreen}
         >
             <Stack.Navigator screenOptions={{ headerShown: false }}>
                 {tabsOf(screens).length > 0 && (

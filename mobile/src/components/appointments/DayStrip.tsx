@@ -3,7 +3,8 @@ import { memo, type ReactElement, type ReactNode, useEffect, useRef, useState } 
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import { cn, selectedState, Text, Touchable } from '@/components/ui';
+import { capitalized } from '@/i18n/format';
+import { cn, reachedByArrowsOnly, selectedState, Text, Touchable } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 
 /** A day's width and the gap after it. */
@@ -15,21 +16,23 @@ interface IDayProps {
     date: string;
     count: number;
     isSelected: boolean;
+    isTabStop: boolean;
     onSelect: (date: string) => void;
 }
 
-const Day = memo(function Day({ date, count, isSelected, onSelect }: IDayProps): ReactElement {
+const Day = memo(function Day({ date, count, isSelected, isTabStop, onSelect }: IDayProps): ReactElement {
     const { t } = useTranslation();
     const format = useFormat();
     const isFree = count > 0;
     const ink = isSelected ? 'accent-foreground' : undefined;
-    const weekday = format.weekday(date, 'short');
+    const weekday = capitalized(format.weekday(date, 'short'));
     const day = format.dayOfMonth(date);
 
     return (
         <Touchable
             aria-label={`${weekday} ${day} ${format.monthTitle(date)}, ${t('appointments.picker.times', { count })}`}
             {...selectedState(isSelected)}
+            {...(!isTabStop && reachedByArrowsOnly)}
             disabled={!isFree}
             onPress={() => onSelect(date)}
             className={cn(
@@ -68,10 +71,13 @@ interface IDayStripProps {
 }
 
 export function DayStrip({ days, selected, onSelect, accessory }: IDayStripProps): ReactElement {
+    const { t } = useTranslation();
     const format = useFormat();
     const strip = useRef<ScrollView>(null);
     const view = useRef({ left: 0, width: DAYS_IN_VIEW * PITCH });
     const position = days.findIndex(({ date }) => date === selected) * PITCH;
+    const freeDates = days.filter(({ count }) => count > 0).map(({ date }) => date);
+    const tabStop = freeDates.includes(selected) ? selected : freeDates[0];
 
     // The heading names the selected day's month, until that day is scrolled out of view.
     const [scrolledTo, setScrolledTo] = useState<{ from: string; month: string }>();
@@ -96,7 +102,7 @@ export function DayStrip({ days, selected, onSelect, accessory }: IDayStripProps
                 </Text>
                 {accessory}
             </View>
-            <View className="-mx-4">
+            <View role="toolbar" aria-label={t('appointments.picker.pickDay')} className="-mx-4">
                 <ScrollView
                     ref={strip}
                     horizontal
@@ -109,7 +115,13 @@ export function DayStrip({ days, selected, onSelect, accessory }: IDayStripProps
                     contentContainerClassName="gap-2 px-4 py-0.5"
                 >
                     {days.map((day) => (
-                        <Day key={day.date} {...day} isSelected={day.date === selected} onSelect={onSelect} />
+                        <Day
+                            key={day.date}
+                            {...day}
+                            isSelected={day.date === selected}
+                            isTabStop={day.date === tabStop}
+                            onSelect={onSelect}
+                        />
                     ))}
                 </ScrollView>
             </View>

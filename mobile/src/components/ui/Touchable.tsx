@@ -2,7 +2,7 @@ import type { ReactElement, Ref } from 'react';
 import { Pressable, type PressableProps, type View } from 'react-native';
 
 import { cn } from './cn';
-import { spaceKeyProps } from './spaceKey';
+import { keyProps } from './keys';
 
 interface ITouchableProps extends PressableProps {
     ref?: Ref<View>;
@@ -14,7 +14,7 @@ export function Touchable({ role = 'button', className, ...props }: ITouchablePr
         <Pressable
             role={role}
             className={cn('min-h-11 min-w-11', !props.disabled && 'active:opacity-60', className)}
-            {...(role !== 'button' && spaceKeyProps)}
+            {...keyProps}
             {...props}
         />
     );

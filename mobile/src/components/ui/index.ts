@@ -20,6 +20,7 @@ export { Icon, type TIcon } from './Icon';
 export { IconButton } from './IconButton';
 export { IconTile } from './IconTile';
 export { KitProvider } from './KitProvider';
+export { reachedByArrowsOnly } from './keys';
 export { ListRow } from './ListRow';
 export { Note } from './Note';
 export { type IOption, OptionSheet } from './OptionSheet';
