@@ -1,6 +1,6 @@
 import { capture, expect, test } from './support';
 import { button, tab, text } from './support/locators';
-import { jan, openPractice } from './support/practice';
+import { holdSession, jan, openPractice } from './support/practice';
 import { scriptSpeech } from './support/speech';
 
 const comment = (page) => page.getByRole('textbox', { name: 'Comment for Maya' });
@@ -19,8 +19,8 @@ test('Acceptance check 8: a completed session is rated 4 stars once, and Rate di
     await expect(button(page, 'Rate')).toBeHidden();
 
     await clinic.setClock(jan(7, '11:05'));
-    await expect(button(page, 'Rate')).toBeVisible();
-    await capture(page, 'home-rate');
+    await expect(text(page, 'Nothing booked yet')).toBeVisible();
+    await expect(button(page, 'Rate'), 'Home does not ask, because Maya never joined').toBeHidden();
     await tab(page, 'Calendar').click();
     await button(page, /^10:00 AM.*Completed/).click();
     await button(page, 'Rate').click();
@@ -52,10 +52,12 @@ test('A dictated comment survives a failed send, and reaches the provider', asyn
     openPhone,
 }) => {
     const { maya, sam } = await openPractice(clinic);
-    await clinic.addAppointment(sam, jan(7, '07:00'));
+    await holdSession(clinic, maya, sam);
     const speech = await scriptSpeech(page);
     const [provider] = await Promise.all([openPhone(maya), signIn(sam)]);
 
+    await expect(button(page, 'Rate')).toBeVisible();
+    await capture(page, 'home-rate');
     await button(page, 'Rate').click();
     await page.getByRole('radio', { name: '5 stars' }).check();
     await button(page, 'Dictate').click();

@@ -1,6 +1,6 @@
 import { expect, storedText, test } from './support';
 import { button, text } from './support/locators';
-import { jan, openPractice } from './support/practice';
+import { holdSession, openPractice } from './support/practice';
 import { holdsMarker, MARKER } from '../support/marker';
 
 /** Returns what reads all that a page has left behind: in storage, in its console and in the addresses it asked for. */
@@ -24,7 +24,7 @@ test('What a client types leaves no readable trace on their phone, or on their p
     openPhone,
 }) => {
     const { maya, sam } = await openPractice(clinic);
-    await clinic.addAppointment(sam, jan(7, '07:00'));
+    await holdSession(clinic, maya, sam);
     const [provider] = await Promise.all([openPhone(maya), signIn(sam)]);
     const [clientLeaks, providerLeaks] = [trace(page), trace(provider)];
 

@@ -22,3 +22,10 @@ export function addClientNamed(clinic: Clinic, provider: IPerson, displayName: s
 export function bookAndPay(clinic: Clinic, client: IPerson, startAt: string): Promise<TAppointment> {
     return clinic.callAs(client, 'bookAppointment', { body: { type: 'therapy50', startAt } });
 }
+
+/** The provider joins a session at 9:00 on the 7th, and the clock moves on until it is completed. */
+export async function holdSession(clinic: Clinic, provider: IPerson, client: IPerson): Promise<void> {
+    const { id } = await clinic.addAppointment(client, jan(7, '09:00'));
+    await clinic.callAs(provider, 'joinSession', { params: { id } });
+    await clinic.setClock(jan(7, '10:10'));
+}

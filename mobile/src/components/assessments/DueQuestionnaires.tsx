@@ -17,11 +17,9 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 interface IQuestionnaireRowProps {
     instrument: TInstrument;
     results: readonly TAssessmentResult[];
-    /** Also when it is neither due nor begun, so that it can be taken early. */
-    isAlwaysShown?: boolean;
 }
 
-export function QuestionnaireRow({ instrument, results, isAlwaysShown }: IQuestionnaireRowProps): ReactElement | null {
+export function QuestionnaireRow({ instrument, results }: IQuestionnaireRowProps): ReactElement {
     const { t } = useTranslation();
     const format = useFormat();
     const navigation = useAppNavigation();
@@ -29,7 +27,6 @@ export function QuestionnaireRow({ instrument, results, isAlwaysShown }: IQuesti
     const now = useNow();
     const sitting = useSavedSitting(instrument);
     const nextDueAt = sitting || isDue(results, instrument, now) ? undefined : latestOf(results, instrument)?.dueAt;
-    if (nextDueAt && !isAlwaysShown) return null;
 
     const name = t(`assessments.names.${instrument}`);
     const label = t(sitting ? 'common.continue' : 'assessments.start');
@@ -39,31 +36,38 @@ export function QuestionnaireRow({ instrument, results, isAlwaysShown }: IQuesti
         <Button
             label={label}
             accessibilityLabel={`${label}: ${name}`}
-            variant={nextDueAt ? 'ghost' : 'soft'}
+            variant={nextDueAt ? 'outline' : 'soft'}
             size="sm"
             onPress={() => navigation.navigate('Questionnaire', { instrument })}
         />
     );
 
     return (
-        <RowGroup>
-            <ListRow
-                title={name}
-                subtitle={progress ? t('assessments.begun', progress) : status}
-                leading={<IconTile icon={nextDueAt ? CalendarCheck : ClipboardList} />}
-                trailing={!isCramped && button}
-                className="py-3.5"
-            >
-                {isCramped && button}
-            </ListRow>
-        </RowGroup>
+        <ListRow
+            title={name}
+            subtitle={progress ? t('assessments.begun', progress) : status}
+            leading={<IconTile icon={nextDueAt ? CalendarCheck : ClipboardList} />}
+            trailing={!isCramped && button}
+            className="py-3"
+        >
+            {isCramped && button}
+        </ListRow>
     );
 }
 
 /** Those that are due or half done. A client who was discharged is not asked. */
-export function DueQuestionnaires(): ReactNode {
+export function useDueQuestionnaireRows(): ReactElement[] {
     const { data: results } = useResults();
     const { bookingBlock } = useUser();
-    if (!results || bookingBlock === 'discharged') return null;
-    return INSTRUMENTS.map((each) => <QuestionnaireRow key={each} instrument={each} results={results} />);
+    const now = useNow();
+    const sittings = { PHQ9: useSavedSitting('PHQ9'), GAD7: useSavedSitting('GAD7') };
+    if (!results || bookingBlock === 'discharged') return [];
+
+    const due = INSTRUMENTS.filter((each) => sittings[each] ?? isDue(results, each, now));
+    return due.map((each) => <QuestionnaireRow key={each} instrument={each} results={results} />);
+}
+
+export function DueQuestionnaires(): ReactNode {
+    const rows = useDueQuestionnaireRows();
+    return rows.length > 0 && <RowGroup>{rows}</RowGroup>;
 }

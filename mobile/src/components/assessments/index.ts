@@ -1,5 +1,5 @@
 export { AnswerList } from './AnswerList';
-export { DueQuestionnaires, QuestionnaireRow } from './DueQuestionnaires';
+export { DueQuestionnaires, QuestionnaireRow, useDueQuestionnaireRows } from './DueQuestionnaires';
 export { Questionnaire } from './Questionnaire';
 export { ResultList } from './ResultList';
 export { ScoreSummary } from './ScoreSummary';

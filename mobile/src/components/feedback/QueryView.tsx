@@ -18,6 +18,8 @@ interface IQueryViewProps<TData> {
     isEmpty?: (data: TData) => boolean;
     empty?: ReactNode;
     errorMessage?: string;
+    /** For one part of a fuller screen, where a failure gets a card and not the whole page. */
+    isCompact?: boolean;
     children: (data: TData) => ReactNode;
 }
 
@@ -28,13 +30,14 @@ export function QueryView<TData>({
     isEmpty,
     empty,
     errorMessage,
+    isCompact,
     children,
 }: IQueryViewProps<TData>): ReactNode {
     const isOffline = use(OfflineContext) || query.isPaused;
     const retry = (): void => void query.refetch();
 
     if (query.data !== undefined) return isEmpty?.(query.data) ? empty : children(query.data);
-    if (isOffline) return <ErrorState isOffline onRetry={retry} />;
-    if (query.isError) return <ErrorState message={errorMessage} onRetry={retry} />;
+    if (isOffline) return <ErrorState isOffline isCompact={isCompact} onRetry={retry} />;
+    if (query.isError) return <ErrorState message={errorMessage} isCompact={isCompact} onRetry={retry} />;
     return skeleton;
 }

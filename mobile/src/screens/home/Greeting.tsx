@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { capitalized } from '@/i18n/format';
 import { partOfDay, useSessionWords } from '@/components/appointments';
 import { ScreenTitle } from '@/components/shell';
 import { useFormat } from '@/hooks/useFormat';
@@ -11,5 +12,7 @@ export function Greeting({ now }: { now: number }): ReactElement {
     const format = useFormat();
     const name = useSessionWords().firstName(useUser());
     const greeting = t(`home.greeting.${partOfDay(format.hourOf(now))}`);
-    return <ScreenTitle overline={format.longDay(now)} title={[greeting, name].filter(Boolean).join(', ')} />;
+    return (
+        <ScreenTitle overline={capitalized(format.longDay(now))} title={[greeting, name].filter(Boolean).join(', ')} />
+    );
 }

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 
 import { AppScreen, TimeZoneOffer } from '@/components/app';
 import { AppointmentList } from '@/components/appointments';
-import { DueQuestionnaires } from '@/components/assessments';
 import { JournalTile } from '@/components/journal/JournalTile';
 import { MessagesTile } from '@/components/messages/MessagesTile';
 import { DeliveryNote } from '@/components/safety/DeliveryNote';
@@ -17,7 +16,7 @@ import { ProviderIntroduction } from '@/screens/intake/ProviderIntroduction';
 
 import { Greeting } from './Greeting';
 import { NextAppointment } from './NextAppointment';
-import { SessionPrompts } from './SessionPrompts';
+import { ToDo } from './ToDo';
 import { UpNext } from './UpNext';
 
 export function HomeScreen(): ReactElement {
@@ -33,8 +32,7 @@ export function HomeScreen(): ReactElement {
             <TimeZoneOffer />
             <OtherCalls appointments={appointments.data ?? []} besides={next} />
             <UpNext query={appointments} hero={next && <NextAppointment appointment={next} />} />
-            <SessionPrompts appointments={appointments.data ?? []} now={now} />
-            <DueQuestionnaires />
+            <ToDo appointments={appointments.data ?? []} now={now} />
             <View className="flex-row gap-3">
                 <MessagesTile />
                 <JournalTile />

@@ -61,7 +61,7 @@ export function UpNext({ query, hero }: IUpNextProps): ReactElement {
     if (query.data && !hero && provider && !bookingBlock) return <NothingBooked providerName={firstName(provider)} />;
     return (
         <>
-            <QueryView query={query} skeleton={<Skeleton className="h-60 rounded-card" />}>
+            <QueryView query={query} isCompact skeleton={<Skeleton className="h-60 rounded-card" />}>
                 {() => hero}
             </QueryView>
             {bookingBlock ? <BookingBlocked block={bookingBlock} /> : <BookButton variant="soft" />}

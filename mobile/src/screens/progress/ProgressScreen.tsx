@@ -9,7 +9,7 @@ import { QuestionnaireRow, ResultList, Trends } from '@/components/assessments';
 import { EmptyState, QueryView } from '@/components/feedback';
 import { DeliveryNote } from '@/components/safety/DeliveryNote';
 import { ScreenTitle } from '@/components/shell';
-import { Hint, SectionLabel } from '@/components/ui';
+import { Hint, RowGroup, SectionLabel } from '@/components/ui';
 import { useResults } from '@/hooks/assessments/useResults';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
@@ -41,14 +41,11 @@ export function ProgressScreen(): ReactElement {
             <QueryView query={query}>
                 {(results) => (
                     <>
-                        {INSTRUMENTS.map((instrument) => (
-                            <QuestionnaireRow
-                                key={instrument}
-                                instrument={instrument}
-                                results={results}
-                                isAlwaysShown
-                            />
-                        ))}
+                        <RowGroup>
+                            {INSTRUMENTS.map((instrument) => (
+                                <QuestionnaireRow key={instrument} instrument={instrument} results={results} />
+                            ))}
+                        </RowGroup>
                         <Completed results={results} />
                     </>
                 )}
