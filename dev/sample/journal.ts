@@ -31,8 +31,8 @@ const ENTRIES: [hoursAgo: number, mood: TMood, title: string, body: string, ...t
     [
         20,
         4,
-        'A walk before work',
-        'I took the long way by the water. It was cold, but my head felt quieter than it has all week.',
+        'A walk by the water',
+        'I took the long way home. It was cold, but my head felt quieter than it has all week.',
         'outdoors',
         'breathing',
     ],

@@ -84,7 +84,7 @@ export function AppointmentCalendar({ query, onMonthChange, header }: IAppointme
                 />
             </Card>
             <SectionLabel>{format.longDay(selected)}</SectionLabel>
-            <QueryView query={query} skeleton={<SkeletonList rows={2} />}>
+            <QueryView query={query} isCompact skeleton={<SkeletonList rows={2} />}>
                 {() => (listed ? <AppointmentList appointments={listed} /> : emptyDay)}
             </QueryView>
         </>

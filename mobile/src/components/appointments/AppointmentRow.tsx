@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { capitalized } from '@/i18n/format';
 import { ListRow, RowGroup, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { useUser } from '@/hooks/useUser';
@@ -50,7 +51,7 @@ export function AppointmentRow({ appointment, hasDate }: IAppointmentRowProps): 
         return (
             <ListRow
                 leading={<DateTile when={startAt} isSoft />}
-                title={`${format.weekday(startAt)}, ${format.time(startAt)}`}
+                title={`${capitalized(format.weekday(startAt))}, ${format.time(startAt)}`}
                 subtitle={`${subject} · ${detail}`}
                 onPress={open}
                 className="py-3"

@@ -7,7 +7,7 @@ import { Avatar, Card, Divider, ListRow, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
 import { useUser } from '@/hooks/useUser';
-import type { IFormat } from '@/i18n/format';
+import { capitalized, type IFormat } from '@/i18n/format';
 
 import { ProviderRow } from './ProviderRow';
 import { StatusChip } from './StatusChip';
@@ -19,7 +19,8 @@ function dayTitle(format: IFormat, startAt: string, now: number): string {
     if (yearOf(startAt) < yearOf(now)) return format.fullDate(startAt);
 
     const relative = format.relativeDay(startAt, now);
-    return `${relative === format.shortDay(startAt) ? format.weekday(startAt) : relative}, ${format.monthDay(startAt)}`;
+    const isNearby = relative !== capitalized(format.shortDay(startAt));
+    return `${isNearby ? relative : format.weekday(startAt)}, ${format.monthDay(startAt)}`;
 }
 
 interface IAppointmentSummaryProps {
@@ -44,7 +45,7 @@ export function AppointmentSummary({ appointment, accessory, children }: IAppoin
             <View className="gap-0.5">
                 <StatusChip status={status} />
                 <Text variant="title" maxFontSizeMultiplier={1.6} className="mt-1.5">
-                    {dayTitle(format, startAt, now)}
+                    {capitalized(dayTitle(format, startAt, now))}
                 </Text>
                 <Text tone="muted">
                     {`${format.timeRange(startAt, durationMin)} ${format.zoneAbbreviation(startAt)} · ${words.type(type)}, ${words.length(type)}`}

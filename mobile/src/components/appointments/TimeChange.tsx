@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { capitalized } from '@/i18n/format';
 import { cn, Icon, Panel, Text, useIsCramped } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 
@@ -33,7 +34,7 @@ export function TimeChange({ from, to, durationMin, variant }: ITimeChangeProps)
                     {t(`appointments.time.${kind}`)}
                 </Text>
                 <Text variant="subheading" tone={text}>
-                    {format.shortDay(startAt)}
+                    {capitalized(format.shortDay(startAt))}
                 </Text>
                 <Text variant="secondary" tone={text}>
                     {format.timeRange(startAt, durationMin)}

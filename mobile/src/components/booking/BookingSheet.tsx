@@ -3,6 +3,7 @@ import { isOpen } from '@leeward/core/scheduling/states';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { capitalized } from '@/i18n/format';
 import { DateTile, ProviderRow, useSessionWords } from '@/components/appointments';
 import { ListRow, RowGroup, Sheet, ValueRow } from '@/components/ui';
 import { useBookAppointment } from '@/hooks/appointments/useAppointmentChanges';
@@ -44,7 +45,7 @@ export function BookingSheet({ type, ...pick }: IPickProps & { type: TAppointmen
             <RowGroup variant="panel" className="pt-1.5">
                 <ListRow
                     leading={<DateTile when={startAt} />}
-                    title={`${format.weekday(startAt)}, ${format.timeRange(startAt, DURATION_MINUTES[type])}`}
+                    title={`${capitalized(format.weekday(startAt))}, ${format.timeRange(startAt, DURATION_MINUTES[type])}`}
                     subtitle={format.zoneName(startAt)}
                 />
                 {provider && (

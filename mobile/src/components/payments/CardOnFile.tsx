@@ -36,7 +36,7 @@ function PaymentMethod({ billing }: { billing: TBilling }): ReactElement {
 /** How the client pays: their card, the form when they have none, or the clinic's own bill. */
 export function CardOnFile(): ReactElement {
     return (
-        <QueryView query={useBilling()} skeleton={<SkeletonList rows={1} />}>
+        <QueryView query={useBilling()} isCompact skeleton={<SkeletonList rows={1} />}>
             {(billing) => <PaymentMethod billing={billing} />}
         </QueryView>
     );

@@ -14,7 +14,7 @@ interface IScreenTitleProps {
 export function ScreenTitle({ title, overline, subtitle, action, className }: IScreenTitleProps): ReactElement {
     return (
         <View className={cn('gap-1.5', className)}>
-            <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-2">
+            <View className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-3 gap-y-2">
                 <View className="shrink">
                     {!!overline && (
                         <Text variant="secondary" tone="muted">

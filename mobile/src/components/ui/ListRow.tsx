@@ -7,6 +7,10 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { cn } from './cn';
 import type { TTextTone } from './colors';
+import { useIsCramped } from './useIsCramped';
+
+/** A longer value goes under the title, which it would otherwise squeeze. */
+const LONGEST_VALUE_BESIDE = { roomy: 18, cramped: 10 };
 
 export interface IListRowProps extends Pick<AccessibilityProps, 'accessibilityLabel' | 'role' | 'aria-checked'> {
     title: ReactNode;
@@ -43,6 +47,8 @@ export function ListRow({
     const dangerTone = isDanger ? 'danger' : undefined;
     const tone = isDisabled ? 'muted' : dangerTone;
     const classes = cn('min-h-13 flex-row items-center gap-3 py-2.5', className);
+    const isCramped = useIsCramped();
+    const isValueUnder = !!value && value.length > LONGEST_VALUE_BESIDE[isCramped ? 'cramped' : 'roomy'];
     const content = (
         <>
             {icon && <Icon icon={icon} color={tone ?? 'accent'} />}
@@ -56,9 +62,14 @@ export function ListRow({
                         {subtitle}
                     </Text>
                 )}
+                {isValueUnder && (
+                    <Text variant="secondary" tone="muted">
+                        {value}
+                    </Text>
+                )}
                 {!!children && <View className="mt-1.5 gap-1.5">{children}</View>}
             </View>
-            {!!value && (
+            {!!value && !isValueUnder && (
                 <Text tone="muted" className="max-w-[45%] text-right">
                     {value}
                 </Text>

@@ -6,13 +6,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { MessageButton } from '@/components/messages/MessageButton';
-import { Avatar, Text } from '@/components/ui';
+import { Avatar, Text, useIsCramped } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
+
+const LONGEST_LARGE_NAME = 16;
 
 export function ChartHeading({ chart: { client, intake } }: { chart: TChart }): ReactElement {
     const { t } = useTranslation();
     const format = useFormat(client.timeZone);
+    const isCramped = useIsCramped();
     const today = format.dateOf(useNow());
     const [year] = format.dateOf(client.createdAt).split('-');
     const facts = [
@@ -23,9 +26,13 @@ export function ChartHeading({ chart: { client, intake } }: { chart: TChart }): 
 
     return (
         <View className="flex-row items-center gap-3">
-            <Avatar name={client.displayName} size="lg" />
+            {!isCramped && <Avatar name={client.displayName} size="lg" />}
             <View className="flex-1">
-                <Text variant="title" aria-level={2} maxFontSizeMultiplier={1.6}>
+                <Text
+                    variant={client.displayName.length > LONGEST_LARGE_NAME ? 'heading' : 'title'}
+                    aria-level={2}
+                    maxFontSizeMultiplier={1.6}
+                >
                     {client.displayName}
                 </Text>
                 <Text variant="secondary" tone="muted">

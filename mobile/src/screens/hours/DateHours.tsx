@@ -14,6 +14,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { capitalized } from '@/i18n/format';
 import { Button, IconButton, IconTile, ListRow, Note, RowGroup, SectionLabel } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsOffline } from '@/hooks/useIsOffline';
@@ -32,7 +33,7 @@ function DatesRow({ dates, onEdit }: { dates: IDateHours; onEdit: () => void }):
     const { save, isSaving, failure } = useSaveHours();
     const { from, to, blocks } = dates;
     const isOff = blocks.length === 0;
-    const title = from === to ? format.longDay(from) : `${format.shortDay(from)} – ${format.shortDay(to)}`;
+    const title = capitalized(from === to ? format.longDay(from) : `${format.shortDay(from)} – ${format.shortDay(to)}`);
 
     return (
         <View>

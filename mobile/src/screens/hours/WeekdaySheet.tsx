@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { capitalized } from '@/i18n/format';
 import { Field, Hint, Pill } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 
@@ -40,7 +41,7 @@ export function WeekdaySheet({ draft }: { draft: IDraft<IWeekdayDraft> }): React
                     {WEEK.filter((day) => day !== weekday).map((day) => (
                         <Pill
                             key={day}
-                            label={format.weekdayName(day, 'short')}
+                            label={capitalized(format.weekdayName(day, 'short'))}
                             isSelected={copyTo.includes(day)}
                             onPress={() => toggle(day)}
                             className="grow px-1"

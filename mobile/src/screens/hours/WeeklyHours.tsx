@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { capitalized } from '@/i18n/format';
 import { EmptyState } from '@/components/feedback';
 import { Button, IconButton, RowGroup, SectionLabel, Text, Touchable } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
@@ -34,7 +35,7 @@ function WeekdayRow({ weekday, blocks, onEdit }: IWeekdayRowProps): ReactElement
     return (
         <View className="min-h-13 flex-row items-center gap-1 py-1">
             <Text weight="semibold" className="min-w-11 capitalize">
-                {format.weekdayName(weekday, 'short')}
+                {capitalized(format.weekdayName(weekday, 'short'))}
             </Text>
             <View className="flex-1 flex-row flex-wrap gap-x-1.5">
                 {blocks.length === 0 && (

@@ -4,6 +4,7 @@ import { memo, type ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { capitalized } from '@/i18n/format';
 import { DictationField } from '@/components/dictation';
 import { Header, Screen } from '@/components/shell';
 import { Button, FormField, Hint, Note } from '@/components/ui';
@@ -39,7 +40,7 @@ export const EntryEditor = memo(function EntryEditor({
         <Screen
             header={
                 <Header
-                    title={entry ? format.shortDay(entry.createdAt) : t('journal.newEntry')}
+                    title={entry ? capitalized(format.shortDay(entry.createdAt)) : t('journal.newEntry')}
                     onClose={() => navigation.goBack()}
                 />
             }

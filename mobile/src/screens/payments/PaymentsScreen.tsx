@@ -1,4 +1,4 @@
-import type { TPayment } from '@leeward/core/payments/schemas';
+import type { TBilling, TPayment } from '@leeward/core/payments/schemas';
 import { APPOINTMENT_TYPES } from '@leeward/core/scheduling/policy';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { Fragment, type ReactElement } from 'react';
@@ -15,15 +15,15 @@ import { useIsOffline } from '@/hooks/useIsOffline';
 
 import { PaymentRow } from './PaymentRow';
 
-function Prices(): ReactElement | null {
+function Billing({ billing }: { billing: TBilling }): ReactElement {
     const { t } = useTranslation();
     const format = useFormat();
     const { typeAndLength } = useSessionWords();
-    const billing = useBilling().data;
-    if (!billing) return null;
 
     return (
         <>
+            <SectionLabel>{t('payments.method')}</SectionLabel>
+            <CardOnFile />
             <SectionLabel>{t(`payments.prices.${billing.paymentMode}`)}</SectionLabel>
             <RowGroup>
                 {APPOINTMENT_TYPES.map((type) => (
@@ -51,23 +51,30 @@ function ByMonth({ payments }: { payments: TPayment[] }): ReactElement[] {
 
 export function PaymentsScreen(): ReactElement {
     const { t } = useTranslation();
+    const billing = useBilling();
     const payments = usePayments();
     const isOffline = useIsOffline();
+    const refetch = (): Promise<unknown> => Promise.all([billing.refetch(), payments.refetch()]);
 
     return (
-        <AppScreen title={t('payments.title')} onRefresh={payments.refetch} offlineMessage={t('appointments.offline')}>
-            <SectionLabel>{t('payments.method')}</SectionLabel>
-            <CardOnFile />
-            <Prices />
-            <QueryView
-                query={payments}
-                isEmpty={(all) => all.length === 0}
-                empty={
-                    <EmptyState icon={ReceiptText} title={t('payments.emptyTitle')} body={t('payments.emptyBody')} />
-                }
-            >
-                {(all) => <ByMonth payments={all} />}
-            </QueryView>
+        <AppScreen title={t('payments.title')} onRefresh={refetch} offlineMessage={t('appointments.offline')}>
+            <QueryView query={{ ...billing, refetch }}>{(data) => <Billing billing={data} />}</QueryView>
+            {billing.data && (
+                <QueryView
+                    isCompact
+                    query={payments}
+                    isEmpty={(all) => all.length === 0}
+                    empty={
+                        <EmptyState
+                            icon={ReceiptText}
+                            title={t('payments.emptyTitle')}
+                            body={t('payments.emptyBody')}
+                        />
+                    }
+                >
+                    {(all) => <ByMonth payments={all} />}
+                </QueryView>
+            )}
             {payments.hasNextPage && (
                 <Button
                     variant="ghost"

@@ -57,7 +57,7 @@ export function AppointmentActivity({ appointment }: { appointment: TAppointment
     const activity = useActivity(appointment.id);
 
     return (
-        <QueryView query={activity} skeleton={<SkeletonList rows={2} />}>
+        <QueryView query={activity} isCompact skeleton={<SkeletonList rows={2} />}>
             {({ rating, payments, history }) => (
                 <>
                     {rating && <RatingCard rating={rating} />}

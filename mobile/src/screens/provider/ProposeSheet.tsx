@@ -14,13 +14,19 @@ import { toast } from '@/stores/toastStore';
 
 interface IProposeSheetProps {
     appointment: TAppointment;
-    /** The sheet is open while there is one. */
-    proposedStartAt: string | undefined;
+    proposedStartAt: string;
+    isOpen: boolean;
     onClose: () => void;
     onSent: () => void;
 }
 
-export function ProposeSheet({ appointment, proposedStartAt, onClose, onSent }: IProposeSheetProps): ReactElement {
+export function ProposeSheet({
+    appointment,
+    proposedStartAt,
+    isOpen,
+    onClose,
+    onSent,
+}: IProposeSheetProps): ReactElement {
     const { t } = useTranslation();
     const format = useFormat();
     const words = useSessionWords();
@@ -38,39 +44,30 @@ export function ProposeSheet({ appointment, proposedStartAt, onClose, onSent }: 
     };
 
     return (
-        <Sheet
-            title={t('proposals.confirmTitle')}
-            isOpen={!!proposedStartAt}
-            onClose={close}
-            isDismissable={!proposing.isPending}
-        >
-            {!!proposedStartAt && (
-                <>
-                    <ListRow
-                        leading={<Avatar name={client.displayName} />}
-                        title={client.displayName}
-                        subtitle={`${words.typeAndLength(type)} · ${format.zoneName(proposedStartAt)}`}
-                        className="py-0"
-                    />
-                    <TimeChange variant="proposed" from={startAt} to={proposedStartAt} durationMin={durationMin} />
-                    <ExpiryNote expiresAt={proposalExpiresAt(Date.parse(startAt), Date.parse(proposedStartAt))}>
-                        {t('proposals.held')}
-                    </ExpiryNote>
-                    <FailureNote error={proposing.error} />
-                    <Button
-                        label={t('proposals.send')}
-                        isBusy={proposing.isPending}
-                        isDisabled={isOffline}
-                        onPress={() => proposing.mutate({ appointmentId: id, proposedStartAt }, { onSuccess })}
-                    />
-                    <Button
-                        variant="ghost"
-                        label={t('proposals.pickAnother')}
-                        isDisabled={proposing.isPending}
-                        onPress={close}
-                    />
-                </>
-            )}
+        <Sheet title={t('proposals.confirmTitle')} isOpen={isOpen} onClose={close} isDismissable={!proposing.isPending}>
+            <ListRow
+                leading={<Avatar name={client.displayName} />}
+                title={client.displayName}
+                subtitle={`${words.typeAndLength(type)} · ${format.zoneName(proposedStartAt)}`}
+                className="py-0"
+            />
+            <TimeChange variant="proposed" from={startAt} to={proposedStartAt} durationMin={durationMin} />
+            <ExpiryNote expiresAt={proposalExpiresAt(Date.parse(startAt), Date.parse(proposedStartAt))}>
+                {t('proposals.held')}
+            </ExpiryNote>
+            <FailureNote error={proposing.error} />
+            <Button
+                label={t('proposals.send')}
+                isBusy={proposing.isPending}
+                isDisabled={isOffline}
+                onPress={() => proposing.mutate({ appointmentId: id, proposedStartAt }, { onSuccess })}
+            />
+            <Button
+                variant="ghost"
+                label={t('proposals.pickAnother')}
+                isDisabled={proposing.isPending}
+                onPress={close}
+            />
         </Sheet>
     );
 }

@@ -5,6 +5,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { usePickedTime } from '@/hooks/appointments/usePickedTime';
 import { TimePicker } from '@/components/appointments';
 import { AppointmentPage } from '@/components/appointments/AppointmentPage';
 import { EmptyState } from '@/components/feedback';
@@ -69,13 +70,13 @@ function Propose({ appointment }: { appointment: TAppointment }): ReactElement {
     const { t } = useTranslation();
     const navigation = useAppNavigation();
     const { can } = useAppointmentClock(appointment);
-    const [picked, setPicked] = useState<string>();
+    const { startAt, isOpen, pick, close } = usePickedTime();
     const showAppointment = (): void => navigation.popTo('Appointment', { id: appointment.id });
 
     return (
         <>
-            {can('propose') || picked ? (
-                <Times appointment={appointment} selected={picked} onPick={setPicked} />
+            {can('propose') || isOpen ? (
+                <Times appointment={appointment} selected={isOpen ? startAt : undefined} onPick={pick} />
             ) : (
                 <EmptyState
                     icon={CalendarClock}
@@ -84,12 +85,15 @@ function Propose({ appointment }: { appointment: TAppointment }): ReactElement {
                     action={<Button variant="soft" label={t('proposals.seeAppointment')} onPress={showAppointment} />}
                 />
             )}
-            <ProposeSheet
-                appointment={appointment}
-                proposedStartAt={picked}
-                onClose={() => setPicked(undefined)}
-                onSent={showAppointment}
-            />
+            {!!startAt && (
+                <ProposeSheet
+                    appointment={appointment}
+                    proposedStartAt={startAt}
+                    isOpen={isOpen}
+                    onClose={close}
+                    onSent={showAppointment}
+                />
+            )}
         </>
     );
 }

@@ -3,6 +3,7 @@ import Sun from 'lucide-react-native/icons/sun';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { capitalized } from '@/i18n/format';
 import { NotificationOffer } from '@/components/account/NotificationOffer';
 import { AppScreen, TimeZoneOffer } from '@/components/app';
 import { AppointmentList } from '@/components/appointments';
@@ -32,7 +33,7 @@ export function TodayScreen(): ReactElement {
     const [next] = comingOf(appointments, now);
     const others = todays.filter((appointment) => appointment !== next);
     const count = todays.filter(({ cancelledAt }) => cancelledAt === null).length;
-    const day = format.shortDay(now);
+    const day = capitalized(format.shortDay(now));
 
     return (
         <AppScreen onRefresh={() => queries.invalidateQueries()} offlineMessage={t('appointments.offline')}>
