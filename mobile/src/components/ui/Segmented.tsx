@@ -36,7 +36,7 @@ export function Segmented<TValue extends string | number>({
                         aria-selected={isSelected}
                         onPress={() => onChange(option.value)}
                         className={cn(
-                            'flex-auto justify-center rounded-full px-2',
+                            'flex-auto justify-center rounded-full px-1',
                             isSelected && 'bg-surface shadow-surface',
                         )}
                     >
