@@ -53,7 +53,7 @@ export async function holdAppointment(tx: ITransaction, call: ICall<TCaller>, id
     return lockAndCatchUp(tx, requireOwn(call, await findAppointment(tx, id)));
 }
 
-/** While a late move is being paid for, nothing else may change the appointment. */
+/** While a late move is being paid for, nothing else may give the appointment another time. */
 export async function requireSettled(tx: ITransaction, { id }: IAppointmentRecord): Promise<void> {
     if (await findUnpaidSession(tx, id)) throw new Refusal('change_in_progress');
 }
@@ -66,6 +66,6 @@ export async function requireAllowed(
 ): Promise<void> {
     const obstacle = obstacleTo(action, appointment, caller.role, tx.clock.now());
     if (obstacle) throw new Refusal(obstacle);
-    // A slow gateway must never keep anyone out of a session that they still have.
-    if (action !== 'join') await requireSettled(tx, appointment);
+    // A slow gateway never keeps anyone from joining, cancelling or ending a session: the move lapses instead.
+    if (action === 'move' || action === 'propose') await requireSettled(tx, appointment);
 }

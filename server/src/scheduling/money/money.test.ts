@@ -87,10 +87,12 @@ describe('with a gateway', async () => {
         return { ...scene, move };
     }
 
-    test('while a late move is being paid for, any other change gets 409', async () => {
+    test('while a late move is being paid for, any other change of time gets 409', async () => {
         const { provider, client, params, move } = await lateMovePending();
 
-        expect(await outcomeOf(client.cancelAppointment({ params }))).toBe('409 change_in_progress');
+        expect(await outcomeOf(client.moveAppointment({ params, body: { startAt: feb(11) } }))).toBe(
+            '409 change_in_progress',
+        );
         expect(await outcomeOf(provider.proposeTime({ params, body: { proposedStartAt: feb(9) } }))).toBe(
             '409 change_in_progress',
         );
@@ -113,6 +115,27 @@ describe('with a gateway', async () => {
         expect(await clinic.gatewayTotals(client)).toEqual({ chargedCents: 5000, refundedCents: 2500 });
         expect(await slotsOn(client, 12)).toContain(feb(12));
     });
+
+    test.each([
+        ['completed', 5000, () => clinic.setClock(feb(8, '11:00'))],
+        ['cancelled_client', 2500, ({ client, params }) => client.cancelAppointment({ params })],
+        ['cancelled_provider', 5000, ({ provider, params }) => provider.cancelAppointment({ params })],
+    ])(
+        'a late move is refunded if the session was %s before the gateway answered',
+        async (status, refundedCents, close) => {
+            const scene = await lateMovePending();
+            const { client, params } = scene;
+            await close(scene);
+
+            clinic.setFaults({});
+            await clinic.advance(HOUR);
+
+            expect(await clinic.gatewayTotals(client)).toEqual({ chargedCents: 5000, refundedCents });
+            expect(await scene.move()).toBe('409 move_lapsed');
+            expect(await client.getAppointment({ params })).toMatchObject({ status, startAt: feb(8) });
+            expect(await slotsOn(client, 12)).toContain(feb(12));
+        },
+    );
 
     test.each(['refuse', 'drop-reply'])(
         'a cancel succeeds through a gateway %s, and its refund is retried at least hourly',

@@ -65,9 +65,12 @@ export async function claimTime(
     await announceFreeTimes(tx, providerId);
 }
 
-/** Frees one of an appointment's claims, or all of them. */
+/**
+ * Frees one of an appointment's claims, or else its own time and any that is proposed. A payment's claim goes only by
+ * name: a pending charge is settled through it, even after the appointment has closed.
+ */
 export async function releaseTime(tx: ITransaction, { id, providerId }: TSession, kind?: TClaimKind): Promise<void> {
-    await remove(tx.db).execute({ id, kinds: kind ? [kind] : timeClaims.kind.enumValues });
+    await remove(tx.db).execute({ id, kinds: kind ? [kind] : ['appointment', 'proposal'] });
     await announceFreeTimes(tx, providerId);
 }
 
