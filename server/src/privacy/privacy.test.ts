@@ -8,6 +8,10 @@ import { strFromU8, unzipSync } from 'fflate';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 
+import { findCard } from '@/payments/billing';
+import { saveCard } from '@/payments/saveCard';
+import { inTransaction } from '@/platform/transaction';
+
 import { ERASED, SEALED, UNTOUCHED } from './deletion/rules';
 
 const clinic = await openClinic();
@@ -130,6 +134,18 @@ test('a deletion leaves only the sealed clinical record, and the purge leaves on
         ]),
     );
     expect((await everyTable()).users).toMatchObject([{ id: provider.id }]);
+});
+
+test('a card that was still on its way during a deletion is not kept', async () => {
+    const { context } = clinic;
+    const client = await clinic.client();
+    const body = await findCard(context, client.id);
+    const admittedCall = { ...context, caller: client, body, transaction: (work) => inTransaction(context, work) };
+
+    await clinic.operator.carryOutDeletion({ params: await client.requestDeletion() });
+
+    await expect(saveCard(admittedCall)).rejects.toThrow('not_found');
+    expect(await findCard(context, client.id)).toBeUndefined();
 });
 
 test('there is one open request at a time; it mails the coordinator, and can be taken back', async () => {
