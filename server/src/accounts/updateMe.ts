@@ -5,6 +5,7 @@ import { only } from '@/platform/database/queries';
 import { type TCall } from '@/platform/http/call';
 import { toClientsOf, toUser } from '@/platform/live/channels';
 import { Refusal } from '@/platform/refusal';
+import { announceFreeTimes } from '@/scheduling/time/announceFreeTimes';
 
 import { type TRecipient } from './notices';
 import { readUser } from './readUser';
@@ -40,8 +41,8 @@ export async function updateMe(call: TCall<'updateMe'>): Promise<TUser> {
         if (displayName) tx.publish(toClientsOf(id), { topic: 'me' });
         if (!timeZone) return;
         // Days are counted in the user's zone, and a provider's hours follow their wall clock.
-        for (const topic of ['appointments', 'slots', 'availability'] as const) tx.publish(toUser(id), { topic });
-        tx.publish(toClientsOf(id), { topic: 'slots' });
+        for (const topic of ['appointments', 'slots'] as const) tx.publish(toUser(id), { topic });
+        if (user.role === 'provider') await announceFreeTimes(tx, id);
     });
     return readUser(call, id);
 }

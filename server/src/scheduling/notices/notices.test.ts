@@ -123,7 +123,10 @@ test('a client who asked hears of a newly opened earlier time, until it is taken
         expect.stringMatching(/^Saturday/),
     ]);
 
-    await client.moveAppointment({ params, body: { startAt: feb(6) } });
+    await provider.updateMe({ body: { timeZone: 'America/Chicago' } });
+    expect(await offer()).toEqual({ startAt: feb(2, '16:15') });
+
+    await client.moveAppointment({ params, body: { startAt: feb(2, '16:15') } });
     expect(await offer()).toBeNull();
 });
 
