@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { ROOT } from '@leeward/dev/checkout';
-import { SETTING_NAMES } from '@leeward/server/platform/settings';
+import { SETTING_NAMES } from '@leeward/server/platform/environment';
 import { expect, test } from 'vitest';
 
 import { COMMAND_DIR } from '../support/command';
@@ -13,7 +13,9 @@ function librariesLoadedBy(file) {
 }
 
 test('the command starts without the server’s libraries', () => {
-    expect(new Set(librariesLoadedBy('leeward.js'))).toEqual(new Set(['commander', 'libphonenumber-js', 'lru-cache', 'zod']));
+    expect(new Set(librariesLoadedBy('leeward.js'))).toEqual(
+        new Set(['commander', 'libphonenumber-js', 'lru-cache', 'zod']),
+    );
 });
 
 test('the manual names every setting', () => {

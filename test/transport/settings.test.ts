@@ -1,4 +1,5 @@
-import { readSettings, SETTING_NAMES } from '@leeward/server/platform/settings';
+import { SETTING_NAMES } from '@leeward/server/platform/environment';
+import { readSettings } from '@leeward/server/platform/settings';
 import { expect, test } from 'vitest';
 
 const LEAST = { LEEWARD_SMTP_URL: 'smtps://mail.example.com', LEEWARD_MAIL_FROM: 'care@example.com' };
