@@ -3,7 +3,6 @@
 import { join } from 'node:path';
 import { parseArgs, styleText } from 'node:util';
 
-import { stopSignal } from '@leeward/server/cli/lifetime';
 import { trustAdvice } from '@leeward/server/cli/trustAdvice';
 import { readSettings } from '@leeward/server/platform/settings';
 import { SetupError } from '@leeward/server/platform/setupError';
@@ -21,6 +20,7 @@ import { buildRoom } from '../scripts/room';
 import { buildWebApp } from '../scripts/webApp';
 import { PEOPLE } from './sample/people';
 import { topUpSampleClinic } from './sample/topUp';
+import { untilStopped } from './untilStopped';
 
 function print(to: string, text: string, summary: string): void {
     const code = /^\d{6}\b/.exec(text)?.[0];
@@ -70,7 +70,7 @@ async function start(): Promise<void> {
     });
     metro?.carrySockets(server.listener.server);
 
-    const stopped = stopSignal();
+    const stopped = untilStopped();
     await server.sweep();
     await topUpSampleClinic(server.context, clock);
     await server.sweep();

@@ -1,6 +1,6 @@
 /** `npm run stand-in`: prints one line of JSON once it is ready. */
 
-import { stopSignal } from '@leeward/server/cli/lifetime';
+import { untilStopped } from '@leeward/dev/untilStopped';
 
 import { startStandIn } from './standIn';
 import { buildWebApp } from '../../scripts/webApp';
@@ -16,6 +16,7 @@ const { url, caFile, stop } = await startStandIn({
     },
 });
 
+const stopped = untilStopped();
 console.log(JSON.stringify({ url, caFile }));
-await stopSignal();
+await stopped;
 await stop();
