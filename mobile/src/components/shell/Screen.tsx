@@ -1,11 +1,11 @@
 import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { type ReactElement, type ReactNode, use } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { OfflineBanner, OfflineContext } from '@/components/feedback';
 import { cn, COLUMN } from '@/components/ui';
+import { KeyboardAvoidingView } from '@/native/keyboard';
 
 import { ScreenScroll } from './ScreenScroll';
 

@@ -1,8 +1,8 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { RefreshControl, StyleSheet } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 
 import { useColor } from '@/components/ui';
+import { KeyboardAwareScrollView, KeyboardStickyView } from '@/native/keyboard';
 
 // Keeps a field's error in sight too, not only the field.
 const ROOM_UNDER_FIELD = 56;

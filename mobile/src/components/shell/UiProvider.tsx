@@ -2,11 +2,11 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ToastViewport } from '@/components/feedback';
 import { KitProvider } from '@/components/ui';
+import { KeyboardProvider } from '@/native/keyboard';
 
 import { CrisisSheet } from './CrisisSheet';
 

@@ -3,13 +3,13 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { AppScreen } from '@/components/app';
 import { ScreenTitle } from '@/components/shell';
 import { Button, Hint, Note, StepProgress, useAnnouncement } from '@/components/ui';
 import type { IWizard } from '@/hooks/intake/useWizard';
 import { useIsOffline } from '@/hooks/useIsOffline';
+import { useKeyboardState } from '@/native/keyboard';
 import { useBackButton } from '@/native/useBackButton';
 
 interface IWizardFrameProps {
