@@ -31,17 +31,12 @@ async function compress(file: string): Promise<void> {
     writeFileSync(`${file}.gz`, await promisify(gzip)(content));
 }
 
-/** Exports the app for the web, unless the last export was made from these very sources. Progress goes to stderr. */
-export async function buildWebApp(): Promise<void> {
-    const stamp = join(WEB_APP_DIR, '.fingerprint');
-    const wanted = fingerprint();
-    if (existsSync(stamp) && readFileSync(stamp, 'utf8') === wanted) return;
-
-    console.error('Building the app. The first time takes a few minutes…');
+/** A release build by `expo export`. Progress goes to stderr. */
+export async function exportApp(options: string): Promise<void> {
     // Not through npx, which during a global install from git looks for Expo among the global packages.
     const PATH = [join(ROOT, 'node_modules/.bin'), process.env.PATH].join(delimiter);
     const env = { ...process.env, PATH, NODE_ENV: 'production', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
-    const expo = spawn('expo export --platform web', {
+    const expo = spawn(`expo export ${options}`, {
         shell: true,
         cwd: join(ROOT, 'mobile'),
         env,
@@ -49,7 +44,16 @@ export async function buildWebApp(): Promise<void> {
     });
     await once(expo, 'exit');
     if (expo.exitCode !== 0) throw new Error('The app did not build.');
+}
 
+/** Exports the app for the web, unless the last export was made from these very sources. */
+export async function buildWebApp(): Promise<void> {
+    const stamp = join(WEB_APP_DIR, '.fingerprint');
+    const wanted = fingerprint();
+    if (existsSync(stamp) && readFileSync(stamp, 'utf8') === wanted) return;
+
+    console.error('Building the app. The first time takes a few minutes…');
+    await exportApp('--platform web');
     await Promise.all(globSync('**/*.{js,css}', { cwd: WEB_APP_DIR, absolute: true }).map(compress));
     writeFileSync(stamp, wanted);
 }

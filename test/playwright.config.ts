@@ -1,5 +1,7 @@
 import { defineConfig } from '@playwright/test';
 
+import { PHONE } from './journeys/support/chromium';
+
 export default defineConfig({
     testDir: 'journeys',
     testMatch: '*.journey.ts',
@@ -12,12 +14,7 @@ export default defineConfig({
     timeout: 240_000,
     expect: { timeout: 30_000 },
     use: {
-        viewport: { width: 390, height: 844 },
-        deviceScaleFactor: 2,
-        isMobile: true,
-        hasTouch: true,
-        locale: 'en-US',
-        timezoneId: 'America/New_York',
+        ...PHONE,
         contextOptions: { reducedMotion: 'reduce' },
         actionTimeout: 30_000,
         screenshot: 'only-on-failure',

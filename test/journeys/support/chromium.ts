@@ -2,9 +2,18 @@ import { createHash, type X509Certificate } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 
-import { type LaunchOptions } from '@playwright/test';
+import { type BrowserContextOptions, type LaunchOptions } from '@playwright/test';
 
 const PROGRAMS = ['chromium', 'chromium-browser', 'google-chrome'];
+
+export const PHONE = {
+    viewport: { width: 390, height: 844 },
+    deviceScaleFactor: 2,
+    isMobile: true,
+    hasTouch: true,
+    locale: 'en-US',
+    timezoneId: 'America/New_York',
+} satisfies BrowserContextOptions;
 
 function findChromium(): string {
     const { CHROMIUM_PATH, PATH = '' } = process.env;

@@ -28,6 +28,6 @@ export async function signInFromWelcome(page: Page, clinic: TMailbox, email: str
     const code = await askForCode(page, clinic, email);
     const field = page.getByRole('textbox', { name: '6-digit code' });
     await field.fill(code);
-    await expect(field).toBeHidden();
-    await expect(page.getByRole('main')).toBeVisible();
+    await field.waitFor({ state: 'hidden' });
+    await page.getByRole('main').waitFor();
 }

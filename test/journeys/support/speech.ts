@@ -1,6 +1,8 @@
 import type { Page } from '@playwright/test';
 
 interface IOpenRecognition {
+    /** One result. It replaces the last, unless that was final. */
+    hear: (words: string, isFinal: boolean) => void;
     say: (phrase: string) => void;
     end: (error?: SpeechRecognitionErrorCode) => void;
 }
@@ -21,16 +23,17 @@ export interface IScriptedSpeech {
 /** Runs in the page, so it can use nothing else of this file. */
 function installRecognition(): void {
     function ScriptedRecognition(this: Partial<Record<`on${string}`, (event?: object) => void>>): void {
-        const results: object[] = [];
+        const results: { isFinal: boolean }[] = [];
         const open: IOpenRecognition = {
-            say: (phrase) => {
-                const index = results.length;
-                phrase.split(' ').forEach((_, last, words) => {
-                    const transcript = (index > 0 ? ' ' : '') + words.slice(0, last + 1).join(' ');
-                    results[index] = Object.assign([{ transcript }], { isFinal: last === words.length - 1 });
-                    this.onresult?.({ results, resultIndex: index });
-                });
+            hear: (words, isFinal) => {
+                const index = results.filter((result) => result.isFinal).length;
+                results[index] = Object.assign([{ transcript: (index > 0 ? ' ' : '') + words }], { isFinal });
+                this.onresult?.({ results, resultIndex: index });
             },
+            say: (phrase) =>
+                phrase.split(' ').forEach((_, last, words) => {
+                    open.hear(words.slice(0, last + 1).join(' '), last === words.length - 1);
+                }),
             end: (error) => {
                 if (globalThis.openRecognition !== open) return;
                 globalThis.openRecognition = undefined;

@@ -13,7 +13,7 @@ export interface IStandInProcess extends IServerAddress {
     stop: () => Promise<void>;
 }
 
-async function certificateAt(url: string, ca: string): Promise<X509Certificate> {
+export async function certificateAt(url: string, ca: string): Promise<X509Certificate> {
     const { hostname, port } = new URL(url);
     const socket = connect({ host: hostname, port: Number(port), ca });
     await once(socket, 'secureConnect');
