@@ -1,7 +1,8 @@
-import { createContext, type ReactElement, use } from 'react';
+import { createContext, memo, type ReactElement, use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { DateData } from 'react-native-calendars';
+import { shallow } from 'zustand/shallow';
 
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -34,17 +35,23 @@ function Dot({ color }: { color: TColor }): ReactElement {
     return <View className="size-1.5 rounded-full" style={{ backgroundColor: useColor(color) }} />;
 }
 
-export function CalendarDay({ date }: { date?: DateData }): ReactElement | null {
-    const { t } = useTranslation();
-    const calendar = use(CalendarContext);
-    if (!date || !calendar) return null;
+interface ICellProps extends Pick<ICalendarDays, 'today' | 'onSelect'> {
+    day: string;
+    dots: readonly TColor[];
+    note: string | undefined;
+    isOff: boolean;
+    isSelected: boolean;
+    spokenDate: Intl.DateTimeFormat;
+}
 
-    const day = date.dateString;
-    const { today, selected, minDate = day, maxDate = day, onSelect, describeDay, spokenDate } = calendar;
-    const { dots = [], note, isDisabled = false } = describeDay?.(day) ?? {};
-    const isOff = isDisabled || day < minDate || day > maxDate;
+const looksTheSame = ({ dots, ...before }: ICellProps, { dots: newDots, ...after }: ICellProps): boolean =>
+    shallow(dots, newDots) && shallow(before, after);
+
+/** Memoised, so that choosing a day draws two cells and not the month. */
+const Cell = memo(function Cell({ day, today, dots, note, isOff, isSelected, spokenDate, onSelect }: ICellProps): ReactElement {
+    const { t } = useTranslation();
     const isToday = day === today;
-    const isSelected = day === selected;
+    const label = [isToday && t('common.today'), spokenDate.format(new Date(day)), note].filter(Boolean).join(', ');
 
     let tone: TTextTone = isOff || day < today ? 'muted' : 'foreground';
     if (isToday) tone = 'accent';
@@ -52,9 +59,7 @@ export function CalendarDay({ date }: { date?: DateData }): ReactElement | null 
 
     return (
         <Touchable
-            aria-label={[isToday && t('common.today'), spokenDate.format(new Date(day)), note]
-                .filter(Boolean)
-                .join(', ')}
+            aria-label={label}
             {...selectedState(isSelected)}
             disabled={isOff}
             onPress={() => onSelect(day)}
@@ -75,7 +80,7 @@ export function CalendarDay({ date }: { date?: DateData }): ReactElement | null 
                     weight={isSelected || isToday || dots.length > 0 ? 'semibold' : 'regular'}
                     maxFontSizeMultiplier={1.4}
                 >
-                    {date.day}
+                    {Number(day.slice(-2))}
                 </Text>
             </View>
             <View className="flex-row gap-0.75">
@@ -85,4 +90,15 @@ export function CalendarDay({ date }: { date?: DateData }): ReactElement | null 
             </View>
         </Touchable>
     );
+}, looksTheSame);
+
+export function CalendarDay({ date }: { date?: DateData }): ReactElement | null {
+    const calendar = use(CalendarContext);
+    if (!date || !calendar) return null;
+
+    const day = date.dateString;
+    const { selected, minDate = day, maxDate = day, describeDay, ...month } = calendar;
+    const { dots = [], note, isDisabled = false } = describeDay?.(day) ?? {};
+    const isOff = isDisabled || day < minDate || day > maxDate;
+    return <Cell {...month} {...{ day, dots, note, isOff }} isSelected={day === selected} />;
 }

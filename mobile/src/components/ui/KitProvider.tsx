@@ -2,6 +2,7 @@ import { HeroUINativeProviderRaw } from 'heroui-native/provider-raw';
 import type { ReactElement, ReactNode } from 'react';
 
 import { AboveOverlaysContext } from './Overlay';
+import { PaletteContext, usePalette } from './colors';
 
 const CONFIG = { devInfo: { stylingPrinciples: false } };
 
@@ -12,10 +13,13 @@ interface IKitProviderProps {
 }
 
 export function KitProvider({ topmost, children }: IKitProviderProps): ReactElement {
+    const palette = usePalette();
     return (
         <HeroUINativeProviderRaw config={CONFIG}>
-            {topmost}
-            <AboveOverlaysContext value={topmost}>{children}</AboveOverlaysContext>
+            <PaletteContext value={palette}>
+                {topmost}
+                <AboveOverlaysContext value={topmost}>{children}</AboveOverlaysContext>
+            </PaletteContext>
         </HeroUINativeProviderRaw>
     );
 }

@@ -1,3 +1,4 @@
+import { createContext, use } from 'react';
 import { useCSSVariable } from 'uniwind';
 
 // Class names are spelled out because Tailwind finds them by reading the source.
@@ -18,22 +19,28 @@ export const TEXT_TONES = {
 
 export type TTextTone = keyof typeof TEXT_TONES;
 
-export type TColor =
-    | TTextTone
-    | `${'accent' | 'success' | 'warning' | 'danger'}-soft`
-    | 'background'
-    | 'backdrop'
-    | 'border'
-    | 'brand'
-    | 'field'
-    | 'field-border'
-    | 'hero-surf'
-    | 'hero-wave'
-    | 'night'
-    | 'separator'
-    | 'sun'
-    | 'surface'
-    | 'surface-secondary';
+const COLORS = [
+    ...(Object.keys(TEXT_TONES) as TTextTone[]),
+    'accent-soft',
+    'success-soft',
+    'warning-soft',
+    'danger-soft',
+    'background',
+    'backdrop',
+    'border',
+    'brand',
+    'field',
+    'field-border',
+    'hero-surf',
+    'hero-wave',
+    'night',
+    'separator',
+    'sun',
+    'surface',
+    'surface-secondary',
+] as const;
+
+export type TColor = (typeof COLORS)[number];
 
 /** Each ground with the ink that keeps a contrast of 4.5 on it, in both themes. */
 export const TONES = {
@@ -54,7 +61,16 @@ export interface ILook {
     ink: TTextTone;
 }
 
+const VARIABLES = COLORS.map((token) => `--color-${token}`);
+
+export const PaletteContext = createContext<unknown[]>([]);
+
+/** Reading a variable makes a browser work out styles, so the app reads them all in one place. */
+export function usePalette(): unknown[] {
+    return useCSSVariable(VARIABLES);
+}
+
 /** A token's value in the present theme, for what takes no class name, such as a drawing. */
 export function useColor(token: TColor): string {
-    return String(useCSSVariable(`--color-${token}`));
+    return String(use(PaletteContext)[COLORS.indexOf(token)]);
 }
