@@ -21,14 +21,16 @@ function deviceOf(client) {
             if (device.writesBeforeDeath-- <= 0) throw new Error('The app was killed.');
             change();
         };
+        const setMany = (pairs) =>
+            isFull()
+                ? Promise.reject(new Error('Disk full.'))
+                : write(() => pairs.forEach(([key, value]) => values.set(key, structuredClone(value))));
         return {
             get: async (key) => values.get(key),
             getMany: async (keys) => keys.map((key) => values.get(key)),
             keys: async (prefix) => [...values.keys()].filter((key) => key.startsWith(prefix)).sort(),
-            set: (key, value) =>
-                isFull()
-                    ? Promise.reject(new Error('Disk full.'))
-                    : write(() => values.set(key, structuredClone(value))),
+            set: (key, value) => setMany([[key, value]]),
+            setMany,
             remove: (key) => write(() => values.delete(key)),
         };
     };

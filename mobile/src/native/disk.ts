@@ -5,8 +5,8 @@ export async function readMany(keys: string[]): Promise<(string | undefined)[]> 
     return keys.map((key) => found.get(key) ?? undefined);
 }
 
-export function write(key: string, value: string): Promise<void> {
-    return AsyncStorage.setItem(key, value);
+export async function writeMany(pairs: [key: string, value: string][]): Promise<void> {
+    if (pairs.length > 0) await AsyncStorage.multiSet(pairs);
 }
 
 export async function removeMany(keys: string[]): Promise<void> {

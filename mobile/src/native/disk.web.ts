@@ -1,4 +1,4 @@
-import { createStore, delMany, getMany, keys as allKeys, set } from 'idb-keyval';
+import { createStore, delMany, getMany, keys as allKeys, setMany } from 'idb-keyval';
 
 // AsyncStorage would be localStorage here, which a long journal fills.
 const store = createStore('leeward', 'values');
@@ -7,8 +7,8 @@ export function readMany(keys: string[]): Promise<(string | undefined)[]> {
     return getMany<string | undefined>(keys, store);
 }
 
-export function write(key: string, value: string): Promise<void> {
-    return set(key, value, store);
+export function writeMany(pairs: [key: string, value: string][]): Promise<void> {
+    return setMany(pairs, store);
 }
 
 export function removeMany(keys: string[]): Promise<void> {

@@ -19,7 +19,7 @@ it('keeps a draft on disk as it is typed, and reports a full disk without losing
         expect(afterRestart.state.getState().drafts).toMatchObject([{ content: { body: 'The worst night' } }]),
     );
 
-    AsyncStorage.setItem.mockRejectedValue(new Error('database or disk is full'));
+    AsyncStorage.multiSet.mockRejectedValue(new Error('database or disk is full'));
     fireEvent.press(screen.getByRole('radio', { name: 'Very low' }));
     fireEvent.press(screen.getByRole('button', { name: 'Save entry' }));
 

@@ -58,7 +58,7 @@ export class Shelf {
         };
 
         await Promise.all([
-            ...entries.map((entry) => this.storage.set(numberedKey(ENTRY_PREFIX, entry.position), entry)),
+            this.storage.setMany(entries.map((entry) => [numberedKey(ENTRY_PREFIX, entry.position), entry])),
             ...deletedPositions.map((position) => this.storage.remove(numberedKey(ENTRY_PREFIX, position))),
         ]).catch(noteFailure);
         for (const entry of entries) this.entries.set(entry.position, entry);

@@ -1,6 +1,6 @@
 import type { Vault } from '@/services/storage/vault';
 
-export type TStorage = Pick<Vault, 'get' | 'getMany' | 'set' | 'remove' | 'keys'>;
+export type TStorage = Pick<Vault, 'get' | 'getMany' | 'set' | 'setMany' | 'remove' | 'keys'>;
 
 /** Padded, so that a vault's sorted keys are in the order of their numbers. */
 export function numberedKey(prefix: string, number: number): string {

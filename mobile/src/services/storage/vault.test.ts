@@ -49,7 +49,7 @@ describe('a vault', () => {
 
     it('reports a full disk, and keeps the value before', async () => {
         await vault.set('entry', 'before');
-        AsyncStorage.setItem.mockRejectedValueOnce(new Error('database or disk is full'));
+        AsyncStorage.multiSet.mockRejectedValueOnce(new Error('database or disk is full'));
         await expect(vault.set('entry', 'after')).rejects.toThrow('disk is full');
         expect(await vault.get('entry')).toBe('before');
     });

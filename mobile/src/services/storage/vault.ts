@@ -1,5 +1,5 @@
 import { cipherFor, generateKey, type ICipher } from '@/native/cipher';
-import { listKeys, readMany, removeMany, write } from '@/native/disk';
+import { listKeys, readMany, removeMany, writeMany } from '@/native/disk';
 import { withLock } from '@/native/locks';
 import { deleteSecret, readSecret, writeSecret } from '@/native/secrets';
 
@@ -36,12 +36,18 @@ export class Vault {
 
     /** Rejects when the value could not be kept, as on a full disk. */
     set(key: string, value: unknown): Promise<void> {
-        const place = this.placeOf(key);
-        const text = JSON.stringify(value);
+        return this.setMany([[key, value]]);
+    }
+
+    /** In one write to the disk. */
+    setMany(pairs: readonly [key: string, value: unknown][]): Promise<void> {
+        const texts = pairs.map(([key, value]) => ({ place: this.placeOf(key), text: JSON.stringify(value) }));
         return this.inTurn(async () => {
             if (this.isDestroyed) throw new Error('This storage was wiped.');
             const cipher = await this.unlock();
-            await write(place, await cipher.seal(text, place));
+            await writeMany(
+                await Promise.all(texts.map(async ({ place, text }): Promise<[string, string]> => [place, await cipher.seal(text, place)])),
+            );
         });
     }
 
