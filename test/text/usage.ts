@@ -22,7 +22,7 @@ function patternsOf({ head, templateSpans }: ts.TemplateExpression): RegExp[] {
 
 /** `t('app.unsaved', { returnObjects: true })` takes a whole group. */
 function groupsOf({ arguments: [key, options] }: ts.CallExpression): string[] {
-    if (!options || !ts.isStringLiteral(key) || !ts.isObjectLiteralExpression(options)) return [];
+    if (!key || !options || !ts.isStringLiteral(key) || !ts.isObjectLiteralExpression(options)) return [];
     const isWhole = options.properties.some(
         ({ name }) => name && ts.isIdentifier(name) && name.text === 'returnObjects',
     );

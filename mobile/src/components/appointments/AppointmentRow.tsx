@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { capitalized } from '@/i18n/format';
 import { ListRow, RowGroup, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { useUser } from '@/hooks/useUser';
+import { capitalized } from '@/i18n/format';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import { DateTile } from './DateTile';

@@ -3,9 +3,9 @@ import { memo, type ReactElement, type ReactNode, useEffect, useRef, useState } 
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import { capitalized } from '@/i18n/format';
 import { cn, reachedByArrowsOnly, selectedState, Text, Touchable } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
+import { capitalized } from '@/i18n/format';
 
 /** A day's width and the gap after it. */
 const PITCH = 60;

@@ -3,7 +3,6 @@ import { isOpen } from '@leeward/core/scheduling/states';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { capitalized } from '@/i18n/format';
 import { DateTile, ProviderRow, useSessionWords } from '@/components/appointments';
 import { ListRow, RowGroup, Sheet, ValueRow } from '@/components/ui';
 import { useBookAppointment } from '@/hooks/appointments/useAppointmentChanges';
@@ -13,6 +12,7 @@ import { useSlots } from '@/hooks/appointments/useFreeTimes';
 import { useBilling } from '@/hooks/payments/useBilling';
 import { useFormat } from '@/hooks/useFormat';
 import { useUser } from '@/hooks/useUser';
+import { capitalized } from '@/i18n/format';
 
 import { Checkout } from './Checkout';
 import { FreeCancelNote } from './FreeCancelNote';

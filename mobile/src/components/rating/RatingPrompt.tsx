@@ -3,11 +3,11 @@ import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useNow } from '@/hooks/useNow';
 import { useSessionWords } from '@/components/appointments';
 import { Button, IconTile, ListRow, RowGroup, useIsCramped } from '@/components/ui';
 import { useAppointmentClock } from '@/hooks/appointments/useAppointmentClock';
 import { useFormat } from '@/hooks/useFormat';
+import { useNow } from '@/hooks/useNow';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 export function RatingRow({ appointment }: { appointment: TAppointment }): ReactElement {

@@ -1,8 +1,8 @@
 import type { TAppointment } from '@leeward/core/scheduling/schemas';
 import type { ReactElement } from 'react';
 
-import { AppointmentPage } from '@/components/appointments/AppointmentPage';
 import { AppointmentSummary } from '@/components/appointments';
+import { AppointmentPage } from '@/components/appointments/AppointmentPage';
 import { MessageButton } from '@/components/messages/MessageButton';
 import { ProposalBanner } from '@/components/proposals/ProposalBanner';
 import { RatingPrompt } from '@/components/rating/RatingPrompt';

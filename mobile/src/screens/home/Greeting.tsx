@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { capitalized } from '@/i18n/format';
 import { partOfDay, useSessionWords } from '@/components/appointments';
 import { ScreenTitle } from '@/components/shell';
 import { useFormat } from '@/hooks/useFormat';
 import { useUser } from '@/hooks/useUser';
+import { capitalized } from '@/i18n/format';
 
 export function Greeting({ now }: { now: number }): ReactElement {
     const { t } = useTranslation();

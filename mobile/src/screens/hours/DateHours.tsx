@@ -14,11 +14,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { capitalized } from '@/i18n/format';
 import { Button, IconButton, IconTile, ListRow, Note, RowGroup, SectionLabel } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useNow } from '@/hooks/useNow';
+import { capitalized } from '@/i18n/format';
 
 import { DatesSheet, type IDatesDraft } from './DatesSheet';
 import { useDraft } from './useDraft';

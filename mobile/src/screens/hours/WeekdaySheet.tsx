@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { capitalized } from '@/i18n/format';
 import { Field, Hint, Pill } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
+import { capitalized } from '@/i18n/format';
 
 import { areValidBlocks, BlockFields } from './BlockFields';
 import { HoursSheet } from './HoursSheet';

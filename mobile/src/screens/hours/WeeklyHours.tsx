@@ -6,11 +6,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { capitalized } from '@/i18n/format';
 import { EmptyState } from '@/components/feedback';
 import { Button, IconButton, RowGroup, SectionLabel, Text, Touchable } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsOffline } from '@/hooks/useIsOffline';
+import { capitalized } from '@/i18n/format';
 
 import { type IWeekdayDraft, WeekdaySheet } from './WeekdaySheet';
 import { useDraft } from './useDraft';

@@ -4,13 +4,13 @@ import { memo, type ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { capitalized } from '@/i18n/format';
 import { DictationField } from '@/components/dictation';
 import { Header, Screen } from '@/components/shell';
 import { Button, FormField, Hint, Note } from '@/components/ui';
 import { useEntryEditor } from '@/hooks/journal/useEntryEditor';
 import type { IDraft, IShownEntry } from '@/hooks/journal/useJournal';
 import { useFormat } from '@/hooks/useFormat';
+import { capitalized } from '@/i18n/format';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import { DiskFullNote } from './DiskFullNote';

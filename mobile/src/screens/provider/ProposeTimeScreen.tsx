@@ -5,12 +5,12 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { usePickedTime } from '@/hooks/appointments/usePickedTime';
 import { TimePicker } from '@/components/appointments';
 import { AppointmentPage } from '@/components/appointments/AppointmentPage';
 import { EmptyState } from '@/components/feedback';
 import { Avatar, Button, ListRow, RowGroup, Segmented } from '@/components/ui';
 import { useAppointmentClock } from '@/hooks/appointments/useAppointmentClock';
+import { usePickedTime } from '@/hooks/appointments/usePickedTime';
 import { type TProposalHours, useProposalTimes } from '@/hooks/appointments/useProposals';
 import { useFormat } from '@/hooks/useFormat';
 import type { TScreenProps } from '@/navigation/types';

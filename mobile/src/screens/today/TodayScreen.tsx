@@ -3,7 +3,6 @@ import Sun from 'lucide-react-native/icons/sun';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { capitalized } from '@/i18n/format';
 import { NotificationOffer } from '@/components/account/NotificationOffer';
 import { AppScreen, TimeZoneOffer } from '@/components/app';
 import { AppointmentList } from '@/components/appointments';
@@ -16,6 +15,7 @@ import { comingOf } from '@/hooks/appointments/coming';
 import { useAgenda } from '@/hooks/appointments/useAgenda';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
+import { capitalized } from '@/i18n/format';
 
 import { NeedsYou } from './NeedsYou';
 import { NextSession } from './NextSession';
