@@ -1,6 +1,6 @@
 import { join, resolve } from 'node:path';
 
-import { z } from 'zod';
+import { type z } from 'zod';
 
 import { environmentSchema, GIVEN_TOGETHER, relaySchema, SETTING_NAMES } from './environment';
 import { SetupError } from './setupError';
