@@ -52,13 +52,14 @@ export function armLock(): () => void {
         leftAt = null;
     };
 
+    useLockStore.setState({ isArmed: true });
     review();
     const timer = setInterval(review, REVIEW_INTERVAL);
     const undo = [onVisibilityChange(review), onOtherInput(noteInput), coverInSwitcher()];
     return () => {
         clearInterval(timer);
         undo.forEach((each) => each());
-        useLockStore.setState({ isLocked: false });
+        useLockStore.setState({ isArmed: false, isLocked: false });
     };
 }
 

@@ -43,13 +43,16 @@ async function pass(duration) {
     await act(() => jest.advanceTimersByTimeAsync(run));
 }
 
+async function become(state) {
+    AppState.currentState = state;
+    await act(async () => appStateListeners.forEach((listener) => listener(state)));
+}
+
 /** A phone runs no timer for an app that is out of view. */
 async function leaveFor(duration) {
-    for (const state of ['background', 'active']) {
-        AppState.currentState = state;
-        await act(async () => appStateListeners.forEach((listener) => listener(state)));
-        if (state === 'background') jest.setSystemTime(Date.now() + duration);
-    }
+    await become('background');
+    jest.setSystemTime(Date.now() + duration);
+    await become('active');
 }
 
 function Draft() {
@@ -119,6 +122,16 @@ it('holds back a dialog that opens while it is locked', async () => {
     authenticateAsync.mockResolvedValue({ success: true });
     await press('button', 'Unlock');
     expect(screen.getByText('Meet your provider')).toBeOnTheScreen();
+});
+
+it('keeps an open dialog out of the app switcher', async () => {
+    await open(aProvider(), { beside: <Dialog isOpen title="Mark Sam as a no-show?" /> });
+    await become('inactive');
+    // Android blanks every window of the app by itself.
+    expect(screen.queryByText('Mark Sam as a no-show?') === null).toBe(Platform.OS === 'ios');
+
+    await become('active');
+    expect(screen.getByText('Mark Sam as a no-show?')).toBeOnTheScreen();
 });
 
 it('never locks during a call', async () => {
