@@ -15,3 +15,7 @@ export function onOtherInput(listener: () => void): () => void {
         document.addEventListener(type, listener, { capture: true, passive: true, signal: listening.signal });
     return () => listening.abort();
 }
+
+export function reportTyping(): void {
+    // The page has heard the key already.
+}

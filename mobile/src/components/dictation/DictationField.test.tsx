@@ -7,6 +7,7 @@ import { Button, Sheet } from '@/components/ui';
 import { reserveMicrophone } from '@/dictation/microphone';
 import { i18n } from '@/i18n';
 import { openCrisisSheet } from '@/stores/crisisStore';
+import { useLockStore } from '@/stores/lockStore';
 import { usePreferenceStore } from '@/stores/preferenceStore';
 
 import { DictationField } from './DictationField';
@@ -122,6 +123,7 @@ test.each([
     ['going to the background', () => act(async () => setAppState('background'))],
     ['joining a call', () => act(async () => reserveMicrophone()())],
     ['asking for crisis help', () => act(async () => openCrisisSheet())],
+    ['the app lock', () => act(async () => [true, false].forEach((isLocked) => useLockStore.setState({ isLocked })))],
     ['a form that is being saved', () => screen.rerender(<Form editable={false} />)],
 ])('%s closes the microphone and keeps the text', async (_, happen) => {
     await startDictating();

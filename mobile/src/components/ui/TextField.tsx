@@ -1,6 +1,8 @@
 import { type ReactElement, type ReactNode, type Ref, use, useId, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
+import { reportTyping } from '@/native/activity';
+
 import { Field, FieldEdge, type IFieldProps } from './Field';
 import { Icon, type TIcon } from './Icon';
 import { InSheetContext } from './Sheet';
@@ -51,6 +53,7 @@ export function TextField({
                     aria-describedby={error || hint ? notesId : undefined}
                     placeholderTextColor={placeholderColor}
                     textAlignVertical={input.multiline ? 'top' : 'center'}
+                    onChange={reportTyping}
                     onFocus={(event) => {
                         setIsFocused(true);
                         onFocus?.(event);

@@ -4,6 +4,7 @@ import { use, useEffect } from 'react';
 import type { IDictationDriver } from '@/dictation/driver';
 import { isAppVisible, onVisibilityChange } from '@/native/visibility';
 import { useCrisisStore } from '@/stores/crisisStore';
+import { useLockStore } from '@/stores/lockStore';
 
 /** Closes the microphone as soon as the field is out of sight, or can no longer be edited. */
 export function useInterruptions({ state, interrupt }: IDictationDriver, isEditable: boolean): void {
@@ -22,6 +23,9 @@ export function useInterruptions({ state, interrupt }: IDictationDriver, isEdita
             navigation?.addListener('blur', interrupt),
             useCrisisStore.subscribe(({ isOpen }) => {
                 if (isOpen) interrupt();
+            }),
+            useLockStore.subscribe(({ isLocked }) => {
+                if (isLocked) interrupt();
             }),
         ];
         return () => {

@@ -5,7 +5,7 @@ import { enableAppSwitcherProtectionAsync, preventScreenCaptureAsync } from 'exp
 import { useState } from 'react';
 import { AppState, Platform, TextInput } from 'react-native';
 
-import { Dialog } from '@/components/ui';
+import { Dialog, TextField } from '@/components/ui';
 import { useStayUnlocked } from '@/hooks/lock/useStayUnlocked';
 import { SecurityRows } from '@/screens/account/SecurityRows';
 import { useLockStore } from '@/stores/lockStore';
@@ -132,6 +132,14 @@ it('keeps an open dialog out of the app switcher', async () => {
 
     await become('active');
     expect(screen.getByText('Mark Sam as a no-show?')).toBeOnTheScreen();
+});
+
+it('counts typing as use', async () => {
+    await open(aProvider(), { beside: <TextField label="Note" /> });
+    await pass(14 * MINUTE);
+    fireEvent(screen.getByLabelText('Note'), 'change');
+    await pass(14 * MINUTE);
+    expect(isLocked()).toBe(false);
 });
 
 it('never locks during a call', async () => {
