@@ -44,7 +44,7 @@ export function TextField({
             label={isLabelHidden ? undefined : label}
             {...{ isOptional, labelAccessory, hint, error, notesId, className }}
         >
-            <View className="grow flex-row">
+            <View className="flex-row">
                 <FieldEdge isFocused={isFocused} isInvalid={!!error} />
                 {icon && <Icon icon={icon} color="muted" className="pointer-events-none absolute top-3.5 left-3.5" />}
                 <Input
