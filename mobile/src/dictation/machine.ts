@@ -9,8 +9,8 @@ export const SILENCE_SECONDS = 30;
 export const LAST_WORDS_SECONDS = 8;
 const MAX_STUMBLES = 3;
 
-export type TPhase = 'asking' | 'opening' | 'listening' | 'finishing';
-export type TNotice = TSpeechFailure | 'silence' | 'limit';
+type TPhase = 'asking' | 'opening' | 'listening' | 'finishing';
+type TNotice = TSpeechFailure | 'silence' | 'limit';
 
 /** A dictation under way. It lasts for any number of the recogniser's runs. */
 interface IActivity {

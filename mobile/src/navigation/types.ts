@@ -11,7 +11,6 @@ export interface IStackParams {
     SignInAddress: { kind: string };
     Devices: undefined;
     Deletion: undefined;
-    Matching: undefined;
     Intake: undefined;
     PersonalDetails: undefined;
     EmergencyContact: undefined;
@@ -47,7 +46,7 @@ export interface ITabParams {
 
 // React Navigation takes type aliases, not interfaces.
 export type TStackParams = Pick<IStackParams, keyof IStackParams>;
-export type TTabParams = Pick<ITabParams, keyof ITabParams>;
+type TTabParams = Pick<ITabParams, keyof ITabParams>;
 
 export type TScreenProps<TName extends keyof IStackParams> = NativeStackScreenProps<TStackParams, TName>;
 export type TTabProps<TName extends keyof ITabParams> = BottomTabScreenProps<TTabParams, TName>;

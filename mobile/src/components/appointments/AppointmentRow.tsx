@@ -31,7 +31,7 @@ interface IAppointmentRowProps {
     hasDate?: boolean;
 }
 
-export function AppointmentRow({ appointment, hasDate }: IAppointmentRowProps): ReactElement {
+function AppointmentRow({ appointment, hasDate }: IAppointmentRowProps): ReactElement {
     const { t } = useTranslation();
     const format = useFormat();
     const words = useSessionWords();

@@ -1,5 +1,5 @@
 export { AppointmentCalendar } from './AppointmentCalendar';
-export { AppointmentList, AppointmentRow } from './AppointmentRow';
+export { AppointmentList } from './AppointmentRow';
 export { AppointmentSummary } from './AppointmentSummary';
 export { CountdownChip } from './CountdownChip';
 export { DateTile } from './DateTile';

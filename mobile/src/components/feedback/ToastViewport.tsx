@@ -62,7 +62,3 @@ export function ToastViewport(): ReactElement {
         </View>
     );
 }
-
-export function useToast(): typeof toast {
-    return toast;
-}

@@ -8,4 +8,4 @@ export { OfflineContext } from './offlineContext';
 export { Porthole } from './Porthole';
 export { QueryView } from './QueryView';
 export { SkeletonList } from './SkeletonList';
-export { ToastViewport, useToast } from './ToastViewport';
+export { ToastViewport } from './ToastViewport';

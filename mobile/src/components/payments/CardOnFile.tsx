@@ -2,9 +2,10 @@ import type { TBilling } from '@leeward/core/payments/schemas';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryView, SkeletonList, useToast } from '@/components/feedback';
+import { QueryView, SkeletonList } from '@/components/feedback';
 import { Card, RowGroup } from '@/components/ui';
 import { useBilling } from '@/hooks/payments/useBilling';
+import { toast } from '@/stores/toastStore';
 
 import { CardForm } from './CardForm';
 import { CardSheet } from './CardSheet';
@@ -12,7 +13,6 @@ import { PaymentMethodRow } from './PaymentMethodRow';
 
 function PaymentMethod({ billing }: { billing: TBilling }): ReactElement {
     const { t } = useTranslation();
-    const toast = useToast();
     const [isChanging, setIsChanging] = useState(false);
     const saySaved = (): void => toast.success(t('payments.cardSaved'));
 

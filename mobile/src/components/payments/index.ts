@@ -1,4 +1,3 @@
-export { CardForm } from './CardForm';
 export { CardOnFile } from './CardOnFile';
 export { CardSheet } from './CardSheet';
 export { PaymentMethodRow } from './PaymentMethodRow';

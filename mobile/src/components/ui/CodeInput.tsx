@@ -1,10 +1,9 @@
+import { CODE_LENGTH } from '@leeward/core/auth/policy';
 import { type ReactElement, type Ref, useId, useState } from 'react';
 import { TextInput, View } from 'react-native';
 
 import { Field, FieldEdge } from './Field';
 import { Text } from './Text';
-
-const LENGTH = 6;
 
 interface ICodeInputProps {
     label: string;
@@ -29,21 +28,21 @@ export function CodeInput({
 }: ICodeInputProps): ReactElement {
     const [isFocused, setIsFocused] = useState(false);
     const notesId = useId();
-    const activeBox = isFocused ? Math.min(value.length, LENGTH - 1) : undefined;
+    const activeBox = isFocused ? Math.min(value.length, CODE_LENGTH - 1) : undefined;
 
     // There is no maxLength, which would cut "123 456" short before its space is dropped.
     const accept = (text: string): void => {
-        const code = text.normalize('NFKC').replace(/\D/g, '').slice(0, LENGTH);
+        const code = text.normalize('NFKC').replace(/\D/g, '').slice(0, CODE_LENGTH);
         if (code === value) return;
         onChange(code);
-        if (code.length === LENGTH) onComplete?.(code);
+        if (code.length === CODE_LENGTH) onComplete?.(code);
     };
 
     return (
         <Field error={error} notesId={notesId} className={className}>
             <View>
                 <View aria-hidden className="flex-row gap-2">
-                    {Array.from({ length: LENGTH }, (_, box) => (
+                    {Array.from({ length: CODE_LENGTH }, (_, box) => (
                         <View key={box} className="min-h-15 flex-1 items-center justify-center">
                             <FieldEdge isFocused={box === activeBox} isInvalid={!!error} />
                             {box < value.length ? (

@@ -7,7 +7,7 @@ import { discardPhoto } from '@/native/photoFiles';
 import { askToUse, choosePhoto, shrinkPhoto, type TPhotoSource } from '@/native/photos';
 import { uploadPhoto } from '@/services/uploadService';
 
-export interface IPhotoState {
+interface IPhotoState {
     status: 'idle' | 'preparing' | 'uploading' | 'failed' | 'denied';
     /** The photo, while it is being sent or can be sent again. */
     previewUri?: string;

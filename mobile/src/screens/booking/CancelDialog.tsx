@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useTermWords } from '@/components/booking';
-import { FailureNote, useToast } from '@/components/feedback';
+import { FailureNote } from '@/components/feedback';
 import { Button, Dialog, RowGroup, Strong, ValueRow } from '@/components/ui';
 import { useCancelAppointment } from '@/hooks/appointments/useAppointmentChanges';
 import { useAppointmentClock } from '@/hooks/appointments/useAppointmentClock';
@@ -15,6 +15,7 @@ import { useActivity } from '@/hooks/appointments/useAppointments';
 import { useBilling } from '@/hooks/payments/useBilling';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsOffline } from '@/hooks/useIsOffline';
+import { toast } from '@/stores/toastStore';
 
 interface ICancelDialogProps {
     appointment: TAppointment;
@@ -25,7 +26,6 @@ interface ICancelDialogProps {
 export function CancelDialog({ appointment, isOpen, onClose }: ICancelDialogProps): ReactElement {
     const { t } = useTranslation();
     const format = useFormat();
-    const toast = useToast();
     const isOffline = useIsOffline();
     const cancellation = useCancelAppointment();
     const { now, can } = useAppointmentClock(appointment);

@@ -3,14 +3,13 @@ import Bell from 'lucide-react-native/icons/bell';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useToast } from '@/components/feedback';
 import { SwitchRow } from '@/components/ui';
 import { useSetEarlierAlert } from '@/hooks/appointments/useAppointmentChanges';
 import { useIsOffline } from '@/hooks/useIsOffline';
+import { toast } from '@/stores/toastStore';
 
 export function EarlierAlertSwitch({ appointment: { id, earlierAlert } }: { appointment: TAppointment }): ReactElement {
     const { t } = useTranslation();
-    const toast = useToast();
     const { mutate, isPending, variables } = useSetEarlierAlert();
     return (
         <SwitchRow

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { TimePicker, useSessionWords } from '@/components/appointments';
 import { AppointmentPage } from '@/components/appointments/AppointmentPage';
 import { BookingBlocked, MoveSheet, NoTimes } from '@/components/booking';
-import { EmptyState, useToast } from '@/components/feedback';
+import { EmptyState } from '@/components/feedback';
 import { Button, IconTile, ListRow, RowGroup } from '@/components/ui';
 import { useAppointmentClock } from '@/hooks/appointments/useAppointmentClock';
 import { useSlots } from '@/hooks/appointments/useFreeTimes';
@@ -16,11 +16,11 @@ import { useFormat } from '@/hooks/useFormat';
 import { useUser } from '@/hooks/useUser';
 import type { TScreenProps } from '@/navigation/types';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { toast } from '@/stores/toastStore';
 
 function NewTime({ appointment }: { appointment: TAppointment }): ReactElement {
     const { t } = useTranslation();
     const format = useFormat();
-    const toast = useToast();
     const navigation = useAppNavigation();
     const { to } = useRoute<TScreenProps<'Reschedule'>['route']>().params;
     const { typeAndLength } = useSessionWords();

@@ -6,11 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useSessionWords } from '@/components/appointments';
-import { FailureNote, useToast } from '@/components/feedback';
+import { FailureNote } from '@/components/feedback';
 import { useCrisisLines } from '@/components/shell/useCrisisLines';
 import { Button, Card, Dialog } from '@/components/ui';
 import { useAcknowledgeFlags } from '@/hooks/clients/useFlags';
 import { useIsOffline } from '@/hooks/useIsOffline';
+import { toast } from '@/stores/toastStore';
 
 import { FlagDetails } from './FlagDetails';
 
@@ -22,7 +23,6 @@ interface IFlagCardProps {
 /** The client's open flags, with what to do about them. */
 export function FlagCard({ chart: { client, intake, flags, results }, onOpenResult }: IFlagCardProps): ReactElement {
     const { t } = useTranslation();
-    const toast = useToast();
     const { call } = useCrisisLines();
     const isOffline = useIsOffline();
     const acknowledge = useAcknowledgeFlags();

@@ -3,15 +3,14 @@ import Download from 'lucide-react-native/icons/download';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useToast } from '@/components/feedback';
 import { Button, Dialog, ListRow, Spinner } from '@/components/ui';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useDownloadMyData } from '@/hooks/usePrivacy';
 import { serverNow } from '@/stores/clockStore';
+import { toast } from '@/stores/toastStore';
 
 export function DownloadRow(): ReactElement {
     const { t } = useTranslation();
-    const toast = useToast();
     const isOffline = useIsOffline();
     const download = useDownloadMyData();
     const [isAsking, setIsAsking] = useState(false);

@@ -3,9 +3,9 @@ import { type ReactElement, type ReactNode, use, useEffect, useRef, useState } f
 import { useWindowDimensions, View } from 'react-native';
 import { shallow } from 'zustand/shallow';
 
-import { Avatar, cn } from '@/components/ui';
-import { useUser } from '@/hooks/useUser';
+import { cn } from '@/components/ui';
 import type { IRoom } from '@/hooks/video/useRoom';
+import { OwnAvatar } from '@/screens/account/OwnAvatar';
 
 import { StageContext } from './Stage';
 
@@ -19,7 +19,6 @@ interface ISelfViewProps {
 /** A window in the app's layout, behind which the room is told to put the preview. */
 export function SelfView({ room, avatarSize, children, className }: ISelfViewProps): ReactElement {
     const { port, devices, isCapturing } = room;
-    const { displayName, role } = useUser();
     const stage = use(StageContext);
     const view = useRef<View>(null);
     const [frame, setFrame] = useState<IFrame>();
@@ -49,9 +48,7 @@ export function SelfView({ room, avatarSize, children, className }: ISelfViewPro
                 className,
             )}
         >
-            {!isShown && (
-                <Avatar name={displayName} size={avatarSize} tone={role === 'provider' ? 'sun' : 'accent-solid'} />
-            )}
+            {!isShown && <OwnAvatar size={avatarSize} />}
             {children}
         </View>
     );
