@@ -154,3 +154,15 @@ test('a full disk is reported, stops no upload, and what it could not keep is fe
     await device.restart().journal.sync();
     expect((await device.shown()).map(({ body }) => body)).toEqual(['third', 'second', 'first']);
 });
+
+test('a draft that is saved again, after the app was killed in mid-save, is one entry', async () => {
+    const device = deviceOf(await clinic.client());
+    const editId = randomUUID();
+    await device.journal.write(text('once'), undefined, editId);
+    await device.restart().journal.sync();
+
+    await device.journal.write(text('once'), undefined, editId);
+    expect(await device.shown()).toHaveLength(1);
+    await device.journal.sync();
+    expect(await device.shown()).toHaveLength(1);
+});

@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { journalContentSchema, type TJournalContent } from '@leeward/core/journal/schemas';
 import { useQueryClient } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
 import { useEffect, useRef, useState } from 'react';
 import { type FieldErrors, useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -29,7 +30,10 @@ const contentOf = ({ title, body, mood, tags }: TTyped): TTyped => ({ title, bod
 const isSame = (a: TTyped, b: TTyped): boolean => JSON.stringify(contentOf(a)) === JSON.stringify(contentOf(b));
 
 /** A draft that says what the entry says was saved just before the app was killed, and is no change any more. */
-function startingPoint(entry: IShownEntry | undefined, draft: IDraft | undefined): IDraft & { saved: TTyped } {
+function startingPoint(
+    entry: IShownEntry | undefined,
+    draft: IDraft | undefined,
+): Omit<IDraft, 'editId'> & { saved: TTyped } {
     const saved = contentOf(entry ?? BLANK);
     const version: TVersion | undefined = entry && { id: entry.id, editId: entry.editId, createdAt: entry.createdAt };
     return draft && !isSame(draft.content, saved) ? { ...draft, saved } : { base: version, content: saved, saved };
@@ -54,8 +58,9 @@ export function useEntryEditor(
             form.subscribe({
                 formState: { values: true },
                 callback({ values }) {
-                    if (!isFinished.current)
-                        drafts.set(base?.id, isSame(values, saved) ? null : { base, content: contentOf(values) });
+                    if (isFinished.current) return;
+                    const typed = { base, editId: randomUUID(), content: contentOf(values) };
+                    void drafts.set(base?.id, isSame(values, saved) ? null : typed);
                 },
             }),
         [form, drafts, base, saved],
@@ -71,13 +76,17 @@ export function useEntryEditor(
             setHasFailed(true);
             return;
         }
+        await drafts.set(base?.id, null);
         onDone();
-        drafts.set(base?.id, null);
         if (write) await refreshTopic(client, 'journal');
     }
 
     const commit = (typed: TJournalContent): Promise<void> =>
-        finish(isSame(typed, saved) && !entry?.refusal ? undefined : () => journal.write(typed, base));
+        finish(
+            isSame(typed, saved) && !entry?.refusal
+                ? undefined
+                : () => journal.write(typed, base, drafts.of(base?.id)?.editId),
+        );
 
     // The mood is at the top, out of sight by the end of a long entry.
     const pointToMood = ({ mood }: FieldErrors<TJournalContent>): void => mood && toast.info(t('validation.mood'));

@@ -9,6 +9,8 @@ const PREFIX = 'journal/draft/';
 export interface IDraft {
     /** The text that is being edited. A new entry has none. */
     base?: TVersion;
+    /** New with every keystroke. A draft that outlives its own save, and is saved again, is then applied once. */
+    editId: string;
     content: Omit<TJournalContent, 'mood'> & { mood?: TMood };
 }
 
@@ -24,7 +26,7 @@ export class Drafts {
 
     /** Keystrokes that arrive during a write replace each other here, so the disk is never more than one behind. */
     private readonly unwritten = new Map<string, IDraft | null>();
-    private isWriting = false;
+    private writing: Promise<void> | undefined;
 
     constructor(private readonly storage: TStorage) {
         void readAll<IDraft>(storage, PREFIX).then((found) =>
@@ -32,17 +34,20 @@ export class Drafts {
         );
     }
 
-    /** Null forgets the draft. */
-    set(entryId: string | undefined, draft: IDraft | null): void {
+    of(entryId: string | undefined): IDraft | undefined {
+        return this.state.getState().drafts?.find(({ base }) => base?.id === entryId);
+    }
+
+    /** Null forgets the draft. Resolves once the disk has been tried. */
+    set(entryId: string | undefined, draft: IDraft | null): Promise<void> {
         this.state.setState(({ drafts = [] }) => ({
             drafts: [...(draft ? [draft] : []), ...drafts.filter(({ base }) => base?.id !== entryId)],
         }));
         this.unwritten.set(PREFIX + (entryId ?? 'new'), draft);
-        if (!this.isWriting) void this.writeAll();
+        return (this.writing ??= this.writeAll());
     }
 
     private async writeAll(): Promise<void> {
-        this.isWriting = true;
         for (const [key, draft] of this.unwritten) {
             this.unwritten.delete(key);
             const [{ status }] = await Promise.allSettled([
@@ -50,6 +55,6 @@ export class Drafts {
             ]);
             this.state.setState({ isDiskFull: status === 'rejected' });
         }
-        this.isWriting = false;
+        this.writing = undefined;
     }
 }

@@ -75,11 +75,11 @@ export class Journal {
     }
 
     /** Writes a new entry, or a new text for `base`; null deletes it. Rejects if the disk could not keep the change. */
-    write(content: TJournalContent | null, base?: TVersion): Promise<void> {
+    write(content: TJournalContent | null, base?: TVersion, editId = this.parts.newId()): Promise<void> {
         const { newId, now } = this.parts;
         return this.outbox.add({
             id: base?.id ?? newId(),
-            editId: newId(),
+            editId,
             basedOn: base?.editId,
             createdAt: base?.createdAt ?? toIso(now()),
             content,
