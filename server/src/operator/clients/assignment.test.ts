@@ -134,13 +134,17 @@ test('swaps that race with bookings never deadlock, and leave no appointment wit
     );
 });
 
-test('a discharge spares a session under way, closes booking and the chart, and can be undone', async () => {
+test('a discharge waits for a session under way, closes booking and the record, and can be undone', async () => {
     const { client, provider, params } = await bookedPractice(clinic);
     await client.submitAssessment({ body: { instrument: 'PHQ9', answers: [0, 0, 0, 0, 0, 0, 0, 0, 1] } });
     await clinic.setClock(feb(8, '09:10'));
+    expect(await outcomeOf(discharge(client))).toBe('409 session_under_way');
+    await clinic.setClock(feb(8, '10:05'));
 
     expect(await discharge(client)).toMatchObject({ standing: 'discharged', provider: null });
-    expect((await client.getAppointment({ params })).status).toBe('scheduled');
+    expect((await client.getAppointment({ params })).status).toBe('completed');
+    expect(await outcomeOf(provider.getAppointmentActivity({ params }))).toBe('404 not_found');
+    expect((await provider.listAppointments()).items).toEqual([]);
     expect(await outcomeOf(book(client, feb(15)))).toMatch(/ discharged$/);
     expect((await client.listAssessments()).items).toHaveLength(1);
     expect(await outcomeOf(provider.getChart({ params: client }))).toBe('404 not_found');

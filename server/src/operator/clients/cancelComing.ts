@@ -18,4 +18,8 @@ export async function cancelComing(tx: ITransaction, clientId: string, shownIds:
     for (const appointment of coming) {
         await closeAsCancelled(tx, await lockAndCatchUp(tx, appointment), { actor: 'operator', isLate: false });
     }
+
+    // Whatever still holds a time has started, and its provider must be able to see it through.
+    const started = await tx.db.$count(timeClaims, eq(timeClaims.clientId, clientId));
+    if (started > 0) throw new Refusal('session_under_way');
 }

@@ -18,7 +18,6 @@ import { deletionRequests } from '@/privacy/tables';
 import { farewellText } from '@/privacy/text';
 import { safetyFlags } from '@/safety/tables';
 import { findComing } from '@/scheduling/appointments/records';
-import { timeClaims } from '@/scheduling/tables';
 import { lockClient, lockProvider } from '@/scheduling/time/locks';
 import { LIVE_TOPICS } from '@leeward/core/live/events';
 
@@ -52,7 +51,6 @@ async function endCare(tx: ITransaction, clientId: string): Promise<void> {
         clientId,
         (await findComing(tx, { id: clientId, role: 'client' })).map(({ id }) => id),
     );
-    if ((await tx.db.$count(timeClaims, eq(timeClaims.clientId, clientId))) > 0) throw new Refusal('session_under_way');
 
     await tx.db.update(clientProfiles).set({ assignedProviderId: null }).where(eq(clientProfiles.userId, clientId));
     await tx.db.update(clientKeys).set({ personal: null }).where(eq(clientKeys.clientId, clientId));

@@ -3,6 +3,8 @@
 import { type TAppointment } from '@leeward/core/scheduling/schemas';
 import { obstacleTo, type TAppointmentAction } from '@leeward/core/scheduling/states';
 
+import { readCare } from '@/accounts/care';
+import { type IContext } from '@/platform/context';
 import { only } from '@/platform/database/queries';
 import { type ICall, type TCaller } from '@/platform/http/call';
 import { Refusal } from '@/platform/refusal';
@@ -13,14 +15,19 @@ import { findUnpaidSession } from '@/scheduling/time/claims';
 import { presentAppointment } from './present';
 import { findAppointment, type IAppointmentRecord } from './records';
 
-/** Someone else's appointment looks exactly like one that does not exist. */
-function requireOwn(
-    { caller, audit }: ICall<TCaller>,
-    appointment: IAppointmentRecord | undefined,
-): IAppointmentRecord {
-    const isOwn =
-        caller.role === 'operator' || caller.id === appointment?.clientId || caller.id === appointment?.providerId;
-    if (!appointment || !isOwn) throw new Refusal('not_found');
+async function isOwn(
+    context: IContext,
+    caller: TCaller,
+    { clientId, providerId }: IAppointmentRecord,
+): Promise<boolean> {
+    if (caller.role !== 'provider') return caller.role === 'operator' || caller.id === clientId;
+    return caller.id === providerId && (await readCare(context, clientId)).assignedProviderId === providerId;
+}
+
+/** Someone else's appointment, or a former client's, looks exactly like one that does not exist. */
+async function readOwn(context: IContext, { caller, audit }: ICall<TCaller>, id: string): Promise<IAppointmentRecord> {
+    const appointment = await findAppointment(context, id);
+    if (!appointment || !(await isOwn(context, caller, appointment))) throw new Refusal('not_found');
     audit.clientIds.add(appointment.clientId);
     return appointment;
 }
@@ -41,7 +48,7 @@ export async function upToDate(call: ICall<TCaller>, stored: IAppointmentRecord[
 }
 
 export async function readAppointment(call: ICall, id: string): Promise<IAppointmentRecord> {
-    return only(await upToDate(call, [requireOwn(call, await findAppointment(call, id))]));
+    return only(await upToDate(call, [await readOwn(call, call, id)]));
 }
 
 export async function showAppointment(call: ICall, id: string): Promise<TAppointment> {
@@ -50,7 +57,7 @@ export async function showAppointment(call: ICall, id: string): Promise<TAppoint
 
 /** Reads an appointment in order to change it. Both schedules stay locked until `tx` ends. */
 export async function holdAppointment(tx: ITransaction, call: ICall<TCaller>, id: string): Promise<IAppointmentRecord> {
-    return lockAndCatchUp(tx, requireOwn(call, await findAppointment(tx, id)));
+    return lockAndCatchUp(tx, await readOwn(tx, call, id));
 }
 
 /** While a late move is being paid for, nothing else may give the appointment another time. */

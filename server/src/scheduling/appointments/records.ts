@@ -5,7 +5,7 @@ import { type IAppointmentState, OPEN_STATUSES } from '@leeward/core/scheduling/
 import { and, eq, getTableColumns, gt, inArray, isNotNull, isNull, lt, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
-import { providerProfiles, users } from '@/accounts/tables';
+import { clientProfiles, providerProfiles, users } from '@/accounts/tables';
 import { type IContext } from '@/platform/context';
 import { type TDb } from '@/platform/database/database';
 import { instantPlaceholder, prepared } from '@/platform/database/queries';
@@ -81,10 +81,21 @@ function finder(name: string, ...conditions: SQL[]): TFinder {
     return (db, values) => query(db).execute({ limit: null, ...values });
 }
 
+const isStillAssigned = sql`exists (
+    select from ${clientProfiles}
+    where ${clientProfiles.userId} = ${appointments.clientId}
+        and ${clientProfiles.assignedProviderId} = ${appointments.providerId}
+)`;
+
 function finderByRole(name: string, ...conditions: SQL[]): Record<TRole, TFinder> {
     return {
         client: finder(`${name}_of_client`, eq(appointments.clientId, sql.placeholder('userId')), ...conditions),
-        provider: finder(`${name}_of_provider`, eq(appointments.providerId, sql.placeholder('userId')), ...conditions),
+        provider: finder(
+            `${name}_of_provider`,
+            eq(appointments.providerId, sql.placeholder('userId')),
+            isStillAssigned,
+            ...conditions,
+        ),
     };
 }
 
