@@ -7,7 +7,10 @@ import { createLog } from '@leeward/server/platform/log';
 import { sql } from 'drizzle-orm';
 import { expect, onTestFinished, test, vi } from 'vitest';
 
-vi.mock('node:fs', { spy: true });
+vi.mock('node:fs', async (original) => {
+    const fs = await original();
+    return { ...fs, fsyncSync: vi.fn(fs.fsyncSync) };
+});
 
 test('the embedded database syncs a commit to disk before it returns', async () => {
     const folder = mkdtempSync(join(tmpdir(), 'leeward-'));

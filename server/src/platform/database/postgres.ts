@@ -1,14 +1,15 @@
 import { SECOND } from '@leeward/core/time/units';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
-import { Client, escapeIdentifier, Pool, type PoolClient, type PoolConfig } from 'pg';
+import { Client, escapeIdentifier, Pool, type PoolConfig } from 'pg';
 import { type Logger } from 'pino';
 
 import { SetupError } from '@/platform/setupError';
 import { explainFailure } from '@/platform/tls/explainFailure';
 
 import { connectionTo } from './connection';
-import { DRIZZLE_OPTIONS, type IDatabase, type INotificationListener, SERVING_LOCK, type TDb } from './database';
+import { DRIZZLE_OPTIONS, type IDatabase, type INotificationListener, SERVING_LOCK } from './database';
+import { openPool } from './pool';
 
 /** Listens on a connection of its own, and opens another whenever that one ends. Returns what stops it. */
 async function keepListening(
@@ -57,10 +58,7 @@ export async function reachPostgres(databaseUrl: string, extraCaFile: string | u
 
 export function openPostgres(config: PoolConfig, log: Logger): IDatabase {
     const report = (error: unknown): void => log.warn({ error }, 'A database connection failed');
-    const pool = new Pool(config).on('error', report).on('connect', (client) => client.on('error', report));
-
-    // Each connection keeps its Drizzle instance, so that prepared queries are built once for transactions too.
-    const instances = new WeakMap<PoolClient, TDb>();
+    const { pool, db, transaction } = openPool(config, report);
     const listeners: (() => Promise<void>)[] = [];
 
     async function withConnection<TResult>(work: (connection: NodePgDatabase) => Promise<TResult>): Promise<TResult> {
@@ -70,14 +68,8 @@ export function openPostgres(config: PoolConfig, log: Logger): IDatabase {
     }
 
     return {
-        db: drizzle({ client: pool, ...DRIZZLE_OPTIONS }),
-        async transaction(work) {
-            const client = await pool.connect();
-            const db = instances.get(client) ?? drizzle({ client, ...DRIZZLE_OPTIONS });
-            instances.set(client, db);
-            // After a lock is won, the next query must see what its last holder wrote.
-            return db.transaction(() => work(db), { isolationLevel: 'read committed' }).finally(() => client.release());
-        },
+        db,
+        transaction,
         async listen(channel, listener) {
             listeners.push(await keepListening(config, channel, listener, report));
         },
