@@ -37,18 +37,18 @@ const intakeOf = prepared('intake', (db) =>
         .where(eq(intakes.clientId, sql.placeholder('clientId'))),
 );
 
-const labelOf = (clientId: string): string => `intake of ${clientId}`;
+export const intakeLabel = (clientId: string): string => `intake of ${clientId}`;
 
 export async function openRecord(context: IContext, clientId: string): Promise<TIntakeRecord> {
     const [row] = await intakeOf(context.db).execute({ clientId });
     if (!row) return UNSTARTED;
     const cipher = await clientCipher(context, clientId, 'record');
-    return { ...row, answers: cipher.openJson(row.answers, labelOf(clientId)) as TIntakeAnswers };
+    return { ...row, answers: cipher.openJson(row.answers, intakeLabel(clientId)) as TIntakeAnswers };
 }
 
 export async function storeRecord(context: IContext, clientId: string, record: TIntakeRecord): Promise<void> {
     const cipher = await clientCipher(context, clientId, 'record');
-    const row = { ...record, clientId, answers: cipher.sealJson(record.answers, labelOf(clientId)) };
+    const row = { ...record, clientId, answers: cipher.sealJson(record.answers, intakeLabel(clientId)) };
     await context.db.insert(intakes).values(row).onConflictDoUpdate({ target: intakes.clientId, set: row });
 }
 

@@ -3,7 +3,7 @@ import { toIso } from '@leeward/core/time/units';
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 
 import { type IContext } from '@/platform/context';
-import { only } from '@/platform/database/queries';
+import { only, prepared } from '@/platform/database/queries';
 import { clientCipher } from '@/platform/keys/clientKeys';
 import { toUser } from '@/platform/live/channels';
 import { Refusal } from '@/platform/refusal';
@@ -11,21 +11,32 @@ import { type ITransaction } from '@/platform/transaction';
 
 import { journalEdits, journalEntries, journals, type TEntryRow } from './tables';
 
-/** Locks a client's journal for one change, and returns that change's version. */
-export async function beginChange(tx: ITransaction, clientId: string): Promise<number> {
-    tx.publish(toUser(clientId), { topic: 'journal' });
-    const raised = { target: journals.clientId, set: { version: sql`${journals.version} + 1` } };
-    return only(await tx.db.insert(journals).values({ clientId, version: 1 }).onConflictDoUpdate(raised).returning())
-        .version;
-}
+const raiseVersion = prepared('raise_journal_version', (db) =>
+    db
+        .insert(journals)
+        .values({ clientId: sql.placeholder('clientId'), version: 1 })
+        .onConflictDoUpdate({ target: journals.clientId, set: { version: sql`${journals.version} + 1` } })
+        .returning(),
+);
 
-export async function findByEdit({ db }: IContext, clientId: string, editId: string): Promise<TEntryRow | undefined> {
-    const [entry] = await db
+const entryOfEdit = prepared('journal_entry_of_edit', (db) =>
+    db
         .select(getTableColumns(journalEntries))
         .from(journalEdits)
         .innerJoin(journalEntries, eq(journalEntries.id, journalEdits.entryId))
-        .where(and(eq(journalEdits.clientId, clientId), eq(journalEdits.id, editId)));
-    return entry;
+        .where(
+            and(eq(journalEdits.clientId, sql.placeholder('clientId')), eq(journalEdits.id, sql.placeholder('editId'))),
+        ),
+);
+
+/** Locks a client's journal for one change, and returns that change's version. */
+export async function beginChange(tx: ITransaction, clientId: string): Promise<number> {
+    tx.publish(toUser(clientId), { topic: 'journal' });
+    return only(await raiseVersion(tx.db).execute({ clientId })).version;
+}
+
+export async function findByEdit({ db }: IContext, clientId: string, editId: string): Promise<TEntryRow | undefined> {
+    return (await entryOfEdit(db).execute({ clientId, editId }))[0];
 }
 
 /** The entry that a change is about. If the edit that it builds on was kept as a copy, that is the copy. */

@@ -3,7 +3,7 @@ import { toIso } from '@leeward/core/time/units';
 import { and, eq, sql } from 'drizzle-orm';
 
 import { type IContext } from '@/platform/context';
-import { instantPlaceholder, prepared } from '@/platform/database/queries';
+import { instantPlaceholder, prepared, preparedWrite } from '@/platform/database/queries';
 import { toUser } from '@/platform/live/channels';
 import { type ITransaction } from '@/platform/transaction';
 
@@ -24,6 +24,18 @@ const settle = prepared('settle_ledger_entry', (db) =>
         .where(and(eq(ledger.id, sql.placeholder('id')), eq(ledger.status, 'pending')))
         .returning({ id: ledger.id }),
 );
+
+const insert = preparedWrite('insert_ledger_entry', (db, entry: typeof ledger.$inferInsert) =>
+    db.insert(ledger).values(entry).onConflictDoNothing({ target: ledger.chargeId }).returning(),
+);
+
+/** Returns nothing for a second refund of one charge. */
+export async function addEntry(
+    { db, clock }: ITransaction,
+    entry: Omit<typeof ledger.$inferInsert, 'createdAt'>,
+): Promise<TLedgerEntry | undefined> {
+    return (await insert(db, { ...entry, createdAt: clock.now() }))[0];
+}
 
 export async function findEntry({ db }: IContext, id: string): Promise<TLedgerEntry | undefined> {
     return (await entryById(db).execute({ id }))[0];

@@ -4,8 +4,8 @@ import { Refusal } from '@/platform/refusal';
 import { type ITransaction } from '@/platform/transaction';
 
 import { findCard } from './billing';
+import { addEntry } from './ledger';
 import { presentMethod } from './processors';
-import { ledger } from './tables';
 
 export interface INewCharge {
     id: string;
@@ -21,12 +21,11 @@ export async function openCharge(tx: ITransaction, charge: INewCharge): Promise<
     const card = await findCard(tx, charge.clientId);
     if (method === 'card' && !card) throw new Refusal('card_required');
 
-    await tx.db.insert(ledger).values({
+    await addEntry(tx, {
         ...charge,
         kind: 'charge',
         method,
         card: card && { brand: card.brand, last4: card.last4 },
         cardToken: card?.token,
-        createdAt: tx.clock.now(),
     });
 }

@@ -4,9 +4,9 @@ import { type IJob } from '@/platform/jobs/job';
 import { toUser } from '@/platform/live/channels';
 import { inTransaction, type ITransaction } from '@/platform/transaction';
 
-import { findEntry, recordOutcome } from './ledger';
+import { addEntry, findEntry, recordOutcome } from './ledger';
 import { processorOf } from './processors';
-import { ledger, type TLedgerEntry } from './tables';
+import { type TLedgerEntry } from './tables';
 
 export interface INewRefund {
     id?: string;
@@ -42,20 +42,15 @@ export async function openRefund(
     if (charge?.kind !== 'charge' || charge.status !== 'succeeded') return undefined;
 
     const { clientId, appointmentId, amountCents, method, card } = charge;
-    const [refund] = await tx.db
-        .insert(ledger)
-        .values({
-            ...request,
-            kind: 'refund',
-            clientId,
-            appointmentId,
-            amountCents,
-            method,
-            card,
-            createdAt: tx.clock.now(),
-        })
-        .onConflictDoNothing({ target: ledger.chargeId })
-        .returning();
+    const refund = await addEntry(tx, {
+        ...request,
+        kind: 'refund',
+        clientId,
+        appointmentId,
+        amountCents,
+        method,
+        card,
+    });
     if (!refund) return undefined;
 
     tx.enqueue(sendRefundJob, { refundId: refund.id, providerId });

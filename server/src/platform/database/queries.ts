@@ -16,6 +16,35 @@ export function prepared<TQuery>(
     };
 }
 
+interface IPreparable<TResult> {
+    prepare: (name: string) => { execute: (values: Record<string, unknown>) => Promise<TResult> };
+}
+
+/**
+ * `prepared` for an insert or update that is written as usual. `build` runs once for each set of columns, and is given
+ * placeholders in place of the values, so it must pass them on and never look at them.
+ */
+export function preparedWrite<TValues extends Record<string, unknown>, TResult>(
+    name: string,
+    build: (db: TDb, values: TValues) => IPreparable<TResult>,
+): (db: TDb, values: TValues) => Promise<TResult> {
+    const shapes = new Map<string, (db: TDb) => ReturnType<IPreparable<TResult>['prepare']>>();
+    return (db, values) => {
+        const given = Object.keys(values).filter((key) => values[key] !== undefined);
+        // A null is part of the shape: through a placeholder, a JSON column would store it as the JSON value.
+        const shape = given.map((key) => (values[key] === null ? `no ${key}` : key)).join();
+        let query = shapes.get(shape);
+        if (!query) {
+            const blanks = given.map((key) => [key, values[key] === null ? null : sql.placeholder(key)]);
+            query = prepared(`${name}_${shapes.size}`, (connection) =>
+                build(connection, Object.fromEntries(blanks) as TValues),
+            );
+            shapes.set(shape, query);
+        }
+        return query(db).execute(values);
+    };
+}
+
 /** A placeholder for an instant in a condition, where Drizzle does not apply the column's own conversion. */
 export function instantPlaceholder(name: string): SQL {
     return sql`${sql.param<unknown, string>(sql.placeholder(name), { mapToDriverValue: (value) => toIso(value as number) })}`;

@@ -4,7 +4,7 @@ import { eq, sql } from 'drizzle-orm';
 
 import { type IContext } from '@/platform/context';
 import { type TDb } from '@/platform/database/database';
-import { prepared } from '@/platform/database/queries';
+import { prepared, preparedWrite } from '@/platform/database/queries';
 import { Refusal } from '@/platform/refusal';
 import { type ITransaction } from '@/platform/transaction';
 
@@ -29,12 +29,19 @@ const keysOfMany = prepared('many_client_keys', (db) =>
         .where(sql`${clientKeys.clientId} = any(${sql.placeholder('clientIds')})`),
 );
 
+const replaceKeys = preparedWrite('replace_client_keys', (db, { clientId, ...keys }: typeof clientKeys.$inferSelect) =>
+    db.update(clientKeys).set(keys).where(eq(clientKeys.clientId, clientId)),
+);
+
 const labelOf = (clientId: string, which: TClientKey): string => `${which} key of ${clientId}`;
 
-export async function createClientKeys(tx: ITransaction, clientId: string): Promise<void> {
-    const master = await holdMasterKey(tx);
+export function newClientKeys(master: ICipher, clientId: string): typeof clientKeys.$inferInsert {
     const create = (which: TClientKey): Buffer => master.seal(randomBytes(KEY_BYTES), labelOf(clientId, which));
-    await tx.db.insert(clientKeys).values({ clientId, personal: create('personal'), record: create('record') });
+    return { clientId, personal: create('personal'), record: create('record') };
+}
+
+export async function createClientKeys(tx: ITransaction, clientId: string): Promise<void> {
+    await tx.db.insert(clientKeys).values(newClientKeys(await holdMasterKey(tx), clientId));
 }
 
 function unwrap({ keyring }: IContext, keys: typeof clientKeys.$inferSelect | undefined, which: TClientKey): ICipher {
@@ -63,12 +70,10 @@ export async function clientCiphers(
 /** A key that was destroyed stays destroyed. */
 export async function rewrapClientKeys(db: TDb, rewrap: (wrapped: Uint8Array, label: string) => Buffer): Promise<void> {
     for (const { clientId, personal, record } of await db.select().from(clientKeys).for('update')) {
-        await db
-            .update(clientKeys)
-            .set({
-                personal: personal && rewrap(personal, labelOf(clientId, 'personal')),
-                record: record && rewrap(record, labelOf(clientId, 'record')),
-            })
-            .where(eq(clientKeys.clientId, clientId));
+        await replaceKeys(db, {
+            clientId,
+            personal: personal && rewrap(personal, labelOf(clientId, 'personal')),
+            record: record && rewrap(record, labelOf(clientId, 'record')),
+        });
     }
 }

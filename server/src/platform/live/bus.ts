@@ -5,6 +5,7 @@ import { EventEmitter } from 'node:events';
 import { sql } from 'drizzle-orm';
 
 import { type IDatabase, type TDb } from '@/platform/database/database';
+import { prepared } from '@/platform/database/queries';
 
 export interface IChannel<TMessage> {
     name: string;
@@ -24,10 +25,14 @@ export const INTERRUPTIONS: IChannel<undefined> = { name: 'interruptions' };
 
 const DATABASE_CHANNEL = 'leeward';
 
+const notify = prepared('notify', (db) =>
+    db
+        .select({ sent: sql`pg_notify(${DATABASE_CHANNEL}, envelope)` })
+        .from(sql`unnest(${sql.placeholder('envelopes')}::text[]) as envelope`),
+);
+
 export async function broadcast(db: TDb, envelopes: string[]): Promise<void> {
-    await db.execute(
-        sql`select pg_notify(${DATABASE_CHANNEL}, envelope) from unnest(${sql.param(envelopes)}::text[]) as envelope`,
-    );
+    await notify(db).execute({ envelopes });
 }
 
 export async function openBus(database: IDatabase): Promise<IBus> {

@@ -1,7 +1,7 @@
 import { type THistoryEntry } from '@leeward/core/scheduling/schemas';
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
-import { prepared } from '@/platform/database/queries';
+import { preparedWrite } from '@/platform/database/queries';
 import { clientCipher } from '@/platform/keys/clientKeys';
 import { toUser } from '@/platform/live/channels';
 import { type ITransaction } from '@/platform/transaction';
@@ -16,16 +16,14 @@ export interface IHappening extends Pick<THistoryEntry, 'kind' | 'actor'> {
     note?: string;
 }
 
-const append = prepared('append_history', (db) =>
-    db.insert(history).values({
-        appointmentId: sql.placeholder('id'),
-        kind: sql.placeholder('kind'),
-        actor: sql.placeholder('actor'),
-        at: sql.placeholder('at'),
-        startAt: sql.placeholder('startAt'),
-        amountCents: sql.placeholder('amountCents'),
-        sealedNote: sql.placeholder('sealedNote'),
-    }),
+const append = preparedWrite('append_history', (db, entry: typeof history.$inferInsert) =>
+    db.insert(history).values(entry),
+);
+
+const update = preparedWrite(
+    'update_appointment',
+    (db, { id, ...changes }: Partial<TAppointmentRow> & { id: string }) =>
+        db.update(appointments).set(changes).where(eq(appointments.id, id)),
 );
 
 /** Has both people's open apps fetch the appointment again. */
@@ -38,7 +36,7 @@ export async function record(tx: ITransaction, appointment: TAppointmentRow, hap
     const { id, clientId } = appointment;
     const { kind, actor, at = tx.clock.now(), startAt = null, amountCents = null, note } = happening;
     const sealedNote = note ? (await clientCipher(tx, clientId, 'record')).sealJson(note, id) : null;
-    await append(tx.db).execute({ id, kind, actor, at, startAt, amountCents, sealedNote });
+    await append(tx.db, { appointmentId: id, kind, actor, at, startAt, amountCents, sealedNote });
 
     announce(tx, appointment);
     queueChangeNotices(tx, appointment, happening, startAt);
@@ -51,7 +49,7 @@ export async function change<TAppointment extends TAppointmentRow>(
     changes: Partial<TAppointmentRow>,
     happening: IHappening,
 ): Promise<TAppointment> {
-    await tx.db.update(appointments).set(changes).where(eq(appointments.id, appointment.id));
+    await update(tx.db, { ...changes, id: appointment.id });
     const changed = { ...appointment, ...changes };
     await record(tx, changed, happening);
     return changed;

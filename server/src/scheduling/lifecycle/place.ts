@@ -3,7 +3,7 @@
 import { completesAt } from '@leeward/core/scheduling/deadlines';
 
 import { type TLedgerEntry } from '@/payments/tables';
-import { only } from '@/platform/database/queries';
+import { only, preparedWrite } from '@/platform/database/queries';
 import { type ITransaction } from '@/platform/transaction';
 import { type IAppointmentRecord } from '@/scheduling/appointments/records';
 import { dropEarlierAlert } from '@/scheduling/earlier/alerts';
@@ -22,6 +22,10 @@ interface IMove {
     startAt: number;
     note?: string;
 }
+
+const insert = preparedWrite('insert_appointment', (db, appointment: typeof appointments.$inferInsert) =>
+    db.insert(appointments).values(appointment).returning(),
+);
 
 async function occupy(tx: ITransaction, appointment: TAppointmentRow): Promise<void> {
     await claimTime(tx, 'appointment', appointment);
@@ -42,12 +46,7 @@ function recordCharge(
 }
 
 export async function placeAppointment(tx: ITransaction, session: TSession, charge?: TPaid): Promise<void> {
-    const appointment = only(
-        await tx.db
-            .insert(appointments)
-            .values({ ...session, copayCents: charge?.amountCents ?? 0 })
-            .returning(),
-    );
+    const appointment = only(await insert(tx.db, { ...session, copayCents: charge?.amountCents ?? 0 }));
     await occupy(tx, appointment);
     await record(tx, appointment, { kind: 'booked', actor: 'client', startAt: session.startAt });
     if (charge) await recordCharge(tx, appointment, charge);

@@ -2,7 +2,7 @@ import { sessionAt } from '@leeward/core/scheduling/policy';
 import { and, countDistinct, eq, gt, lte, or, sql } from 'drizzle-orm';
 
 import { type IContext } from '@/platform/context';
-import { instantPlaceholder, only, prepared, violates } from '@/platform/database/queries';
+import { instantPlaceholder, only, prepared, preparedWrite, violates } from '@/platform/database/queries';
 import { Refusal } from '@/platform/refusal';
 import { type ITransaction } from '@/platform/transaction';
 import { type TAppointmentRow, type TClaimRow, timeClaims } from '@/scheduling/tables';
@@ -15,6 +15,10 @@ type TClaimKind = TClaimRow['kind'];
 
 const ofClient = eq(timeClaims.clientId, sql.placeholder('clientId'));
 const ofAppointment = eq(timeClaims.appointmentId, sql.placeholder('id'));
+
+const insert = preparedWrite('insert_claim', (db, claim: typeof timeClaims.$inferInsert) =>
+    db.insert(timeClaims).values(claim),
+);
 
 const removeExpired = prepared('remove_expired_claims', (db) =>
     db
@@ -56,9 +60,7 @@ export async function claimTime(
     await removeExpired(tx.db).execute({ providerId, clientId, now: tx.clock.now() });
     try {
         const endAt = sessionAt(startAt, type).end;
-        await tx.db
-            .insert(timeClaims)
-            .values({ appointmentId: id, kind, providerId, clientId, type, startAt, endAt, expiresAt });
+        await insert(tx.db, { appointmentId: id, kind, providerId, clientId, type, startAt, endAt, expiresAt });
     } catch (error) {
         throw violates('exclusion', error) ? new Refusal('slot_taken') : error;
     }
