@@ -1,5 +1,5 @@
 import { INTAKE_STEPS, type TIntakeAnswers } from '@leeward/core/intake/schemas';
-import { storeRecord } from '@leeward/server/intake/record';
+import { storeRecord, type TIntakeRecord } from '@leeward/server/intake/record';
 import { type IContext } from '@leeward/server/platform/context';
 
 type TStory = Omit<TIntakeAnswers, 'legalName' | 'preferredName' | 'state'> & Partial<TIntakeAnswers>;
@@ -47,13 +47,16 @@ const STORIES: Partial<Record<string, TStory>> = {
 };
 
 /** Anyone without a story of their own gets Sam's. */
-export function addFinishedIntake(context: IContext, clientId: string, name: string): Promise<void> {
-    const now = context.clock.now();
-    return storeRecord(context, clientId, {
+export function finishedIntake(name: string, now: number): TIntakeRecord {
+    return {
         step: INTAKE_STEPS.length - 1,
         answers: { legalName: name, preferredName: '', state: 'NY', ...(STORIES[name] ?? SAMS_STORY) },
         consentVersion: 1,
         consentAt: now,
         submittedAt: now,
-    });
+    };
+}
+
+export function addFinishedIntake(context: IContext, clientId: string, name: string): Promise<void> {
+    return storeRecord(context, clientId, finishedIntake(name, context.clock.now()));
 }
