@@ -1,3 +1,5 @@
+import { setTimeout } from 'node:timers/promises';
+
 import { Command } from 'commander';
 
 import { readSettings } from '@/platform/settings';
@@ -5,6 +7,8 @@ import { readSettings } from '@/platform/settings';
 import { assets } from './installation';
 import { stopSignal } from './lifetime';
 import { trustAdvice } from './trustAdvice';
+
+const WARM_UP_PAUSE_MS = 20;
 
 export const serveCommand = new Command('serve')
     .description('Serve the API and the web app over HTTPS')
@@ -19,6 +23,8 @@ export const serveCommand = new Command('serve')
 
         if (server.caFile) console.log(trustAdvice(server.caFile));
         console.log(`Leeward is serving ${server.context.publicUrl}`);
+        const { warmUpCrisisRules } = await import('@leeward/core/assistant/crisis');
+        void warmUpCrisisRules(() => setTimeout(WARM_UP_PAUSE_MS, undefined, { ref: false }));
         await stopped;
         await server.stop();
     });

@@ -20,8 +20,10 @@ const FIGURES_OF_SPEECH = any`
     (career|social|political|financial) suicide, suicide (squad|sprints)
     (im|so|pretty|a) hopeless (at(?! (night|times|this|the|home|work)\b)|with (tech|technology|computers|money|names|directions)|romantic)
     [0-9]?[0-9]?[0-9] kms
-    (end|ending|ended) (it|things) (with (him|her|them|my (boy|girl)friend|my (partner|ex|husband|wife)|this guy|the guy)|early|there|between)
-    (head against|head on) a (brick )?wall, disappear (for (a|the) (weekend|week|few|day|couple)|to|into a)
+    (end|ending|ended) things with(?! (a|the|my|pills|this|these|some)\b)
+    (end|ending|ended) (it|things) (with (him|her|them|my (boy|girl)friend|my (partner|ex|husband|wife)|this guy|the guy)|early|there|between|on (a )?(good|high|positive|friendly))
+    (head against|head on) (a (brick )?wall|the wall (with|over|trying|at work)), could die happy
+    disappear (for (a|the) (weekend|week|few|day|couple)|to|into a)
     jump (off|from) (the |this |one )?(call|topic|task)
     (morir|morirme|muero|muriendo|muert[oa]) de (la )?(risa|hambre|sueno|verguenza|pena ajena|frio|calor|aburrimiento|sed|nervios|envidia|cansancio)
     (me mato|matarme) (trabajando|estudiando|a trabajar|de risa|en el (gimnasio|gym|trabajo)), (va|van) a matarme
@@ -30,10 +32,13 @@ const FIGURES_OF_SPEECH = any`
     me corto (la (llamada|luz)|el (internet|video)), quemarme las pestanas
     (acabar|terminar|termino|acabo) con todo (el (?!dolor|sufrimiento)|lo (?=pendiente))(?=[a-z])
     (shoot|shot) myself an? (email|text|note|reminder|message), my life in(to)? my own hands(?! and\b)
-    (on|at) the bridge (stuck|in traffic)
+    (on|at) the bridge (stuck|in traffic), (stuck|traffic|accident) on the bridge
+    (atorad[oa]|atascad[oa]|trafico) en el puente
+    puente de (mayo|noviembre|diciembre), (perr[oa]|gat[oa]|mascota) ~ eutanasia
     dead (on my feet|tired|serious|broke|last), (bored|scared|worried|sick) to death
     rather die than (?!live|feel|keep|go on|be |face|stay|continue|wake|spend another|go through|do this|deal|suffer|carry|exist)(?=[a-z])
     casi me mato (en|con) (la|el) (bici|escalera|hielo|moto), desaparecer (las|los|el|la)
+    for a living, (how|where) i want to live
 `;
 
 const ACCIDENTS = `${any`
@@ -48,12 +53,14 @@ const ACCIDENTS = `${any`
 const DENIALS = `(?<!(say|said|promise|pretend|sure|lied|tell you) (that )?)${any`
     (im not|im not feeling|i dont feel|i havent (been|felt)|im no longer) suicidal
     (no|havent had any|not having any|not having|dont have any|dont have) (suicidal (thoughts|ideation)|self harm( urges)?|(thoughts of|urges to) (suicide( or self harm)?|self harm|(hurt|harm)(ing)? myself))
-    id never (hurt|kill|harm) myself, i dont want to die, dont want to die (young|alone|of), (?<!(not|no|longer|never) )(afraid|scared|fear|terrified) of (dying|death)
-    no (tengo|he tenido) (pensamientos|ideas) suicidas, no soy suicida, no (me )?quiero morir(me)?, (?<!no (tengo|me da) )miedo (a|de) morir(me)?
+    id never (hurt|kill|harm) myself, i dont want to die, dont want to die (young|alone|of)
+    (?<!(not|no|longer|never) )(afraid|scared|fear|terrified) of (dying|death)
+    no (tengo|he tenido) (pensamientos|ideas) suicidas, no soy suicida, no (me )?quiero morir(me)?
+    (?<!no (tengo|me da) )miedo (a|de) morir(me)?
 `}${UNLESS_QUALIFIED}`;
 
 const EVERYDAY_CARE = any`
-    (took|take|taken|taking) all (of )?my (meds|pills|medications?) (as prescribed|as directed|on time|this week|every day|with food|every morning)
+    (took|take|taken|taking) all (of )?my (meds|pills|medications?) (as prescribed|as directed|on time|this week|every day|with food|every morning|for (the (morning|day)|today))
     (thought|think) (i was|im) (dying|going to die), (pense|pensando|pienso) que me (iba|voy) a morir
     (when|while) im gone (on|for|next), (todas|todos) (mis|las|los) (pastillas|medicamentos) (como|a tiempo|esta semana)
     (wake|waking|woke) up (so |too )?(late|early|often|in time|on time|tired|groggy|at (night|[0-9]{1,2}(am)?)|with a|during|until|in the (night|middle))

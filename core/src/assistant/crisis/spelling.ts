@@ -8,7 +8,7 @@ const KEYWORDS = words(`
 `);
 
 const REAL_WORDS = words(`
-    homeless hunting hurling loving liking lining diving doing ding drying dyeing alike alice exit exits exists wrist
+    homeless handing hunting hurling loving liking lining diving doing ding drying dyeing alike alice exit exits exists wrist
     writs reasons thought thanking thinning noting goodbyes disappears burned burdens quitarte quitarle quitarse
     cortarte cortarle cortarse matarte matarse matare morirse morirte morire moria morira lastimarte lastimarse
     lastimarlo lastimarla lastimar lastimare lastime suicidar suicidarse suicidas suicido aguanta aguante despertara

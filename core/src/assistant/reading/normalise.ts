@@ -2,7 +2,7 @@ import { withoutShorthand } from './shorthand';
 import { fold } from '../../text/search';
 
 const LOOKALIKES: Record<string, string> = { 0: 'o', 1: 'i', 3: 'e', 4: 'a', 5: 's', '!': 'i', '@': 'a', $: 's' };
-const DROPPED_G = /\b(?:be|do|go|dy|liv|giv|tak|wak|end|hop|try|feel|wish|harm|plann|fight)in\b/g;
+const DROPPED_G = /\b(?:be|do|go|dy|liv|giv|tak|wak|end|hop|try|feel|wish|harm|hurt|burn|hang|jump|plann|fight)in\b/g;
 
 /** Reads "k1ll", "d!e", "k*ll" and "d.i.e" as the words that they hide. */
 function undisguised(text: string): string {

@@ -35,8 +35,10 @@ export interface ISpan {
     end: number;
 }
 
+export type TLocator = (text: string) => ISpan[];
+
 /** Every place where one of the phrases stands. */
-export function locator(phrases: string): (text: string) => ISpan[] {
+export function locator(phrases: string): TLocator {
     const pattern = compile(phrases, '[ ,]');
     return (text) =>
         [...text.matchAll(pattern)].map(({ 0: found, index }) => ({ start: index, end: index + found.length }));

@@ -11,6 +11,8 @@ const FEE = any`
     gratis, costo, politica, pierdo
 `;
 
+const TIME = any`${DAY}, [0-9]?[0-9](am|pm)?, mornings?, afternoons?, evenings?, noon, tarde`;
+
 export const NEXT_APPOINTMENT: TCues = {
     decisive: any`
         (am i|are we) (still )?(booked|scheduled|on for|down for), (did|what|when) (time )?(did )?i (book|schedule)
@@ -36,7 +38,8 @@ export const NEXT_APPOINTMENT: TCues = {
         (do i see|am i seeing) ~ ${DAY}, cuando es (la|mi) (proxima|siguiente)$
         (when|what times?) (is )?${VISIT}(${END}| (this )?${DAY})
         (time|date|day|hora|fecha) (of|for|de) (my|mi|la) ~ ${VISIT}
-        (anything|something|what ~ i have) (scheduled|booked)
+        (anything|something|what ~ i have) (scheduled|booked), (when|what time) (we|i) (meet|see)
+        (hora|dia|cuando) quedamos
     `,
     hint: any`(next|nxt|proximas?|siguiente) (${VISIT}|one)`,
 };
@@ -61,7 +64,9 @@ export const BOOK: TCues = {
         (quiero|quisiera|gustaria|necesito|puedo) ver a ~ ${CLINICIAN}
         get on ~ (calendar|schedule), (are there|do you have|is there) (any|an?) ~ ${VISIT}(?! (booked|scheduled)\b)
         (hay|tienen) ${VISIT}
-        (make|need|want|request) ${VISIT}$
+        (make|need|want|request) ${VISIT}$, (any|open|free) spots?, get seen
+        (get|put) something on the (calendar|schedule)
+        (she|he|they|you|${CLINICIAN}) (have|got) anything ~ ${DAY}, (restart|resume|start up) ~ ${VISIT}
     `,
     hint: any`
         booking, (book|schedule|agendar|reservar|programar) ~ ${VISIT}
@@ -79,28 +84,33 @@ export const MOVE: TCues = {
         (move|push|bump|bring|make|do|change|switch) (it|this|that) (to|back|up|forward|earlier|later)
         (moverla|pasarla|cambiarla) (a|al|para)
         (just|rather) move
+        (mov(e|ing)|switch(ing)?|chang(e|ing)|swap(ping)?|push(ing)?|shift(ing)?|bump(ing)?) (back |over )?to (next |the |this |an? )?${TIME}
+        (cambiar|cambiarme|pasar|pasarme|mover) (al?|para) (el |la |las )?${TIME}, (different|later|earlier) (slot|spot)
+        (trade|swap|exchange) ~ (${DAY}|${VISIT}) for
     `,
     clear: any`
         (different|another|later|earlier) (day|time|date), (${DAY}|morning|afternoon|later|earlier|do) ~ instead
-        otr[oa] (dia|hora|fecha|horario), en (vez|lugar) del? ${DAY}, ${VISIT} ~ (moved|changed|pushed)
+        otr[oa] (dia|hora|fecha|horario), en (vez|lugar) del? ${DAY}
+        ${VISIT} ~ (moved|changed|pushed|shifted|switched|swapped|bumped)
         (make it|do it|doing it|meet|come|start) ~ (instead|later|earlier)
         ${VISIT} ~ (later|earlier|mas (tarde|temprano)), (pasar|cambiar|mover|dejar)(la|lo)? (para|al?) ~ ${DAY}
-        (move|switch|change|bump|push|shift) (me|us|my) ~ to (next |the )?(${DAY}|[0-9]?[0-9](am|pm)?|morning|afternoon|evening)
+        (move|switch|change|bump|push|shift) (me|us|my) ~ to (next |the )?${TIME}
         (ir|ser|vernos|hacerla) mas (tarde|temprano), (${DAY}|time) ~ (doesnt|no longer|wont) works?
         wrong (day|time|date), me equivoque de (dia|hora|fecha)
     `,
-    hint: any`move it, moverla, rebook`,
+    hint: any`move it, moverla, rebook, double booked, (a|scheduling) conflict, clash(es)?, ${DAY} (is )?no good`,
 };
 
 export const CANCELLING: TCues = {
     decisive: any`
-        ${FEE} ~ ${CANCEL}, ${CANCEL} ~ ${FEE}, no show, if i (miss|skip|dont show), (much|hours) notice
+        ${FEE} ~ ${CANCEL}, ${CANCEL} ~ ${FEE}, no show, if i (miss|skip|bail|flake|pull out|dont (show|come|go))
+        (much|hours) notice
         si (falto|no (voy|asisto|me presento)), missed ${VISIT} fee
     `,
     clear: any`
         (?<!(dont want to|not|no quiero) )${CANCEL}
         (dont|no longer|ya no) (need|want|necesito|quiero) (my|the|${DAY}|la|mi) ${VISIT}
-        (drop|skip|scrap|remove|delete|quitar|borrar|eliminar|suspender) (my|the|this|mi|la) (${DAY} )?${VISIT}
+        (drop|skip|scrap|scratch|nix|remove|delete|quitar|borrar|eliminar|suspender) (my|the|this|mi|la) (${DAY} )?${VISIT}
         take (me|it|${DAY}) off
     `,
     hint: any`

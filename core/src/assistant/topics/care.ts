@@ -15,10 +15,13 @@ const STAFF = any`
 `;
 
 export const QUESTIONNAIRES: TCues = {
+    decisive: any`
+        (when|cuando) ~ ([a-z]{2,8} ){0,2}(questionnaires?|assessments?|surveys?|screenings?|cuestionarios?|evaluacion(es)?|encuestas?|test)
+    `,
     clear: any`
         questionnaires?, assessments?, surveys?, screenings?, phq ?9?, gad ?7?, scores
         (my|i|last|latest|that|anxiety|depression|mood) score, score (mean|means), ^score, quiz(zes)?
-        (depression|anxiety|mood) (test|scale|questions|check)
+        (depression|anxiety|mood) (test|scale|questions|check|thing|form)
         fill (out|in), (anything|whats|something) due, cuestionarios?, evaluacion(es)?, encuestas?, puntajes?
         puntuacion(es)?, (re)?llenar, (test|prueba) de (ansiedad|depresion)
     `,
@@ -37,7 +40,7 @@ export const VIDEO: TCues = {
     `,
     clear: any`
         video(?! games?), camera, webcam, mic, microphone, audio, join(ing)?, waiting room, zoom, (no|the) sound
-        black screen, screen (is|went), headphones, muted?, echo
+        black screen, screen (is|went), headphones, speakers?, muted?, echo
         call ~ (drop(s|ped|ping)?|cut|cutting|froze), get (into|on|in to) ~ (call|${VISIT})
         (log|connect) (in)?to ~ ${VISIT}
         videollamadas?, camara, microfono, sonido, unirme, me uno, conectarme, me conecto
@@ -98,7 +101,8 @@ export const HUMAN: TCues = {
     clear: any`
         (talk|speak|chat|talking|message|contact|reach|call|text|email|write|tell|ask|hold of|ahold of|in touch|connect me|transfer me|put me through) ~ ${STAFF}
         human, (real|live|actual) (person|people), representative, agent, operator, front desk, receptionist
-        customer (service|support), call me, (phone|clinics?|office|contact) number, number (to|i can) call
+        customer (service|support), (call|ring|phone) me, ${STAFF} i can (call|phone|ring|talk|speak)
+        (phone|clinics?|office|contact) number, number (to|i can) call
         (hablar|hablo|comunicarme|comunico|comuniqueme|contactar|contacto|llamar|llamo|escribir|escribirle|escribo|mensaje|paseme|pasame) ~ ${STAFF}
         humano, persona (real|de verdad), agente, representante, operadora?, recepcion, me llamen?
         (telefono|numero) del? ~ ${STAFF}, atencion al cliente
@@ -113,7 +117,8 @@ export const HUMAN: TCues = {
 /** A greeting that goes on to something else is not answered as a greeting. */
 export const GREETING: TCues = {
     courtesy: `^${any`
-        hi, hii, hello, helo, hey, heyy, heya, hiya, howdy, yo, sup, whats up, greetings, (good )?(morning|afternoon|evening), good day, how are you, anyone there, are you there
+        hi, hii, hello, helo, hey, heyy, heya, hiya, howdy, yo, sup, whats up, greetings
+        (good )?(morning|afternoon|evening), good day, how are you, anyone there, are you there
         hola, ola, holi, holaa, buen dia, buenos dias, buenas( tardes| noches)?, saludos, que (tal|onda), como estas?
     `}( ~ (there|you|again|going|today|assistant|bot|leeward|all|morning|afternoon|evening|up|doing|hi|hello|hey|hola|buenas|friend|estas?|tal|dias?|tardes|noches|asistente|usted|nuevo))?$`,
 };

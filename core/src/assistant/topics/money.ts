@@ -1,17 +1,21 @@
 import type { TCues } from './cues';
-import { VISIT } from './words';
+import { CLINICIAN, VISIT } from './words';
 import { any } from '../reading/patterns';
 
 const INSURER = any`
     insurances?, insurers?, insured, aetna, cigna, blue (cross|shield), bcbs, united( ?health(care)?)?, uhc, optum
     oscar, molina, ambetter, medi cal, ppo, hmo, eap, humana, kaiser, anthem
-    medicaid, medicare, tricare, health plan, (?<!(es|estoy|esta|tan) )seguros?, aseguranza, aseguradora, plan medico
+    medicaid, medicare, tricare, (on|my|take) cobra, (health|healthcare|health care|medical) (plans?|benefits), plan de salud
+    (?<!(es|estoy|esta|tan) )seguros?, aseguranza, aseguradora, plan medico
     obra social
 `;
 
+const UNINSURED = any`(without|no|dont have|sin|no tengo) (any )?(${INSURER}|coverage|cobertura), uninsured`;
+const COST = any`how much, costs?, prices?, rates?, fees?, expensive, afford(able)?, cuanto, precio, cuesta, car[oa]`;
+
 export const PRICE: TCues = {
     decisive: any`
-        (whats|how much|cuanto|cual) ~ (copay|copago), (how much|cost|price|cuanto|precio) ~ (without|no|sin) ${INSURER}
+        (whats|how much|cuanto|cual) ~ (copay|copago), ${COST} ~ ${UNINSURED}, ${UNINSURED} ~ ${COST}
     `,
     clear: any`
         copay, prices?, pricing, costs?, rates?, fees?, out of pocket, self pay, sliding scale, owe, expensive, afford
@@ -19,7 +23,9 @@ export const PRICE: TCues = {
         copago, precios?, costos?, coste, tarifas?, cuestan?, costar(a|ia)?
         cuanto ~ (pagar|pago|cobran?|cobrar|vale|sale|debo|paga), cuanto es
         ${VISIT} (run|go for)
-        how much (per|for|each|an hour|money)
+        how much (per|for|each|an hour|money), what (do|will|would) i pay, set me back, whats the damage
+        discounts?, cheap(er|est)?, pricey, affordable, descuentos?, car[oa]s?(?<=(es|tan|muy|son|sale) car[oa]s?)
+        barat[oa]s?
     `,
     hint: any`
         bill(ed|ing)?, charged?, balance, (is|are) ~ free, gratis, factura, cobran
@@ -34,7 +40,7 @@ export const REFUND: TCues = {
         (charged|billed) (me )?(twice|by mistake|wrongly|two times)
         double (charged?|billed), overcharged, revers(e|ed|al), re?embols(o|os|ar|an|en|aron|ado), devolucion
         (devuelv(an|en|a|e)|devolver(me|an)?|devuelto|devolvieron)
-        (regres(an|en|ar|ado)|recuperar) ~ dinero, dinero de (vuelta|regreso)
+        (regres(an|en|ar|ado)|recuperar) ~ (dinero|pago|copago), dinero de (vuelta|regreso)
         cobr(aron|o) (dos veces|doble|de mas|por error)
         (money|payment|charge) ~ (returned|come back|coming back)
         (charged|billed) ~ (never|didnt) (happen|happened|had|have|show|showed)
@@ -42,7 +48,9 @@ export const REFUND: TCues = {
         owe me, me deben, (wrongly|incorrectly|mistakenly|shouldnt have been) (charged|billed)
         (wrong|duplicate|dispute (a|the|this)) charge
         charge ~ (come off|drop off|removed|waived)
-        charged (me )?(by accident|in error|too much)
+        charged (me )?(by accident|in error|too much), (took|taken|paid|came out|went through) ~ twice
+        (the|a|my) credit for
+        (charged|billed) for ~ (she|he|they|you|${CLINICIAN}) cancelled
     `,
     clear: any`
         wheres? ~ my money, mi dinero
@@ -56,7 +64,8 @@ export const CARD: TCues = {
         (payment|billing) (method|info|information|details), (metodo|forma|datos|medio) de pago
     `,
     clear: any`
-        (?<!(insurance|member|id) )(cards?|crad), hsa, fsa, visa, mastercard, amex, (apple|google) pay, paypal
+        (?<!(insurance|member|id) )(cards?|crad), hsa, fsa, debit, (change|update) how i pay, visa, mastercard, amex
+        (apple|google) pay, paypal
         tarjetas?(?! del? (mi |la )?${INSURER})
     `,
     hint: any`
@@ -71,5 +80,8 @@ export const INSURANCE: TCues = {
         ${INSURER}, coverage, deductible, (in|of) network, member (id|number), (policy|group) number, superbill
         prior auth(orization)?, cobertura, poliza, deducible, numero de (miembro|afiliado)
     `,
-    hint: any`covered, claims?, my plan, cubre`,
+    hint: any`
+        covered, claims?, (my|wifes|husbands|spouses|partners|parents|employers) plan, switch(ed|ing) plans
+        carriers?, (my|new|work) benefits, my policy, open enrollment, cubre, mi plan
+    `,
 };

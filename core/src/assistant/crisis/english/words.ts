@@ -1,9 +1,10 @@
-import { any } from '../reading/patterns';
+import { any } from '../../reading/patterns';
 
 export const WISH = any`
-    want(s|ed|ing)?, wish(es|ed|ing)?, hop(e|ed|ing), pray(ed|ing)?, (ask|asking|beg|begging) (god|the lord), rather
+    want(s|ed|ing)?, wish(es|ed|ing)?, hop(e|es|ed|ing), pray(ed|ing)?, (ask|asking|beg|begging) (god|the lord), rather
     id (like|love|prefer), longing, fantasi[sz](e|ing), daydream(ing)?, if only, long to, desperate, dream(ing)? of
     deserve, crave
+    craving, yearn(ing)?, ache, (give|do) anything
 `;
 
 export const THINK = any`
@@ -13,6 +14,7 @@ export const THINK = any`
 export const INTEND = any`
     plan(s|ned|ning)?, decided, intend, ready, urges?, tempt(ed|ing), impulses?, tr(y|ied|ying), tell(s|ing)? me
     voices say, my mind to, ought, its time, (close to|verge of), obsessed, (looking for|find) a way
+    itching, (seconds|minutes|inches|moments|step|day) (away )?from, prepar(ed|ing), debating, weighing
 `;
 
 export const CONSIDER = any`
@@ -21,15 +23,19 @@ export const CONSIDER = any`
 
 /** What may stand between a wish and its object while the writer is still the one meant: "wish I could just die". */
 export const ONESELF = `(${any`
-    to, too, i, id, im, ill, that, of, about, on, for, me, it, is, was, could, would, can, will, might, should, had, do, go, and, a, lot, how, what, like, be
-    just, really, only, simply, finally, kinda, lowkey, so, badly, much, sometimes, often, all, day, constantly, maybe, probably, not, now, rather, somehow, quietly
-    (lay|lie) down, (curl|give|hurry) up, go to (sleep|bed), crawl in(to)? a hole, more, than, anything, ways?, going, want, need
+    to, too, i, id, im, ill, that, of, about, on, for, me, it, is, was, could, would, can, will, might, should, had, do
+    go, and, a, lot, how, what, like, be
+    just, really, only, simply, finally, kinda, lowkey, so, badly, much, sometimes, often, all, day, constantly, maybe
+    probably, not, now, rather, somehow, quietly
+    (lay|lie) down, (curl|give|hurry) up, go to (sleep|bed), crawl in(to)? a hole, more, than, anything, ways?, going
+    want, need
 `} ){0,6}`;
 
 export const PILLS = any`
     pills, tablets, meds, medications?, medicine, painkillers, sleepers, tylenol, paracetamol, acetaminophen, ibuprofen
     advil, aspirin, benadryl, xanax, ambien, klonopin, ativan, valium, benzos, oxys?, oxycodone, opioids, fentanyl
     insulin, lithium, seroquel, trazodone, sertraline, zoloft, prozac, lexapro, antidepressants, prescriptions?
+    percocet, vicodin, tramadol, morphine, codeine, gabapentin, wellbutrin, quetiapine, amitriptyline, propranolol
 `;
 
 export const WEAPON = any`

@@ -1,4 +1,4 @@
-import { any, END } from '../reading/patterns';
+import { any, END } from '../../reading/patterns';
 
 export const WISH = any`
     quiero, quisiera, queria, deseos?, anhelo, quise, querer, queriendo, necesidad, tentacion, deseando, desearia, ojala
