@@ -105,6 +105,13 @@
         }
     }
 
+    /* A tab beneath the open one is neither styled, laid out nor painted. */
+    [aria-hidden='true'] main {
+        @variant web {
+            content-visibility: hidden;
+        }
+    }
+
     :focus-visible {
         @variant web {
             outline: 2px solid var(--accent);

@@ -70,3 +70,8 @@ test('only the phone apps carry Sentry', () => {
     );
     expect(carriers).toEqual(['the iOS app', 'the Android app']);
 });
+
+test.for(['ios', 'android', 'web'])('the %s app carries zod’s messages in one language', (platform) => {
+    const files = app(platform).sources();
+    expect(files.filter((file) => file.includes('zod/v4/locales/'))).toHaveLength(1);
+});

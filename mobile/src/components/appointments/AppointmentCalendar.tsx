@@ -52,7 +52,7 @@ export function AppointmentCalendar({ query, onMonthChange, header }: IAppointme
         const appointments = [...(days.get(date) ?? [])].sort((a, b) => Number(isOpen(b)) - Number(isOpen(a)));
         return {
             dots: appointments.map(({ status }) => STATUS_LOOKS[status].dot),
-            note: [...new Set(appointments.map(({ status }) => words.status(status)))].join(', '),
+            note: [...new Set(appointments.map(({ status }) => status))].map(words.status).join(', '),
         };
     };
 

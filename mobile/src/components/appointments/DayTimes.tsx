@@ -51,7 +51,7 @@ export function DayTimes({ starts, selected, isDisabled, onPick }: IDayTimesProp
                     <SectionLabel icon={part.icon}>{t(`appointments.picker.${part.name}`)}</SectionLabel>
                     <View className="-m-1 flex-row flex-wrap">
                         {part.times.map(({ startAt, label }) => (
-                            <View key={startAt} className={cn('p-1', isCramped || hasClockChange ? 'w-1/2' : 'w-1/3')}>
+                            <View key={label} className={cn('p-1', isCramped || hasClockChange ? 'w-1/2' : 'w-1/3')}>
                                 <Pill
                                     label={label}
                                     isSelected={startAt === selected}

@@ -3,7 +3,7 @@ import {
     type BottomTabBarProps,
     type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
-import { type ReactElement, use } from 'react';
+import { memo, type ReactElement, use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -17,30 +17,34 @@ export function tabIcon(Glyph: TIcon): BottomTabNavigationOptions['tabBarIcon'] 
     };
 }
 
-interface ITabProps {
+interface ITabProps extends Pick<BottomTabBarProps, 'navigation'> {
+    route: BottomTabBarProps['state']['routes'][number];
     label: string;
-    options?: BottomTabNavigationOptions;
+    icon: BottomTabNavigationOptions['tabBarIcon'];
+    count: number;
     isSelected: boolean;
-    onPress: () => void;
 }
 
-function Tab({ label, options, isSelected, onPress }: ITabProps): ReactElement {
+const Tab = memo(function Tab({ navigation, route, label, icon, count, isSelected }: ITabProps): ReactElement {
     const { t } = useTranslation();
     const tone = isSelected ? 'accent' : 'muted';
     const color = useColor(tone);
-    const count = Number(options?.tabBarBadge ?? 0);
+    const open = (): void => {
+        const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+        if (!isSelected && !event.defaultPrevented) navigation.navigate(route.name, route.params);
+    };
 
     return (
         <Touchable
             role="tab"
             aria-selected={isSelected}
             aria-label={count > 0 ? t('common.tabWithBadge', { label, count }) : label}
-            onPress={onPress}
+            onPress={open}
             className="flex-1 items-center pb-2 web:-outline-offset-2"
         >
             <View className={cn('h-1 w-8 rounded-full', isSelected && 'bg-accent')} />
             <View aria-hidden className="mt-1.5 mb-1">
-                {options?.tabBarIcon?.({ focused: isSelected, color, size: ICON_SIZE })}
+                {icon?.({ focused: isSelected, color, size: ICON_SIZE })}
             </View>
             <Text
                 variant="micro"
@@ -57,7 +61,7 @@ function Tab({ label, options, isSelected, onPress }: ITabProps): ReactElement {
             />
         </Touchable>
     );
-}
+});
 
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactElement {
     const reportLayout = use(TabBarLayoutCallbackContext);
@@ -71,18 +75,15 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
             <View role="tablist" className={cn(COLUMN, 'flex-row px-1')}>
                 {state.routes.map((route, index) => {
                     const options = descriptors[route.key]?.options;
-                    const isSelected = index === state.index;
-                    const open = (): void => {
-                        const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-                        if (!isSelected && !event.defaultPrevented) navigation.navigate(route.name, route.params);
-                    };
                     return (
                         <Tab
                             key={route.key}
+                            navigation={navigation}
+                            route={route}
                             label={options?.title ?? route.name}
-                            options={options}
-                            isSelected={isSelected}
-                            onPress={open}
+                            icon={options?.tabBarIcon}
+                            count={Number(options?.tabBarBadge ?? 0)}
+                            isSelected={index === state.index}
                         />
                     );
                 })}

@@ -48,7 +48,16 @@ const looksTheSame = ({ dots, ...before }: ICellProps, { dots: newDots, ...after
     shallow(dots, newDots) && shallow(before, after);
 
 /** Memoised, so that choosing a day draws two cells and not the month. */
-const Cell = memo(function Cell({ day, today, dots, note, isOff, isSelected, spokenDate, onSelect }: ICellProps): ReactElement {
+const Cell = memo(function Cell({
+    day,
+    today,
+    dots,
+    note,
+    isOff,
+    isSelected,
+    spokenDate,
+    onSelect,
+}: ICellProps): ReactElement {
     const { t } = useTranslation();
     const isToday = day === today;
     const label = [isToday && t('common.today'), spokenDate.format(new Date(day)), note].filter(Boolean).join(', ');

@@ -1,6 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { type ReactElement, useMemo, useState } from 'react';
+import { memo, type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 import { Calendar } from 'react-native-calendars';
@@ -13,6 +13,20 @@ import { Text } from './Text';
 const GRID_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
 const GRID_STYLE = { paddingLeft: 0, paddingRight: 0 };
 const NoHeader = (): null => null;
+
+const Weeks = memo(function Weeks({ month }: { month: string }): ReactElement {
+    return (
+        <Calendar
+            key={month}
+            current={month}
+            hideExtraDays
+            customHeader={NoHeader}
+            dayComponent={CalendarDay}
+            theme={GRID_THEME}
+            style={GRID_STYLE}
+        />
+    );
+});
 
 const SUNDAY_TO_SATURDAY = Array.from({ length: 7 }, (_, weekday) => Date.UTC(2023, 0, 1 + weekday));
 
@@ -93,15 +107,7 @@ export function MonthCalendar({ onMonthChange, className, ...days }: IMonthCalen
                     ))}
                 </View>
                 <CalendarContext value={{ ...days, spokenDate: names.day }}>
-                    <Calendar
-                        key={month}
-                        current={month}
-                        hideExtraDays
-                        customHeader={NoHeader}
-                        dayComponent={CalendarDay}
-                        theme={GRID_THEME}
-                        style={GRID_STYLE}
-                    />
+                    <Weeks month={month} />
                 </CalendarContext>
             </View>
         </View>

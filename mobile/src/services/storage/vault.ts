@@ -46,7 +46,12 @@ export class Vault {
             if (this.isDestroyed) throw new Error('This storage was wiped.');
             const cipher = await this.unlock();
             await writeMany(
-                await Promise.all(texts.map(async ({ place, text }): Promise<[string, string]> => [place, await cipher.seal(text, place)])),
+                await Promise.all(
+                    texts.map(async ({ place, text }): Promise<[string, string]> => [
+                        place,
+                        await cipher.seal(text, place),
+                    ]),
+                ),
             );
         });
     }
