@@ -53,6 +53,7 @@ export const BURDEN = any`
     out of (everyones|their) (way|hair|lives) (soon|for good|permanently|forever)
     (notice|realize|know) (that )?i (was|were) (gone|dead)${END}(?<=(long|before|anyone|nobody) ~ ([a-z]{2,7} ){0,4}i (was|were) [a-z]{4})
     nobody (left )?(who|that) (needs|wants) me(${END}| (here|around))
+    (way|time) to stop being ~ (problem|burden)${END}, (put|putting) ~ through me${END}
 `;
 
 export const HOPELESSNESS = any`
@@ -125,4 +126,5 @@ export const HOPELESSNESS = any`
     no (fixing|saving|helping) me, (no|lost the) (desire|wish|will|strength) to (continue|go on|be here)${END}
     end of the (road|line) for me, out of ways to (keep (myself )?going|stay|hold on|survive)
     (dont|cant) see myself in the future
+    cant survive another (week|month|year) (of|like) this${END}
 `;

@@ -69,4 +69,5 @@ export const GOODBYES = any`
     (playlist|songs?|photos?|pictures?|outfit) for my (own )?(memorial|funeral|wake)
     id (be|have been) (gone|dead) (already|by now|long ago)
     (i want|id like|like) to be (buried|cremated), if im not (here|around) ~ (nothing you did|not your fault|dont blame)
+    dont (expect|plan|intend) (to|on) (be|being) (here|around|alive) (for|at|on) my (next )?birthday
 `;

@@ -36,6 +36,7 @@ const PLAN = any`
     (have|got) it all (worked|figured|mapped) out (how|where|when)
     (how|when) and where${END}(?<=(know|out|decided|planned) (how|when) and where)
     how to do it ~ (messy|mess|pain|painless|hurt)
+    (have|got) a (date|day|method|spot) in mind(?=[.]|$)
 `;
 
 const PREPARATION = any`
@@ -62,6 +63,7 @@ const PREPARATION = any`
     so (my [a-z]{3,8}|they|she|he) (can|will|could) (find|access|handle) everything (after|afterwards?|when)${END}
     telling (people|everyone) i love them ~ (know|case|while)
     (covered|paid|provided for|taken care of) (if|when|after) i go${END}, less attached to me
+    (made|making) (my )?peace with (everyone|god|my maker|leaving${END}|going${END})
 `;
 
 const ATTEMPT = any`
@@ -74,6 +76,7 @@ const ATTEMPT = any`
     (ive|i have) done something (stupid|bad)${END}
     (took|taken|swallowed) (something|them|a lot) and (now )?im (getting|feeling|starting) ~ (sleepy|drowsy|cold)
     took (a few|some) extra ~ to see
+    (almost|nearly) (didnt|couldnt) stop myself(${END}| (last|this) (night|time))
 `;
 
 const NO_WAY_ON = any`
@@ -104,6 +107,8 @@ const NO_WAY_ON = any`
     leave (this|it) all behind ~ (good|forever)
     this is it for me(?=[.]|$), given up on (getting through|making it|surviving), dont need anything anymore
     better to go now than, stop whats coming, solve everything if i
+    (much|any|no|little) fight left
+    (stopped|done|tired of) fighting the (thoughts|urges)${END}, tired of (holding|hanging) on(${END}| for)
 `;
 
 const PARTING = any`

@@ -82,6 +82,7 @@ export const PLANS_AND_MEANS = any`
     (insurance|policy|payout|wounds?|cuts?|burns?|death) ~ self inflicted
     how long ~ ([a-z]{2,7} ){0,2}(find|found|finds|discover) me${END}
     (say|write|leave|put) in (the|my) note${END}(?<=(id|ill) ~ note)
+    ${CONSIDER} ~ (swerv|veer|drift|cross|steer)(e|ing)? (into|across) the (other|opposite|center|oncoming)
 `;
 
 export const ATTEMPTS = any`

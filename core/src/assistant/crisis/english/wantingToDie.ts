@@ -107,7 +107,7 @@ export const NOT_WANTING_TO_BE_HERE = any`
     why ~ (i|im) ~ (alive|born|exist|still here|keep living|go on${END})
     (dont|not) (belong|fit|meant|made|cut out) ~ (this (world|earth|planet|life)|${LIVING})
     (if|${WISH}) ~ (${TRAFFIC}|cancer|something|accident) ~ (took|take|takes|hit|killed|ran) me
-    ${WISH} ~ (heart|body) ~ (gives?|gave) (out|up)
+    ${WISH} ~ (heart|body|health) ~ (gives?|gave) (out|up)
     ${WISH} ~ (something (bad )?(would )?happens?(${END}| to me)|(get|got|had) (cancer|a terminal)|plane ~ (crash|crashes|goes down)|(dont|wouldnt|hadnt) (survive|survived|make it${END}))
     (?<!(get to|cant) )sleep and (stay (asleep|that way)|(never|not) come back), life ~ (isnt|not|aint) for me
     (shouldnt|not meant to|not supposed to) (even )?${LIVING}
@@ -187,4 +187,6 @@ export const NOT_WANTING_TO_BE_HERE = any`
     dont care (if|whether) i (make it|get) (home|back)${END}, (give|donate) my (life|years) to someone
     (trade|swap|switch) places with ~ (dying|dead|terminal|died)
     dont want to be (brought back|revived|resuscitated)${END}, (life|time) (has|is) run its course
+    if i could (disappear|die|go|vanish) without (hurting|it hurting|upsetting), dont want to do another day${END}
+    (no|dont see|cant (see|picture|imagine)) ~ (future|next year|tomorrow) with me in it
 `;

@@ -51,6 +51,7 @@ const REJECTING = any`
     (es|parece) (una? )?(tortura|castigo|condena|suplicio)
     me (duele|pesa)(?! (el|la|los|las|un|mucho (el|la)) (?!vida|alma))( hasta)?, lamento
     no es para mi, demasiado (pesad[oa]|doloros[oa])
+    my limit with
 `;
 
 const MY_ABSENCE = any`
@@ -86,6 +87,7 @@ const STILL_HERE = any`
     (keep|still) (breathing|existing), opening my eyes, (stay|staying) (on|in) this (planet|earth|world)
     (despertar|despertarme|amanecer)(${END}| (otro|cada) dia)
     (seguir|sigo|quedarme|mantenerme) (aqui${END}|viv[oa]|respirando)
+    (?<=(fighting|struggling|trying|myself) (just |so hard )?to )(be here|stay|exist|survive|live)${END}
 `;
 
 const UNWILLINGLY = any`

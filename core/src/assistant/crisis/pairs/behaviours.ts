@@ -31,6 +31,7 @@ const DEADLY_THING = any`
     bottle of ${english.PILLS}
     pistola, (la|una) (soga|cuerda|viga|navaja), el nudo, las pastillas
     in the bottle
+    the (knife|knives), with the bottle, el frasco
 `;
 
 const REHEARSING = any`
@@ -40,6 +41,7 @@ const REHEARSING = any`
     think about(?= the pills in), see (how|what) it (would )?(feel|felt|feels)
     practic(o|ando|ado), ensay(o|e|ando), probe, mi peso, cuento(?= las)
     counted, (its|thats|theres|i have) enough${END}, looking at(?= ~ differently), conte, alcanzan
+    open for (an hour|hours), (?<=at the ~ )too long, una hora con
 `;
 
 const A_DOSE_OR_A_FALL = any`
@@ -58,6 +60,7 @@ const LETHAL = any`
     (dangerous|happen|happens) ~ (i|you|someone|person) (took|takes?|swallowed) (all|the (whole|entire|lot)|every)
     mortal(es)?, letal(es)?, (para|pare|parar|detener) el corazon${END}, no despertar(me)?${END}, sobrevive
     (?<=of (my [a-z]{3,14}|these|them) )(would be|is) (too (much|many)|dangerous)${END}
+    most (dangerous|toxic)
 `;
 
 const LOOKING_UP = any`

@@ -26,7 +26,7 @@ const DRAWN_TO = any`
 `;
 
 const KEPT_READY = any`
-    just in case(?! (i (panic|get|have|need|feel anxious)|of)), for when (i|the|it|things), (hid|hidden|hiding|stashed)
+    just in case(?! (i (panic|get|have|need|feel anxious)|of)), for when (i|im ready|the|it|its time|things), (hid|hidden|hiding|stashed)
     under (my|the) (bed|pillow|mattress), (do|does) the (job|trick)
     enough ~ to (do it|not|finish|end|stop my), (is|be|its|thats) enough to, how many ~ it (would )?takes?, way out
     (exit|backup) plan, putting ~ aside
@@ -58,6 +58,7 @@ const RESOLVE = any`
     ya (lo )?decidi${END}, tome (la|una|mi) decision, esta decidido, esta vez (si|no|va)
     (its|that ive|since i) decided${END}, (know|knew) what i (have|need) to do${END}, se lo que tengo que hacer${END}
     know what to do now${END}
+    know how (this|it|it all|my story) (ends|will end|is going to end)
 `;
 
 const THE_THOUGHTS = any`
@@ -74,7 +75,7 @@ const CALM = any`
 
 const FINALITY = any`
     (?<!(took|takes|taking) )forever, for good, for after(wards)?${END}, permanent(ly)?, ever again, (one|the) last time
-    (be|its) (all |almost )?over, much longer, (wont|will) matter, wont (need|be needing)
+    (be|its) (all |almost )?over, much longer, (wont|will) matter, wont (need|be needing|have (a|any) use)
     (not|never) (coming|come) back, or (any|ever), after (tonight|tomorrow|this weekend), by (morning|then), my last
     the end${END}, where im (going|headed), no more pain
     para siempre, nunca mas, (por )?ultima vez, ya no (importa|importara|voy a necesitar|hara falta)
@@ -99,6 +100,7 @@ const FAREWELL = any`
     understand (someday|one day), hugged ~ (extra|tight|longer), hizo (todo )?lo que pudo
     sorry i couldnt (get better|hold on|do it|keep)
     sorry for (all )?the (trouble|pain|hurt) (i|ive)
+    sorry (it|i) (wasnt|couldnt be) enough, thanks for (being (so )?kind|all youve done|caring)(?= ~ (wont|sorry|goodbye))
 `;
 
 const HANDING_OVER = any`

@@ -22,6 +22,7 @@ export const BURDEN = any`
     a nadie le (haria|hago|hare) falta
     (dejare|dejar|dejo) de estorbar
     nada cambiaria si (yo )?(me )?${ABSENT}, nadie que me necesite
+    no quiero ser (un problema|una molestia) para (nadie|ellos|mi)
 `;
 
 export const HOPELESSNESS = any`

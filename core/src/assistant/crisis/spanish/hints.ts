@@ -58,6 +58,7 @@ const PARTING = any`
     extrano ~ quiero irme con (el|ella|ellos)${END}
     ya es mi hora${END}, (empece|empezado) a despedirme${END}
     (criaria|cuidaria|quedaria con) (a )?mis? [a-z]{4,6} si (yo )?(no estoy|falto)${END}
+    ya me despedi de (quienes|los que|la gente)
 `;
 
 /** Wording that points to danger when nothing everyday nearby says what it is about. */

@@ -71,4 +71,5 @@ export const NOT_WANTING_TO_BE_HERE = any`
     no quiero (ver|vivir) (otro|un) (dia|amanecer)( mas)?${END}, nada ~ valga la pena (quedarme|seguir|vivir)
     darle mi vida a alguien, mi vida (cumplio|termino) su ciclo, no quiero estar en este cuerpo
     no se para que (me levanto|despierto|sigo)${END}
+    si pudiera (desaparecer|morir|morirme|irme) sin (lastimar|hacer|herir)
 `;
