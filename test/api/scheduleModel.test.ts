@@ -92,15 +92,13 @@ const OPERATIONS = {
 };
 
 function expectNoOverlap(appointments) {
-    const held = appointments
-        .filter(isOpen)
-        .flatMap(({ id, startAt, proposal, durationMin }) =>
-            [startAt, ...(proposal ? [proposal.proposedStartAt] : [])].map((start) => ({
-                id,
-                start: Date.parse(start),
-                end: Date.parse(start) + durationMin * MINUTE,
-            })),
-        );
+    const held = appointments.filter(isOpen).flatMap(({ id, startAt, proposal, durationMin }) =>
+        [startAt, ...(proposal ? [proposal.proposedStartAt] : [])].map((start) => ({
+            id,
+            start: Date.parse(start),
+            end: Date.parse(start) + durationMin * MINUTE,
+        })),
+    );
     expect(held.filter((a) => held.some((b) => a.id !== b.id && a.start < b.end && b.start < a.end))).toEqual([]);
 }
 

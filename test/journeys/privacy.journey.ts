@@ -3,8 +3,8 @@ import { dirname } from 'node:path';
 
 import { strFromU8, unzipSync } from 'fflate';
 
-import { runCommand } from '../support/command';
 import { capture, expect, storedText, test } from './support';
+import { runCommand } from '../support/command';
 import { button, text } from './support/locators';
 
 test('A client downloads their data and asks for deletion; the coordinator carries it out, and the phone wipes itself', async ({

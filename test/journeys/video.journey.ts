@@ -46,7 +46,6 @@ const test = base.extend({
 
 test('Acceptance check 7: Join opens video, and the provider’s tile appears once they join', async ({
     page,
-    clinic,
     mirror: _,
     session: { mayas },
 }) => {

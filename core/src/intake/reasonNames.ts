@@ -1,5 +1,5 @@
-import { type TTranslations } from '../text/languages';
 import { type TReason } from './schemas';
+import { type TTranslations } from '../text/languages';
 
 export const reasonNames: TTranslations<TReason> = {
     en: {

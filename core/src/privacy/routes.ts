@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
+import { deletionRequestSchema, openDeletionSchema } from './schemas';
 import { idParams } from '../api/fields';
 import { pageOf, pageQuery } from '../api/lists';
 import { type TRouteTable } from '../api/route';
-import { deletionRequestSchema, openDeletionSchema } from './schemas';
 
 export const privacyRoutes = {
     downloadMyData: {

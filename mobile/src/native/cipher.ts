@@ -22,7 +22,7 @@ export async function generateKey(): Promise<string> {
 }
 
 export async function cipherFor(hexKey: string): Promise<ICipher> {
-    const key = (await AESEncryptionKey.import(hexKey, 'hex'));
+    const key = await AESEncryptionKey.import(hexKey, 'hex');
     return {
         async seal(text, label) {
             const sealed = await aesEncryptAsync(utf8(text), key, { additionalData: utf8(label) });

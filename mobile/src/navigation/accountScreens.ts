@@ -1,9 +1,9 @@
 import { AddressScreen } from '@/screens/account/AddressScreen';
 import { DevicesScreen } from '@/screens/account/DevicesScreen';
 import { ProfileScreen } from '@/screens/account/ProfileScreen';
+import { DeletionScreen } from '@/screens/privacy/DeletionScreen';
 
 import type { IScreenSet } from './screenSet';
-import { DeletionScreen } from '@/screens/privacy/DeletionScreen';
 
 /** Adds the screens that everyone who is signed in has, during intake too. */
 export function withAccountScreens({ tabs, stack }: IScreenSet): IScreenSet {

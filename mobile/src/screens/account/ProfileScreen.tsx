@@ -6,6 +6,8 @@ import { AppScreen } from '@/components/app';
 import { Button, Card, ListRow, RowGroup, SectionLabel } from '@/components/ui';
 import { useUser } from '@/hooks/useUser';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { DeletionRow } from '@/screens/privacy/DeletionRow';
+import { DownloadRow } from '@/screens/privacy/DownloadRow';
 
 import { CareRows } from './CareRows';
 import { Identity } from './Identity';
@@ -14,8 +16,6 @@ import { NameSheet } from './NameSheet';
 import { NotificationRows } from './NotificationRows';
 import { PreferenceRows } from './PreferenceRows';
 import { SecurityRows } from './SecurityRows';
-import { DeletionRow } from '@/screens/privacy/DeletionRow';
-import { DownloadRow } from '@/screens/privacy/DownloadRow';
 
 /** A client's name is among their personal details, which are in the intake wizard until that is sent. */
 function EditButton(): ReactElement | null {

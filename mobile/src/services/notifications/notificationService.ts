@@ -1,6 +1,5 @@
 import { type INewsRule, NEWS } from '@leeward/core/notifications/news';
 
-
 import { i18n } from '@/i18n';
 import type { IPushMessage } from '@/ports/push';
 import { callApi } from '@/services/http/callApi';

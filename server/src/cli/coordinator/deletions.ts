@@ -1,6 +1,6 @@
 import { type TRole } from '@leeward/core/accounts/schemas';
-import { type TOpenDeletion } from '@leeward/core/privacy/schemas';
 import { phone } from '@leeward/core/phone/phone';
+import { type TOpenDeletion } from '@leeward/core/privacy/schemas';
 import { Command } from 'commander';
 
 import { allOf, call, HOW_TO_NAME } from '@/cli/api/client';

@@ -1,3 +1,4 @@
+import { LIVE_TOPICS } from '@leeward/core/live/events';
 import { type TDeletionRequest } from '@leeward/core/privacy/schemas';
 import { and, eq, isNull, ne } from 'drizzle-orm';
 
@@ -19,7 +20,6 @@ import { farewellText } from '@/privacy/text';
 import { safetyFlags } from '@/safety/tables';
 import { findComing } from '@/scheduling/appointments/records';
 import { lockClient, lockProvider } from '@/scheduling/time/locks';
-import { LIVE_TOPICS } from '@leeward/core/live/events';
 
 import { readRequest } from './requests';
 import { ERASED, removeRows } from './rules';

@@ -1,7 +1,7 @@
 /** What deleting an account does to each table. A test fails if a table is missing here. */
 
-import { and, type Column, eq, type SQL } from 'drizzle-orm';
-import { type PgTable } from 'drizzle-orm/pg-core';
+import { and, eq, type SQL } from 'drizzle-orm';
+import { type PgColumn, type PgTable } from 'drizzle-orm/pg-core';
 
 import { clientProfiles, providerProfiles, users } from '@/accounts/tables';
 import { assessmentResults } from '@/assessments/tables';
@@ -28,12 +28,12 @@ import {
     ratings,
     timeClaims,
 } from '@/scheduling/tables';
-import { seats } from '@/video/tables';
 import { uploads } from '@/uploads/tables';
+import { seats } from '@/video/tables';
 
 export interface IRule {
     /** The column that names the user. */
-    owner: Column;
+    owner: PgColumn;
     only?: SQL;
     /** Tables whose rows go with these, by cascade. */
     takes?: PgTable[];
@@ -81,5 +81,5 @@ export const UNTOUCHED: PgTable[] = [
 ];
 
 export async function removeRows({ db }: ITransaction, rules: IRule[], userId: string): Promise<void> {
-    for (const { owner, only } of rules) await db.delete(owner.table as PgTable).where(and(eq(owner, userId), only));
+    for (const { owner, only } of rules) await db.delete(owner.table).where(and(eq(owner, userId), only));
 }

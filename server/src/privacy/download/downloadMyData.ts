@@ -9,9 +9,9 @@ import { ZipFile } from 'yazl';
 import { readUser } from '@/accounts/readUser';
 import { type IContext } from '@/platform/context';
 import { type TCall } from '@/platform/http/call';
+import { sendStream } from '@/platform/http/sendStream';
 import { findUpload, openImage } from '@/uploads/images';
 import { uploads } from '@/uploads/tables';
-import { sendStream } from '@/platform/http/sendStream';
 
 import { renderPage } from './page';
 import { PERSONAL_SECTIONS } from './personalSections';

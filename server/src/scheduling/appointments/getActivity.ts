@@ -1,9 +1,11 @@
+import { type TRole } from '@leeward/core/accounts/schemas';
 import { type TActivity } from '@leeward/core/scheduling/schemas';
 import { toIso } from '@leeward/core/time/units';
 import { desc, eq } from 'drizzle-orm';
 
 import { presentPayment } from '@/payments/ledger';
 import { ledger } from '@/payments/tables';
+import { type IContext } from '@/platform/context';
 import { type TCall } from '@/platform/http/call';
 import { clientCipher } from '@/platform/keys/clientKeys';
 import { isKept } from '@/scheduling/money/refunds';
@@ -11,8 +13,6 @@ import { presentRating } from '@/scheduling/sessions/rateSession';
 import { history, ratings, type TAppointmentRow } from '@/scheduling/tables';
 
 import { readAppointment } from './access';
-import { type TRole } from '@leeward/core/accounts/schemas';
-import { type IContext } from '@/platform/context';
 
 export async function readActivity(context: IContext, appointment: TAppointmentRow, reader: TRole): Promise<TActivity> {
     const { db } = context;
