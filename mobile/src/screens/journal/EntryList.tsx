@@ -34,7 +34,7 @@ export const EntryList = memo(function EntryList({ entries, isFiltered }: IEntry
         <FlatList
             data={entries}
             keyExtractor={({ id }) => id}
-            initialNumToRender={5}
+            initialNumToRender={4}
             maxToRenderPerBatch={4}
             windowSize={5}
             keyboardShouldPersistTaps="handled"
