@@ -47,7 +47,7 @@ test('Acceptance check 10: an entry written in airplane mode is pending, and syn
         await tab(page, 'Home').click();
         await expect(text(page, /Jan 12/).first()).toBeVisible();
         await tab(page, 'Calendar').click();
-        await expect(button(page, /January 12.*1 /)).toBeVisible();
+        await expect(button(page, /January 12, Scheduled/)).toBeVisible();
         await tab(page, 'Progress').click();
         await expect(text(page, /Mild/).first()).toBeVisible();
 
