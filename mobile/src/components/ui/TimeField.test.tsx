@@ -1,5 +1,6 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { TimeField } from './TimeField';
 import { renderScreen } from '../../../../test/app/renderScreen';
@@ -15,9 +16,12 @@ test.each([
     renderScreen(<TimeField label="Time" value={540} spell={String} isEnd={isEnd} onChange={onChange} />);
 
     fireEvent.press(screen.getByRole('button', { name: 'Time, 540' }));
-    const picker = screen.UNSAFE_getByType(DateTimePicker);
-    expect(picker.props).toMatchObject({ timeZoneName: 'UTC', value: new Date('2001-01-01T09:00Z') });
-    fireEvent(picker, 'valueChange', {}, new Date(picked));
+    const picker =
+        Platform.OS === 'android'
+            ? DateTimePickerAndroid.open.mock.lastCall[0]
+            : screen.UNSAFE_getByType(DateTimePicker).props;
+    expect(picker).toMatchObject({ timeZoneName: 'UTC', value: new Date('2001-01-01T09:00Z') });
+    picker.onValueChange({}, new Date(picked));
 
     expect(onChange).toHaveBeenCalledWith(minute);
 });
