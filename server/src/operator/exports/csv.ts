@@ -1,5 +1,3 @@
-import { setImmediate as letOthersRun } from 'node:timers/promises';
-
 import { type TExportQuery } from '@leeward/core/operator/schemas';
 import { type Options, stringify } from 'csv-stringify/sync';
 import { and, type Column, gte, lt, type SQL } from 'drizzle-orm';
@@ -33,7 +31,6 @@ async function* linesOf<TRow extends { sequence: number }>({
         const records = rows.map((row) => cells.map((cell) => cell(row)));
         yield stringify(records, AS_TEXT);
         after = rows.at(-1)?.sequence;
-        await letOthersRun();
     }
 }
 
