@@ -42,7 +42,7 @@ export async function updateMe(call: TCall<'updateMe'>): Promise<TUser> {
         if (!timeZone) return;
         // Days are counted in the user's zone, and a provider's hours follow their wall clock.
         for (const topic of ['appointments', 'slots'] as const) tx.publish(toUser(id), { topic });
-        if (user.role === 'provider') await announceFreeTimes(tx, id);
+        if (user.role === 'provider') announceFreeTimes(tx, id);
     });
     return readUser(call, id);
 }

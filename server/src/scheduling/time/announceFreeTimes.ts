@@ -15,11 +15,13 @@ const anyAlert = prepared('any_earlier_alert', (db) =>
 );
 
 /** A provider's free times have changed: tells open slot pickers, and whoever is waiting for an earlier time. */
-export async function announceFreeTimes(tx: ITransaction, providerId: string): Promise<void> {
+export function announceFreeTimes(tx: ITransaction, providerId: string): void {
     tx.publish(toClientsOf(providerId), { topic: 'slots' });
     tx.publish(toUser(providerId), { topic: 'slots' });
     tx.publish(toUser(providerId), { topic: 'availability' });
 
-    const [alert] = await anyAlert(tx.db).execute({ providerId });
-    if (alert) tx.enqueue(offerEarlierTimesJob, { providerId });
+    tx.atEnd(`earlier times with ${providerId}`, async () => {
+        const [alert] = await anyAlert(tx.db).execute({ providerId });
+        if (alert) tx.enqueue(offerEarlierTimesJob, { providerId });
+    });
 }

@@ -36,7 +36,7 @@ export async function setAvailability(call: TCall<'setAvailability'>): Promise<T
             .insert(availability)
             .values({ providerId, hours })
             .onConflictDoUpdate({ target: availability.providerId, set: { hours } });
-        await announceFreeTimes(tx, providerId);
+        announceFreeTimes(tx, providerId);
     });
     return getAvailability(call);
 }

@@ -64,7 +64,7 @@ export async function claimTime(
     } catch (error) {
         throw violates('exclusion', error) ? new Refusal('slot_taken') : error;
     }
-    await announceFreeTimes(tx, providerId);
+    announceFreeTimes(tx, providerId);
 }
 
 /**
@@ -73,7 +73,7 @@ export async function claimTime(
  */
 export async function releaseTime(tx: ITransaction, { id, providerId }: TSession, kind?: TClaimKind): Promise<void> {
     await remove(tx.db).execute({ id, kinds: kind ? [kind] : ['appointment', 'proposal'] });
-    await announceFreeTimes(tx, providerId);
+    announceFreeTimes(tx, providerId);
 }
 
 /** The time that is held while a charge for this appointment is pending. */
