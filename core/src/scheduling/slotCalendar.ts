@@ -1,3 +1,5 @@
+import { LRUCache } from 'lru-cache';
+
 import { type TSlots } from './schemas';
 import { findSlots, type ISlotRules } from './slots';
 import { dateToDay, DAY, dayToDate, MINUTE, MINUTES_PER_DAY, toIso } from '../time/units';
@@ -10,16 +12,17 @@ export interface IDateSpan {
     days: number;
 }
 
+// A Date for each slot would cost more than finding them all, so each date and each time of day is written once.
 const ISO_TIMES = Array.from({ length: MINUTES_PER_DAY }, (_, minute) => toIso(minute * MINUTE).slice(10));
+const dates = new LRUCache<number, string>({ max: 512, memoMethod: dayToDate });
 
-/** A Date for each slot would cost more than finding them all, so each day's date is written once. */
 function toIsoList(starts: readonly number[]): string[] {
     let midnight = -Infinity;
     let date = '';
     return starts.map((start) => {
         if (start >= midnight + DAY) {
             midnight = start - (start % DAY);
-            date = dayToDate(midnight / DAY);
+            date = dates.memo(midnight / DAY);
         }
         return date + (ISO_TIMES[(start - midnight) / MINUTE] ?? '');
     });
@@ -37,7 +40,7 @@ export function slotCalendar(rules: ISlotRules, { timeZone, date, days }: IDateS
         const dayEnd = zone.instantAt(firstDay + index + 1, 0);
         const before = counted;
         while ((starts[counted] ?? Infinity) < dayEnd) counted++;
-        return { date: dayToDate(firstDay + index), count: counted - before };
+        return { date: dates.memo(firstDay + index), count: counted - before };
     });
     return { timeZone, slots: toIsoList(starts), days: counts };
 }

@@ -1,8 +1,8 @@
 import { bookingBlockOf } from '@leeward/core/accounts/bookingBlock';
-import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { eq, getTableColumns } from 'drizzle-orm';
 
 import { type IContext } from '@/platform/context';
-import { prepared } from '@/platform/database/queries';
+import { lookUp } from '@/platform/database/lookUp';
 import { Refusal } from '@/platform/refusal';
 
 import { clientProfiles, providerProfiles, users } from './tables';
@@ -10,21 +10,23 @@ import { clientProfiles, providerProfiles, users } from './tables';
 /** A client's standing with the clinic. */
 export type TCare = typeof clientProfiles.$inferSelect & { licensedStates: string[] | null };
 
-const careOf = prepared('care', (db) =>
-    db
-        .select({
-            ...getTableColumns(clientProfiles),
-            licensedStates: providerProfiles.licensedStates,
-            deletedAt: users.deletedAt,
-        })
-        .from(clientProfiles)
-        .innerJoin(users, eq(users.id, clientProfiles.userId))
-        .leftJoin(providerProfiles, eq(providerProfiles.userId, clientProfiles.assignedProviderId))
-        .where(eq(clientProfiles.userId, sql.placeholder('clientId'))),
+const careOf = lookUp(
+    (db, isWanted) =>
+        db
+            .select({
+                ...getTableColumns(clientProfiles),
+                licensedStates: providerProfiles.licensedStates,
+                deletedAt: users.deletedAt,
+            })
+            .from(clientProfiles)
+            .innerJoin(users, eq(users.id, clientProfiles.userId))
+            .leftJoin(providerProfiles, eq(providerProfiles.userId, clientProfiles.assignedProviderId))
+            .where(isWanted),
+    { name: 'care', by: clientProfiles.userId, keyOf: ({ userId }) => userId },
 );
 
 export async function readCare({ db }: IContext, clientId: string): Promise<TCare> {
-    const [care] = await careOf(db).execute({ clientId });
+    const care = await careOf(db, clientId);
     if (care?.deletedAt !== null) throw new Refusal('not_found');
     return care;
 }

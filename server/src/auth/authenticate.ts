@@ -1,44 +1,44 @@
 import { timingSafeEqual } from 'node:crypto';
 
 import { ACCESS_TOKEN_LIFETIME } from '@leeward/core/auth/policy';
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 
 import { users } from '@/accounts/tables';
 import { type IContext } from '@/platform/context';
-import { prepared } from '@/platform/database/queries';
+import { lookUp } from '@/platform/database/lookUp';
 import { OPERATOR, type TCaller } from '@/platform/http/call';
 
 import { tokenDigest } from './signIns';
 import { signIns, tokenPairs } from './tables';
 
-const holderOf = prepared('token_holder', (db) =>
-    db
-        .select({
-            id: users.id,
-            role: users.role,
-            timeZone: users.timeZone,
-            language: users.language,
-            signInId: tokenPairs.signInId,
-            issuedAt: tokenPairs.issuedAt,
-        })
-        .from(tokenPairs)
-        .innerJoin(signIns, eq(signIns.id, tokenPairs.signInId))
-        .innerJoin(users, eq(users.id, signIns.userId))
-        .where(
-            and(
-                eq(tokenPairs.accessDigest, sql.placeholder('digest')),
-                isNull(signIns.endedAt),
-                isNull(users.deletedAt),
-            ),
-        ),
+const holderOf = lookUp(
+    (db, isWanted) =>
+        db
+            .select({
+                id: users.id,
+                role: users.role,
+                timeZone: users.timeZone,
+                language: users.language,
+                signInId: tokenPairs.signInId,
+                issuedAt: tokenPairs.issuedAt,
+                digest: tokenPairs.accessDigest,
+            })
+            .from(tokenPairs)
+            .innerJoin(signIns, eq(signIns.id, tokenPairs.signInId))
+            .innerJoin(users, eq(users.id, signIns.userId))
+            .where(and(isWanted, isNull(signIns.endedAt), isNull(users.deletedAt))),
+    { name: 'token_holders', by: tokenPairs.accessDigest, keyOf: ({ digest }) => digest, waitsForOthers: true },
 );
 
 export async function authenticate(context: IContext, token: string): Promise<TCaller | undefined> {
     const digest = tokenDigest(context, token);
-    const [holder] = await holderOf(context.db).execute({ digest });
+    const holder = await holderOf(context.db, digest);
     if (!holder)
         return timingSafeEqual(digest, tokenDigest(context, context.keyring.operatorKey)) ? OPERATOR : undefined;
 
-    const accessExpiresAt = holder.issuedAt + ACCESS_TOKEN_LIFETIME;
-    return context.clock.now() < accessExpiresAt ? { ...holder, accessExpiresAt } : undefined;
+    const { id, role, timeZone, language, signInId, issuedAt } = holder;
+    const accessExpiresAt = issuedAt + ACCESS_TOKEN_LIFETIME;
+    return context.clock.now() < accessExpiresAt
+        ? { id, role, timeZone, language, signInId, accessExpiresAt }
+        : undefined;
 }

@@ -8,7 +8,7 @@ import { findLatestResults, presentResult } from '@/assessments/results';
 import { readCursor, toPage } from '@/platform/database/pages';
 import { prepared } from '@/platform/database/queries';
 import { type TCall } from '@/platform/http/call';
-import { clientCiphers } from '@/platform/keys/clientKeys';
+import { clientCipher } from '@/platform/keys/clientKeys';
 
 const cursorKey = z.tuple([z.uuid()]);
 
@@ -36,17 +36,14 @@ export async function listOwnClients(call: TCall<'listOwnClients'>): Promise<IPa
     const clientIds = items.map(({ id }) => id);
     for (const id of clientIds) call.audit.clientIds.add(id);
 
-    const [latest, cipherOf] = await Promise.all([
-        findLatestResults(call, clientIds),
-        clientCiphers(call, clientIds, 'record'),
-    ]);
-    const summaries = items.map((client): TClientSummary => {
-        const cipher = cipherOf(client.id);
+    const latest = await findLatestResults(call, clientIds);
+    const summaries = items.map(async (client): Promise<TClientSummary> => {
+        const cipher = await clientCipher(call, client.id, 'record');
         const scores = latest
             .filter(({ clientId }) => clientId === client.id)
             .map((result) => presentResult(result, cipher))
             .map(({ instrument, score, band, takenAt }) => ({ instrument, score, band, takenAt }));
         return { ...client, scores };
     });
-    return { items: summaries, nextCursor };
+    return { items: await Promise.all(summaries), nextCursor };
 }

@@ -4,6 +4,7 @@ import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 
 import { type IContext } from '@/platform/context';
 import { only, prepared } from '@/platform/database/queries';
+import { type ICipher } from '@/platform/keys/cipher';
 import { clientCipher } from '@/platform/keys/clientKeys';
 import { toUser } from '@/platform/live/channels';
 import { Refusal } from '@/platform/refusal';
@@ -29,6 +30,13 @@ const entryOfEdit = prepared('journal_entry_of_edit', (db) =>
         ),
 );
 
+const entryById = prepared('journal_entry', (db) =>
+    db
+        .select()
+        .from(journalEntries)
+        .where(eq(journalEntries.id, sql.placeholder('id'))),
+);
+
 /** Locks a client's journal for one change, and returns that change's version. */
 export async function beginChange(tx: ITransaction, clientId: string): Promise<number> {
     tx.publish(toUser(clientId), { topic: 'journal' });
@@ -48,16 +56,18 @@ export async function findTarget(
 ): Promise<TEntryRow | undefined> {
     const edited = basedOn && (await findByEdit(context, clientId, basedOn));
     if (edited) return edited;
-    const [entry] = await context.db.select().from(journalEntries).where(eq(journalEntries.id, id));
+    const [entry] = await entryById(context.db).execute({ id });
     if (entry && entry.clientId !== clientId) throw new Refusal('not_found');
     return entry;
 }
 
+export function journalCipher(context: IContext, clientId: string): Promise<ICipher> {
+    return clientCipher(context, clientId, 'personal');
+}
+
 /** Leaves out those that were deleted. */
-export async function openEntries(context: IContext, clientId: string, rows: TEntryRow[]): Promise<TJournalEntry[]> {
-    if (rows.length === 0) return [];
-    const cipher = await clientCipher(context, clientId, 'personal');
-    return rows.flatMap(({ id, sealed, position, editId, isConflict, createdAt, updatedAt }) => {
+export function openEntries(rows: TEntryRow[], cipher: ICipher): TJournalEntry[] {
+    return rows.flatMap(({ id, clientId, sealed, position, editId, isConflict, createdAt, updatedAt }) => {
         if (!sealed) return [];
         const content = cipher.openJson(sealed, id) as TJournalContent;
         return {

@@ -1,15 +1,29 @@
 import { type TJournalEntry } from '@leeward/core/journal/schemas';
 import { eq } from 'drizzle-orm';
 
+import { preparedWrite } from '@/platform/database/queries';
 import { type TCall } from '@/platform/http/call';
-import { clientCipher } from '@/platform/keys/clientKeys';
 import { Refusal } from '@/platform/refusal';
 import { type ITransaction } from '@/platform/transaction';
 
-import { beginChange, findByEdit, findTarget, openEntries } from './entries';
-import { journalEdits, journalEntries } from './tables';
+import { beginChange, findByEdit, findTarget, journalCipher, openEntries } from './entries';
+import { journalEdits, journalEntries, type TEntryRow } from './tables';
 
 type TEdit = TCall<'saveJournalEntry'>['body'];
+
+const insertEntry = preparedWrite('insert_journal_entry', (db, entry: TEntryRow) =>
+    db.insert(journalEntries).values(entry),
+);
+
+const updateEntry = preparedWrite(
+    'update_journal_entry',
+    (db, { id, ...changes }: Partial<TEntryRow> & { id: string }) =>
+        db.update(journalEntries).set(changes).where(eq(journalEntries.id, id)),
+);
+
+const insertEdit = preparedWrite('insert_journal_edit', (db, edit: typeof journalEdits.$inferInsert) =>
+    db.insert(journalEdits).values(edit),
+);
 
 /**
  * An edit replaces only the text that its writer had seen. If the entry was changed or deleted meanwhile, the edit
@@ -27,19 +41,17 @@ export async function applyEdit(tx: ITransaction, clientId: string, edit: TEdit,
 
     const now = tx.clock.now();
     const entryId = isConflict ? operationId : (target?.id ?? id);
-    const sealed = (await clientCipher(tx, clientId, 'personal')).sealJson(content, entryId);
+    const sealed = (await journalCipher(tx, clientId)).sealJson(content, entryId);
     const written = { sealed, editId, version, isConflict, updatedAt: now };
 
     if (entryId === target?.id) {
-        await tx.db.update(journalEntries).set(written).where(eq(journalEntries.id, entryId));
+        await updateEntry(tx.db, { ...written, id: entryId });
     } else {
         // An entry written offline keeps the time at which it was written.
         const writtenAt = createdAt ? Math.min(Date.parse(createdAt), now) : now;
-        await tx.db
-            .insert(journalEntries)
-            .values({ ...written, id: entryId, clientId, position: version, createdAt: writtenAt });
+        await insertEntry(tx.db, { ...written, id: entryId, clientId, position: version, createdAt: writtenAt });
     }
-    await tx.db.insert(journalEdits).values({ clientId, id: editId, entryId });
+    await insertEdit(tx.db, { clientId, id: editId, entryId });
 }
 
 export async function saveJournalEntry(call: TCall<'saveJournalEntry'>): Promise<TJournalEntry> {
@@ -47,7 +59,7 @@ export async function saveJournalEntry(call: TCall<'saveJournalEntry'>): Promise
     const operationId = await call.once((tx, id) => applyEdit(tx, clientId, call.body, id));
 
     const row = await findByEdit(call, clientId, call.body.editId ?? operationId);
-    const [entry] = await openEntries(call, clientId, row ? [row] : []);
+    const [entry] = openEntries(row ? [row] : [], await journalCipher(call, clientId));
     if (!entry) throw new Refusal('entry_deleted');
     return entry;
 }

@@ -4,7 +4,9 @@ import { and, eq, getTableColumns, isNull, type SQL, sql } from 'drizzle-orm';
 
 import { clientProfiles, users } from '@/accounts/tables';
 import { type IContext } from '@/platform/context';
-import { prepared } from '@/platform/database/queries';
+import { type TDb } from '@/platform/database/database';
+import { lookUp } from '@/platform/database/lookUp';
+import { type IPreparable, prepared } from '@/platform/database/queries';
 import { Refusal } from '@/platform/refusal';
 
 import { threads, type TThreadRow } from './tables';
@@ -18,42 +20,32 @@ export interface IThreadRecord extends TThreadRow {
     providerId: string | null;
 }
 
-type TThreadFinder = (context: IContext, who: IParticipant, id: string) => Promise<IThreadRecord>;
-
-const userId = sql.placeholder('userId');
-
-/** For a query that joins the client's user and profile. */
-export const VISIBLE_TO: Record<TRole, SQL | undefined> = {
-    client: and(isNull(users.deletedAt), eq(threads.clientId, userId)),
-    provider: and(isNull(users.deletedAt), eq(clientProfiles.assignedProviderId, userId), eq(threads.kind, 'provider')),
-};
-
-function finderFor(role: TRole, use: 'read' | 'hold'): TThreadFinder {
-    const query = prepared(`${use}_thread_as_${role}`, (db) => {
-        const found = db
-            .select({ ...getTableColumns(threads), providerId: clientProfiles.assignedProviderId })
-            .from(threads)
-            .innerJoin(users, eq(users.id, threads.clientId))
-            .innerJoin(clientProfiles, eq(clientProfiles.userId, threads.clientId))
-            .where(and(eq(threads.id, sql.placeholder('id')), VISIBLE_TO[role]));
-        return use === 'hold' ? found.for('no key update', { of: clientProfiles }) : found;
-    });
-    return async ({ db }, who, id) => {
-        const [thread] = await query(db).execute({ id, userId: who.id });
-        if (!thread) throw new Refusal('not_found');
-        return thread;
-    };
+function selectThreads(db: TDb, isWanted: SQL, use: 'read' | 'hold' = 'read'): IPreparable<IThreadRecord[]> {
+    const found = db
+        .select({ ...getTableColumns(threads), providerId: clientProfiles.assignedProviderId })
+        .from(threads)
+        .innerJoin(users, eq(users.id, threads.clientId))
+        .innerJoin(clientProfiles, eq(clientProfiles.userId, threads.clientId))
+        .where(and(isWanted, isNull(users.deletedAt)));
+    return use === 'hold' ? found.for('no key update', { of: clientProfiles }) : found;
 }
 
-function finder(use: 'read' | 'hold'): TThreadFinder {
-    const byRole = { client: finderFor('client', use), provider: finderFor('provider', use) };
-    return (context, who, id) => byRole[who.role](context, who, id);
+const threadById = lookUp(selectThreads, { name: 'threads_by_id', by: threads.id, keyOf: ({ id }) => id });
+const heldThread = prepared('hold_thread', (db) => selectThreads(db, eq(threads.id, sql.placeholder('id')), 'hold'));
+
+function requireOwn(thread: IThreadRecord | undefined, who: IParticipant): IThreadRecord {
+    if (!thread || participantIn(thread, who.role) !== who.id) throw new Refusal('not_found');
+    return thread;
 }
 
-export const readThread = finder('read');
+export async function readThread({ db }: IContext, who: IParticipant, id: string): Promise<IThreadRecord> {
+    return requireOwn(await threadById(db, id), who);
+}
 
 /** Takes the client's lock, as a reassignment does, so that the two happen in one order or the other. */
-export const holdThread = finder('hold');
+export async function holdThread({ db }: IContext, who: IParticipant, id: string): Promise<IThreadRecord> {
+    return requireOwn((await heldThread(db).execute({ id }))[0], who);
+}
 
 export function isOpen({ kind, providerId }: IThreadRecord): boolean {
     return kind === 'assistant' || providerId !== null;

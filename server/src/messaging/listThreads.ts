@@ -1,7 +1,7 @@
 import { type TRole } from '@leeward/core/accounts/schemas';
 import { type IPage } from '@leeward/core/api/lists';
 import { type TThread } from '@leeward/core/messaging/schemas';
-import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, isNull, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
 
 import { clientProfiles, users } from '@/accounts/tables';
@@ -9,10 +9,9 @@ import { type TDb } from '@/platform/database/database';
 import { cursorNumber, readCursor, toPage } from '@/platform/database/pages';
 import { prepared } from '@/platform/database/queries';
 import { type TCall } from '@/platform/http/call';
-import { clientCiphers } from '@/platform/keys/clientKeys';
 
-import { isOpen, type IThreadRecord, VISIBLE_TO } from './access';
-import { KEY_OF, presentMessage, threadCipher } from './content';
+import { isOpen, type IThreadRecord } from './access';
+import { presentMessage, threadCipher } from './content';
 import { messages, threads, type TMessageRow } from './tables';
 
 interface IListedThread extends IThreadRecord {
@@ -21,6 +20,11 @@ interface IListedThread extends IThreadRecord {
     clientName: string;
     last: TMessageRow | null;
 }
+
+const THREADS_OF: Record<TRole, SQL | undefined> = {
+    client: eq(threads.clientId, sql.placeholder('userId')),
+    provider: and(eq(clientProfiles.assignedProviderId, sql.placeholder('userId')), eq(threads.kind, 'provider')),
+};
 
 const ABOVE_EVERY_RANK = 3;
 const cursorKey = z.tuple([cursorNumber.pipe(z.number().lt(ABOVE_EVERY_RANK)), cursorNumber]);
@@ -42,7 +46,7 @@ function listerFor(role: TRole): (db: TDb, values: Record<string, unknown>) => P
             .innerJoin(users, eq(users.id, threads.clientId))
             .innerJoin(clientProfiles, eq(clientProfiles.userId, threads.clientId))
             .leftJoin(messages, and(eq(messages.threadId, threads.id), eq(messages.sequence, threads.lastSequence)))
-            .where(and(VISIBLE_TO[role], isAfterCursor))
+            .where(and(THREADS_OF[role], isNull(users.deletedAt), isAfterCursor))
             .orderBy(desc(rank), desc(threads.activity))
             .limit(sql.placeholder('limit')),
     );
@@ -59,11 +63,9 @@ export async function listThreads(call: TCall<'listThreads'>): Promise<IPage<TTh
     const { items, nextCursor } = toPage(rows, limit, (row) => [row.rank, row.activity]);
 
     for (const { clientId } of items) call.audit.clientIds.add(clientId);
-    const recordCipherOf = await clientCiphers(call, [...call.audit.clientIds], KEY_OF.provider);
 
     const present = async (thread: IListedThread): Promise<TThread> => {
         const { id, clientId, kind, last } = thread;
-        const cipher = last && (kind === 'provider' ? recordCipherOf(clientId) : await threadCipher(call, thread));
         return {
             id,
             clientId,
@@ -71,7 +73,7 @@ export async function listThreads(call: TCall<'listThreads'>): Promise<IPage<TTh
             client: { id: clientId, displayName: thread.clientName },
             isOpen: isOpen(thread),
             unreadCount: thread[`${role}Unread`],
-            lastMessage: last && cipher && presentMessage(last, cipher),
+            lastMessage: last && presentMessage(last, await threadCipher(call, thread)),
         };
     };
     return { items: await Promise.all(items.map(present)), nextCursor };

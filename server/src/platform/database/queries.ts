@@ -3,20 +3,24 @@ import { DrizzleQueryError, sql, type SQL } from 'drizzle-orm';
 
 import { type TDb } from './database';
 
+export function perConnection<TValue>(create: (db: TDb) => TValue): (db: TDb) => TValue {
+    const values = new WeakMap<TDb, TValue>();
+    return (db) => {
+        const value = values.get(db) ?? create(db);
+        values.set(db, value);
+        return value;
+    };
+}
+
 /** Builds a query once for each connection, not for each call. For the paths that users wait on. */
 export function prepared<TQuery>(
     name: string,
     build: (db: TDb) => { prepare: (name: string) => TQuery },
 ): (db: TDb) => TQuery {
-    const queries = new WeakMap<TDb, TQuery>();
-    return (db) => {
-        const query = queries.get(db) ?? build(db).prepare(name);
-        queries.set(db, query);
-        return query;
-    };
+    return perConnection((db) => build(db).prepare(name));
 }
 
-interface IPreparable<TResult> {
+export interface IPreparable<TResult> {
     prepare: (name: string) => { execute: (values: Record<string, unknown>) => Promise<TResult> };
 }
 

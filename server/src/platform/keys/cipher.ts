@@ -29,7 +29,10 @@ export function createCipher(key: Uint8Array): ICipher {
         const decipher = createDecipheriv(ALGORITHM, key, sealed.subarray(0, NONCE_BYTES), { authTagLength: TAG_BYTES })
             .setAAD(Buffer.from(label))
             .setAuthTag(sealed.subarray(-TAG_BYTES));
-        return Buffer.concat([decipher.update(sealed.subarray(NONCE_BYTES, -TAG_BYTES)), decipher.final()]);
+        const plain = decipher.update(sealed.subarray(NONCE_BYTES, -TAG_BYTES));
+        // Checks the tag. GCM holds no bytes back for it.
+        decipher.final();
+        return plain;
     };
     return {
         seal,

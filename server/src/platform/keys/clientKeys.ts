@@ -1,10 +1,11 @@
 import { randomBytes } from 'node:crypto';
 
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
 import { type IContext } from '@/platform/context';
 import { type TDb } from '@/platform/database/database';
-import { prepared, preparedWrite } from '@/platform/database/queries';
+import { lookUp } from '@/platform/database/lookUp';
+import { preparedWrite } from '@/platform/database/queries';
 import { Refusal } from '@/platform/refusal';
 import { type ITransaction } from '@/platform/transaction';
 
@@ -15,19 +16,11 @@ import { clientKeys } from './tables';
 /** `personal` seals what deletion erases. `record` seals the clinical record, which is kept until its purge. */
 export type TClientKey = 'personal' | 'record';
 
-const keysOf = prepared('client_keys', (db) =>
-    db
-        .select()
-        .from(clientKeys)
-        .where(eq(clientKeys.clientId, sql.placeholder('clientId'))),
-);
-
-const keysOfMany = prepared('many_client_keys', (db) =>
-    db
-        .select()
-        .from(clientKeys)
-        .where(sql`${clientKeys.clientId} = any(${sql.placeholder('clientIds')})`),
-);
+const keysOf = lookUp((db, isWanted) => db.select().from(clientKeys).where(isWanted), {
+    name: 'client_keys',
+    by: clientKeys.clientId,
+    keyOf: ({ clientId }) => clientId,
+});
 
 const replaceKeys = preparedWrite('replace_client_keys', (db, { clientId, ...keys }: typeof clientKeys.$inferSelect) =>
     db.update(clientKeys).set(keys).where(eq(clientKeys.clientId, clientId)),
@@ -44,27 +37,11 @@ export async function createClientKeys(tx: ITransaction, clientId: string): Prom
     await tx.db.insert(clientKeys).values(newClientKeys(await holdMasterKey(tx), clientId));
 }
 
-function unwrap({ keyring }: IContext, keys: typeof clientKeys.$inferSelect | undefined, which: TClientKey): ICipher {
-    const wrapped = keys?.[which];
-    if (!wrapped) throw new Refusal('not_found');
-    return createCipher(keyring.master.open(wrapped, labelOf(keys.clientId, which)));
-}
-
 /** The one way to encrypt or read what a client wrote, or what was written about them. */
-export async function clientCipher(context: IContext, clientId: string, which: TClientKey): Promise<ICipher> {
-    const [keys] = await keysOf(context.db).execute({ clientId });
-    return unwrap(context, keys, which);
-}
-
-/** `clientCipher` for a list of clients, in one query. */
-export async function clientCiphers(
-    context: IContext,
-    clientIds: string[],
-    which: TClientKey,
-): Promise<(clientId: string) => ICipher> {
-    const rows = await keysOfMany(context.db).execute({ clientIds });
-    const byClient = new Map(rows.map((keys) => [keys.clientId, keys]));
-    return (clientId) => unwrap(context, byClient.get(clientId), which);
+export async function clientCipher({ db, keyring }: IContext, clientId: string, which: TClientKey): Promise<ICipher> {
+    const wrapped = (await keysOf(db, clientId))?.[which];
+    if (!wrapped) throw new Refusal('not_found');
+    return createCipher(keyring.master.open(wrapped, labelOf(clientId, which)));
 }
 
 /** A key that was destroyed stays destroyed. */

@@ -2,7 +2,7 @@ import { toIso } from '@leeward/core/time/units';
 import { and, eq, isNull } from 'drizzle-orm';
 
 import { signIns } from '@/auth/tables';
-import { openEntries } from '@/journal/entries';
+import { journalCipher, openEntries } from '@/journal/entries';
 import { journalEntries } from '@/journal/tables';
 import { readBilling } from '@/payments/billing';
 
@@ -48,7 +48,7 @@ const journal: TSectionReader = async (context, { user, say, when }) => {
         .from(journalEntries)
         .where(eq(journalEntries.clientId, user.id))
         .orderBy(journalEntries.position);
-    const data = await openEntries(context, user.id, rows);
+    const data = openEntries(rows, await journalCipher(context, user.id));
     return {
         name: 'journal',
         data,
