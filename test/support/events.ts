@@ -5,6 +5,8 @@ import { createParser } from 'eventsource-parser';
 
 import { type TApi } from './api';
 
+const eventAndNothingElse = liveEventSchema.strict();
+
 export interface IEventStream {
     events: TLiveEvent[];
     ended: Promise<void>;
@@ -19,7 +21,7 @@ export async function openEventStream({ http }: TApi, onEvent?: (event: TLiveEve
     const events: TLiveEvent[] = [];
     const parser = createParser({
         onEvent({ data }) {
-            const event = liveEventSchema.strict().parse(JSON.parse(data));
+            const event = eventAndNothingElse.parse(JSON.parse(data));
             events.push(event);
             onEvent?.(event);
         },
