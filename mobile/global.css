@@ -86,6 +86,8 @@
 }
 
 @theme {
+    /* Not in rem: larger text takes the room, and the gaps around it stay as they are. */
+    --spacing: 4px;
     --radius-tile: 14px;
     --radius-note: 16px;
     --radius-panel: 20px;

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { useAppearance } from '@/hooks/useAppearance';
+import { useLanguage } from '@/hooks/useLanguage';
 import { useStartUp } from '@/hooks/useStartUp';
 
 import { CrashBoundary } from './CrashBoundary';
@@ -10,6 +11,7 @@ import { QueryProvider } from './QueryProvider';
 export function AppProviders({ children }: { children: ReactNode }): ReactElement | null {
     const isReady = useStartUp();
     useAppearance();
+    useLanguage();
     if (!isReady) return null;
 
     return (

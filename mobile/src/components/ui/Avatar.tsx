@@ -37,7 +37,7 @@ export function Avatar({ name, size = 'md', tone = 'accent-solid', className }: 
             className={cn('items-center justify-center rounded-full', SIZES[size].box, ground, className)}
         >
             {initials ? (
-                <Text variant={SIZES[size].text} weight="semibold" tone={ink} allowFontScaling={false}>
+                <Text variant={SIZES[size].text} weight="semibold" tone={ink} maxFontSizeMultiplier={1}>
                     {initials}
                 </Text>
             ) : (

@@ -84,11 +84,7 @@ export function Button({
             ) : (
                 icon && <Icon icon={icon} size={isSmall ? 18 : 20} color={ink} />
             )}
-            <Text
-                weight="semibold"
-                tone={ink}
-                className={cn('shrink text-center', isSmall && 'text-[15px] leading-[20px]')}
-            >
+            <Text variant={isSmall ? 'compact' : 'body'} weight="semibold" tone={ink} className="shrink text-center">
                 {label}
             </Text>
         </HeroButton>

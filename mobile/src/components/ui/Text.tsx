@@ -3,22 +3,24 @@ import { Text as NativeText, type TextProps } from 'react-native';
 
 import { cn } from './cn';
 import { TEXT_TONES, type TTextTone } from './colors';
+import { scalable } from './fontScale';
 
 const VARIANTS = {
-    score: 'text-[48px] leading-[56px] font-bold tracking-[-1px]',
-    title: 'text-[28px] leading-[34px] font-bold tracking-[-0.6px]',
-    heading: 'text-[22px] leading-[28px] font-bold tracking-[-0.4px]',
-    subheading: 'text-[18px] leading-[24px] font-semibold tracking-[-0.25px]',
-    body: 'text-[16px] leading-[22px] tracking-[-0.18px]',
-    secondary: 'text-[14px] leading-[20px] tracking-[-0.15px]',
-    caption: 'text-[13px] leading-[18px] tracking-[-0.1px]',
-    label: 'text-[12px] leading-[16px] font-semibold uppercase tracking-[0.6px]',
-    micro: 'text-[12px] leading-[16px] tracking-[-0.1px]',
+    score: { size: { fontSize: 48, lineHeight: 56 }, classes: 'font-bold tracking-[-1px]' },
+    title: { size: { fontSize: 28, lineHeight: 34 }, classes: 'font-bold tracking-[-0.6px]' },
+    heading: { size: { fontSize: 22, lineHeight: 28 }, classes: 'font-bold tracking-[-0.4px]' },
+    subheading: { size: { fontSize: 18, lineHeight: 24 }, classes: 'font-semibold tracking-[-0.25px]' },
+    body: { size: { fontSize: 16, lineHeight: 22 }, classes: 'tracking-[-0.18px]' },
+    compact: { size: { fontSize: 15, lineHeight: 20 }, classes: 'tracking-[-0.18px]' },
+    secondary: { size: { fontSize: 14, lineHeight: 20 }, classes: 'tracking-[-0.15px]' },
+    caption: { size: { fontSize: 13, lineHeight: 18 }, classes: 'tracking-[-0.1px]' },
+    label: { size: { fontSize: 12, lineHeight: 16 }, classes: 'font-semibold uppercase tracking-[0.6px]' },
+    micro: { size: { fontSize: 12, lineHeight: 16 }, classes: 'tracking-[-0.1px]' },
 };
 
 const WEIGHTS = { regular: 'font-normal', medium: 'font-medium', semibold: 'font-semibold', bold: 'font-bold' };
 
-export interface ITextProps extends TextProps {
+export interface ITextProps extends Omit<TextProps, 'style' | 'allowFontScaling'> {
     variant?: keyof typeof VARIANTS;
     tone?: TTextTone;
     weight?: keyof typeof WEIGHTS;
@@ -33,10 +35,13 @@ export function Text({
     className,
     ...props
 }: ITextProps): ReactElement {
+    const { size, classes } = VARIANTS[variant];
+
     return (
         <NativeText
             {...(isHeading && { role: 'heading', 'aria-level': variant === 'title' ? 1 : 2 })}
-            className={cn('web:font-sans', VARIANTS[variant], TEXT_TONES[tone], weight && WEIGHTS[weight], className)}
+            className={cn('web:font-sans', classes, TEXT_TONES[tone], weight && WEIGHTS[weight], className)}
+            style={scalable(size, props.maxFontSizeMultiplier)}
             {...props}
         />
     );

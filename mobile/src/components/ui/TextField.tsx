@@ -63,8 +63,8 @@ export function TextField({
                         onBlur?.(event);
                     }}
                     className={cn(
-                        'relative min-h-12 min-w-0 flex-1 px-3.5 py-3 text-[16px] text-foreground web:font-sans web:outline-none',
-                        input.multiline && 'min-h-24 leading-[24px] web:resize-none',
+                        'relative min-h-12 min-w-0 flex-1 px-3.5 py-3 text-[1rem] text-foreground web:font-sans web:outline-none',
+                        input.multiline && 'min-h-24 leading-[1.5rem] web:resize-none',
                         icon && 'pl-11',
                         !!trailing && 'pr-1',
                         inputClassName,

@@ -25,7 +25,7 @@ export function TimeField({ value, onChange, spell, isEnd, ...field }: ITimeFiel
                     aria-describedby={isInvalid ? notesId : undefined}
                     value={value}
                     onChange={({ target }) => onChange(Number(target.value))}
-                    className="relative min-h-12 w-full cursor-pointer appearance-none rounded-tile bg-transparent pr-9 pl-3.5 font-sans text-[16px] text-foreground"
+                    className="relative min-h-12 w-full cursor-pointer appearance-none rounded-tile bg-transparent pr-9 pl-3.5 font-sans text-[1rem] text-foreground"
                 >
                     {(isEnd ? ENDS : STARTS).map((minute) => (
                         <option key={minute} value={minute} className="bg-field">

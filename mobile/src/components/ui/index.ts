@@ -14,6 +14,7 @@ export { createPile } from './createPile';
 export { Dialog } from './Dialog';
 export { Field } from './Field';
 export { FieldButton } from './FieldButton';
+export { useFontScale } from './fontScale';
 export { FormField } from './FormField';
 export { Hint } from './Hint';
 export { Icon, type TIcon } from './Icon';

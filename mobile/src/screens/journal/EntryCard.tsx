@@ -35,7 +35,7 @@ export const EntryCard = memo(function EntryCard({ entry, now }: { entry: IShown
                     aria-label={t(`journal.moods.level${mood}`)}
                     className="size-10 items-center justify-center rounded-full bg-warning-soft"
                 >
-                    <Text variant="heading" isHeading={false} allowFontScaling={false}>
+                    <Text variant="heading" isHeading={false} maxFontSizeMultiplier={1}>
                         {MOOD_EMOJI[mood]}
                     </Text>
                 </View>

@@ -40,7 +40,7 @@ export function MoodField({ control }: { control: Control<TJournalContent> }): R
                                 : 'border border-field-border bg-field',
                         )}
                     >
-                        <Text aria-hidden variant="title" isHeading={false} allowFontScaling={false}>
+                        <Text aria-hidden variant="title" isHeading={false} maxFontSizeMultiplier={1}>
                             {MOOD_EMOJI[mood]}
                         </Text>
                     </Touchable>
