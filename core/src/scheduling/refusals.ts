@@ -2,6 +2,7 @@ export const schedulingRefusals = {
     no_provider: 409,
     discharged: 409,
     state_not_covered: 409,
+    hours_changed: 409,
     slot_too_soon: 422,
     slot_too_far: 422,
     slot_not_offered: 422,

@@ -117,6 +117,7 @@ export const slotsSchema = z.object({
 });
 
 export const availabilitySchema = hoursSchema.extend({
+    version: z.int(),
     timeZone: z.string(),
     /** Coming appointments that these hours do not cover. They stand until someone changes them. */
     outside: z.array(appointmentSchema),

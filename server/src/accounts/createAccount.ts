@@ -1,36 +1,30 @@
+import { randomUUID } from 'node:crypto';
+
 import { createThreads } from '@/messaging/createThreads';
-import { only } from '@/platform/database/queries';
 import { createClientKeys } from '@/platform/keys/clientKeys';
 import { type ITransaction } from '@/platform/transaction';
 
+import { sealName } from './names';
 import { clientProfiles, providerProfiles, users } from './tables';
 
 type TNewUser = Omit<typeof users.$inferInsert, 'role' | 'createdAt'>;
 type TNewClientProfile = Omit<typeof clientProfiles.$inferInsert, 'userId'>;
 type TNewProviderProfile = Omit<typeof providerProfiles.$inferInsert, 'userId'>;
 
-async function createUser(
-    { db, clock }: ITransaction,
-    user: Omit<typeof users.$inferInsert, 'createdAt'>,
-): Promise<string> {
-    return only(
-        await db
-            .insert(users)
-            .values({ ...user, createdAt: clock.now() })
-            .returning({ id: users.id }),
-    ).id;
-}
-
 export async function createClient(tx: ITransaction, user: TNewUser, profile: TNewClientProfile = {}): Promise<string> {
-    const userId = await createUser(tx, { ...user, role: 'client' });
-    await tx.db.insert(clientProfiles).values({ ...profile, userId });
-    await createClientKeys(tx, userId);
-    await createThreads(tx, userId);
-    return userId;
+    const { id = randomUUID(), displayName = '' } = user;
+    await tx.db
+        .insert(users)
+        .values({ ...user, ...sealName(tx, id, displayName), id, role: 'client', createdAt: tx.clock.now() });
+    await tx.db.insert(clientProfiles).values({ ...profile, userId: id });
+    await createClientKeys(tx, id);
+    await createThreads(tx, id);
+    return id;
 }
 
 export async function createProvider(tx: ITransaction, user: TNewUser, profile: TNewProviderProfile): Promise<string> {
-    const userId = await createUser(tx, { ...user, role: 'provider' });
-    await tx.db.insert(providerProfiles).values({ ...profile, userId });
-    return userId;
+    const { id = randomUUID() } = user;
+    await tx.db.insert(users).values({ ...user, id, role: 'provider', createdAt: tx.clock.now() });
+    await tx.db.insert(providerProfiles).values({ ...profile, userId: id });
+    return id;
 }

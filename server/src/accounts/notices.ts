@@ -7,10 +7,9 @@ import { WEB_APP_PATH } from '@/platform/http/webApp';
 import { type IMail } from '@/platform/mail';
 import { sendSms } from '@/platform/sms';
 
-import { users } from './tables';
+import { type TUserRow, users } from './tables';
 
-export type TRecipient = typeof users.$inferSelect;
-export type TAddresses = Pick<TRecipient, 'email' | 'phone'>;
+export type TAddresses = Pick<TUserRow, 'email' | 'phone'>;
 
 const recipient = prepared('recipient', (db) =>
     db
@@ -36,7 +35,7 @@ export async function deliver(context: IContext, { email, phone }: Partial<TAddr
 export async function sendNotice(
     context: IContext,
     userId: string,
-    compose: (to: TRecipient) => IMail,
+    compose: (to: TUserRow) => IMail,
     topic?: TNoticeTopic,
 ): Promise<boolean> {
     const [user] = await recipient(context.db).execute({ userId });

@@ -7,6 +7,7 @@ import { alias } from 'drizzle-orm/pg-core';
 import { type IContext } from '@/platform/context';
 import { only, prepared } from '@/platform/database/queries';
 
+import { nameOf } from './names';
 import { clientProfiles, providerProfiles, users } from './tables';
 
 const providerUsers = alias(users, 'provider_users');
@@ -26,14 +27,14 @@ const userWithCare = prepared('user_with_care', (db) =>
         .where(eq(users.id, sql.placeholder('id'))),
 );
 
-export async function readUser({ db }: IContext, id: string): Promise<TUser> {
-    const { user, client, provider, providerName } = only(await userWithCare(db).execute({ id }));
+export async function readUser(context: IContext, id: string): Promise<TUser> {
+    const { user, client, provider, providerName } = only(await userWithCare(context.db).execute({ id }));
     return {
         id,
         role: user.role,
         email: user.email,
         phone: user.phone,
-        displayName: user.displayName,
+        displayName: nameOf(context, user),
         timeZone: user.timeZone,
         language: user.language,
         isLanguageChosen: user.isLanguageChosen,

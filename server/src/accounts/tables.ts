@@ -3,7 +3,7 @@ import { PAYMENT_MODES } from '@leeward/core/payments/schemas';
 import { LANGUAGES } from '@leeward/core/text/languages';
 import { boolean, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
-import { instant } from '@/platform/database/columns';
+import { bytes, instant } from '@/platform/database/columns';
 
 export const users = pgTable('users', {
     id: uuid().primaryKey().defaultRandom(),
@@ -11,7 +11,9 @@ export const users = pgTable('users', {
     /** `email` and `phone` sign the account in. */
     email: text().unique(),
     phone: text().unique(),
+    /** A provider's name is the first of these, and a client's the second. `nameOf` reads either. */
     displayName: text().notNull().default(''),
+    sealedName: bytes(),
     timeZone: text().notNull(),
     language: text({ enum: LANGUAGES }).notNull().default('en'),
     isLanguageChosen: boolean().notNull().default(false),
@@ -51,3 +53,5 @@ export const clientProfiles = pgTable(
     },
     (table) => [index('client_profiles_provider').on(table.assignedProviderId)],
 );
+
+export type TUserRow = typeof users.$inferSelect;

@@ -7,14 +7,13 @@ import { toClientsOf, toUser } from '@/platform/live/channels';
 import { Refusal } from '@/platform/refusal';
 import { announceFreeTimes } from '@/scheduling/time/announceFreeTimes';
 
-import { type TRecipient } from './notices';
 import { readUser } from './readUser';
-import { users } from './tables';
+import { type TUserRow, users } from './tables';
 
 function languageAfter(
-    user: TRecipient,
+    user: TUserRow,
     { language, phoneLanguage = user.language }: TCall<'updateMe'>['body'],
-): Pick<TRecipient, 'language' | 'isLanguageChosen'> {
+): Pick<TUserRow, 'language' | 'isLanguageChosen'> {
     const chosen = language === undefined && user.isLanguageChosen ? user.language : language;
     return { language: chosen ?? phoneLanguage, isLanguageChosen: !!chosen };
 }

@@ -2,8 +2,8 @@ import { ADDRESS_KINDS } from '@leeward/core/auth/schemas';
 import { spellPhone } from '@leeward/core/phone/phone';
 import { eq } from 'drizzle-orm';
 
-import { deliver, type TRecipient } from '@/accounts/notices';
-import { users } from '@/accounts/tables';
+import { deliver } from '@/accounts/notices';
+import { type TUserRow, users } from '@/accounts/tables';
 import { findClinic } from '@/clinic/clinic';
 import { type IJob } from '@/platform/jobs/job';
 import { type ITransaction } from '@/platform/transaction';
@@ -32,7 +32,7 @@ export const sendAddressNoticeJob: IJob<{ noticeId: string }> = {
 };
 
 /** Warns every address that signed the account in until now. It never names the new one: the old may be in other hands. */
-export async function queueAddressNotices(tx: ITransaction, before: TRecipient): Promise<void> {
+export async function queueAddressNotices(tx: ITransaction, before: TUserRow): Promise<void> {
     const notices = ADDRESS_KINDS.filter((kind) => before[kind]).map((kind) => ({
         userId: before.id,
         [kind]: before[kind],

@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 
 import { createClient } from '@/accounts/createAccount';
 import { readUser } from '@/accounts/readUser';
-import { users } from '@/accounts/tables';
+import { type TUserRow, users } from '@/accounts/tables';
 import { findClinic } from '@/clinic/clinic';
 import { writeAudit } from '@/platform/audit/entry';
 import { type IContext } from '@/platform/context';
@@ -19,10 +19,7 @@ import { startSignIn } from './signIns';
 /** The app always sends the phone's zone. Other callers can change it afterwards. */
 const ZONE_UNLESS_GIVEN = 'America/New_York';
 
-async function findOwner(
-    { db }: IContext,
-    { email, phone = '' }: TAddress,
-): Promise<typeof users.$inferSelect | undefined> {
+async function findOwner({ db }: IContext, { email, phone = '' }: TAddress): Promise<TUserRow | undefined> {
     const [owner] = await db
         .select()
         .from(users)

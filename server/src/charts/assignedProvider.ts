@@ -1,7 +1,6 @@
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 
-import { type TRecipient } from '@/accounts/notices';
-import { clientProfiles, users } from '@/accounts/tables';
+import { clientProfiles, type TUserRow, users } from '@/accounts/tables';
 import { type IContext } from '@/platform/context';
 import { prepared } from '@/platform/database/queries';
 
@@ -14,6 +13,6 @@ const providerOf = prepared('assigned_provider', (db) =>
 );
 
 /** The one provider who can read the client's chart. There is none before assignment, or after discharge. */
-export async function findAssignedProvider({ db }: IContext, clientId: string): Promise<TRecipient | undefined> {
+export async function findAssignedProvider({ db }: IContext, clientId: string): Promise<TUserRow | undefined> {
     return (await providerOf(db).execute({ clientId }))[0];
 }

@@ -61,10 +61,11 @@ export async function getChart(call: TCall<'getChart'>): Promise<TChart> {
         ratingsOf(db).execute({ clientId, providerId: call.caller.id }),
     ]);
 
+    const client = { id: clientId, displayName };
     return {
-        client: { id: clientId, displayName, timeZone, language, createdAt },
+        client: { ...client, timeZone, language, createdAt },
         intake,
-        flags: flags.map((flag) => presentChartFlag(call, { ...flag, clientName: displayName }, results, cipher)),
+        flags: flags.map((flag) => presentChartFlag(call, flag, { client, results }, cipher)),
         results: results.map((result) => presentResult(result, cipher)),
         ratings: rated.map(({ rating, startAt }) => ({
             ...presentRating(rating, cipher),

@@ -3,6 +3,7 @@ import { type TClientSummary } from '@leeward/core/charts/schemas';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import { z } from 'zod';
 
+import { personOf, storedName } from '@/accounts/names';
 import { clientProfiles, users } from '@/accounts/tables';
 import { findLatestResults, presentResult } from '@/assessments/results';
 import { readCursor, toPage } from '@/platform/database/pages';
@@ -14,7 +15,7 @@ const cursorKey = z.tuple([z.uuid()]);
 
 const caseload = prepared('caseload', (db) =>
     db
-        .select({ id: users.id, displayName: users.displayName })
+        .select(storedName(users))
         .from(clientProfiles)
         .innerJoin(users, eq(users.id, clientProfiles.userId))
         .where(
@@ -43,7 +44,7 @@ export async function listOwnClients(call: TCall<'listOwnClients'>): Promise<IPa
             .filter(({ clientId }) => clientId === client.id)
             .map((result) => presentResult(result, cipher))
             .map(({ instrument, score, band, takenAt }) => ({ instrument, score, band, takenAt }));
-        return { ...client, scores };
+        return { ...personOf(call, client), scores };
     });
     return { items: await Promise.all(summaries), nextCursor };
 }

@@ -5,6 +5,7 @@ import { dayToDate } from '@leeward/core/time/units';
 import { zoneNamed } from '@leeward/core/time/zone';
 import { eq } from 'drizzle-orm';
 
+import { sealName } from '@/accounts/names';
 import { users } from '@/accounts/tables';
 import { tellCoordinator } from '@/clinic/coordinator';
 import { readCoveredStates } from '@/clinic/coveredStates';
@@ -28,7 +29,7 @@ export async function savePersonalDetails(call: TCall<'savePersonalDetails'>): P
 
         await tx.db
             .update(users)
-            .set({ displayName: preferredName || legalName })
+            .set(sealName(tx, clientId, preferredName || legalName))
             .where(eq(users.id, clientId));
 
         if (care.licensedStates && state !== care.state) {

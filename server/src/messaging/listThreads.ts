@@ -4,6 +4,7 @@ import { type TThread } from '@leeward/core/messaging/schemas';
 import { and, desc, eq, getTableColumns, isNull, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
 
+import { personOf, storedName, type TStoredName } from '@/accounts/names';
 import { clientProfiles, users } from '@/accounts/tables';
 import { type TDb } from '@/platform/database/database';
 import { cursorNumber, readCursor, toPage } from '@/platform/database/pages';
@@ -17,7 +18,7 @@ import { messages, threads, type TMessageRow } from './tables';
 interface IListedThread extends IThreadRecord {
     /** 2 with unread messages, 1 with only read ones, 0 with none. */
     rank: number;
-    clientName: string;
+    client: TStoredName;
     last: TMessageRow | null;
 }
 
@@ -39,7 +40,7 @@ function listerFor(role: TRole): (db: TDb, values: Record<string, unknown>) => P
                 ...getTableColumns(threads),
                 rank,
                 providerId: clientProfiles.assignedProviderId,
-                clientName: users.displayName,
+                client: storedName(users),
                 last: messages,
             })
             .from(threads)
@@ -70,7 +71,7 @@ export async function listThreads(call: TCall<'listThreads'>): Promise<IPage<TTh
             id,
             clientId,
             kind,
-            client: { id: clientId, displayName: thread.clientName },
+            client: personOf(call, thread.client),
             isOpen: isOpen(thread),
             unreadCount: thread[`${role}Unread`],
             lastMessage: last && presentMessage(last, await threadCipher(call, thread)),

@@ -9,7 +9,6 @@ import { cursorNumber, readCursor } from '@/platform/database/pages';
 
 export const accountColumns = {
     id: users.id,
-    displayName: users.displayName,
     email: users.email,
     phone: users.phone,
     timeZone: users.timeZone,

@@ -1,26 +1,21 @@
 import { isDayOff } from '@leeward/core/safety/dayOff';
 import { type TEscalationReason } from '@leeward/core/safety/schemas';
-import { NO_HOURS } from '@leeward/core/scheduling/hours';
-import { eq } from 'drizzle-orm';
 
-import { type TRecipient } from '@/accounts/notices';
+import { type TUserRow } from '@/accounts/tables';
 import { announceChart } from '@/charts/announceChart';
 import { findAssignedProvider } from '@/charts/assignedProvider';
 import { publishNews } from '@/notifications/news';
 import { type IContext } from '@/platform/context';
 import { type ITransaction } from '@/platform/transaction';
-import { availability } from '@/scheduling/tables';
+import { readHours } from '@/scheduling/time/readHours';
 
 import { alertProviderJob } from './alertProvider';
 import { escalateNow } from './escalate';
 
-async function gapInCover(
-    { db, clock }: IContext,
-    provider: TRecipient | undefined,
-): Promise<TEscalationReason | null> {
+async function gapInCover(context: IContext, provider: TUserRow | undefined): Promise<TEscalationReason | null> {
     if (!provider) return 'no_provider';
-    const [stored] = await db.select().from(availability).where(eq(availability.providerId, provider.id));
-    return isDayOff({ hours: stored?.hours ?? NO_HOURS, timeZone: provider.timeZone }, clock.now()) ? 'day_off' : null;
+    const { hours } = await readHours(context, provider.id);
+    return isDayOff({ hours, timeZone: provider.timeZone }, context.clock.now()) ? 'day_off' : null;
 }
 
 /** Sends flags to the client's provider, and at once to the on-call clinician too if no provider is at work. */

@@ -3,6 +3,8 @@ import { contactSchema, type TFlag, type TOnCallFlag } from '@leeward/core/safet
 import { toIso } from '@leeward/core/time/units';
 import { and, desc, eq, getTableColumns, isNull, lt, lte, sql, type SQL } from 'drizzle-orm';
 
+import { personOf, storedName, type TStoredName } from '@/accounts/names';
+import { type TAddresses } from '@/accounts/notices';
 import { clientProfiles, users } from '@/accounts/tables';
 import { findAssignedProvider } from '@/charts/assignedProvider';
 import { openRecord } from '@/intake/record';
@@ -10,10 +12,10 @@ import { sequenceBefore, toPage } from '@/platform/database/pages';
 import { instantPlaceholder, prepared } from '@/platform/database/queries';
 import { type ICall, type TCall, type TCaller } from '@/platform/http/call';
 
-import { presentFlag, type TNamedFlag } from './present';
-import { safetyFlags } from './tables';
+import { presentFlag } from './present';
+import { safetyFlags, type TFlagRow } from './tables';
 
-type TListedFlag = TNamedFlag & Pick<typeof users.$inferSelect, 'email' | 'phone'>;
+type TListedFlag = TFlagRow & TAddresses & { client: TStoredName };
 type TFinder = (call: ICall<TCaller> & { query: TPageQuery }) => Promise<IPage<TListedFlag>>;
 
 function openFlags(name: string, ...conditions: SQL[]): TFinder {
@@ -21,7 +23,7 @@ function openFlags(name: string, ...conditions: SQL[]): TFinder {
         db
             .select({
                 ...getTableColumns(safetyFlags),
-                clientName: users.displayName,
+                client: storedName(users),
                 email: users.email,
                 phone: users.phone,
             })
@@ -61,7 +63,7 @@ const BY_SCOPE = {
 
 export async function listFlags(call: TCall<'listFlags'>): Promise<IPage<TFlag>> {
     const { items, nextCursor } = await ofOwnClients(call);
-    return { items: items.map((flag) => presentFlag(call, flag)), nextCursor };
+    return { items: items.map((flag) => presentFlag(call, flag, personOf(call, flag.client))), nextCursor };
 }
 
 export async function listEscalatedFlags(call: TCall<'listEscalatedFlags'>): Promise<IPage<TOnCallFlag>> {
@@ -70,7 +72,7 @@ export async function listEscalatedFlags(call: TCall<'listEscalatedFlags'>): Pro
         const provider = await findAssignedProvider(call, flag.clientId);
         const { answers } = await openRecord(call, flag.clientId);
         return {
-            ...presentFlag(call, flag),
+            ...presentFlag(call, flag, personOf(call, flag.client)),
             provider: provider ? { id: provider.id, displayName: provider.displayName } : null,
             email: flag.email,
             contact: { ...contactSchema.parse(answers), phone: answers.phone || (flag.phone ?? '') },

@@ -7,17 +7,15 @@ import { type ICipher } from '@/platform/keys/cipher';
 
 import { type IFlaggedItem, type TFlagRow } from './tables';
 
-export type TNamedFlag = TFlagRow & { clientName: string };
-
 export function openItem({ id, sealedItem }: TFlagRow, recordCipher: ICipher): IFlaggedItem | null {
     return sealedItem && (recordCipher.openJson(sealedItem, id) as IFlaggedItem);
 }
 
-export function presentFlag({ clock }: IContext, flag: TNamedFlag): TFlag {
+export function presentFlag({ clock }: IContext, flag: TFlagRow, client: TFlag['client']): TFlag {
     const isEscalated = flag.escalatesAt <= (flag.acknowledgedAt ?? clock.now());
     return {
         id: flag.id,
-        client: { id: flag.clientId, displayName: flag.clientName },
+        client,
         cause: flag.cause,
         raisedAt: toIso(flag.raisedAt),
         escalation: isEscalated ? { at: toIso(flag.escalatesAt), reason: flag.escalationReason } : null,
@@ -26,14 +24,14 @@ export function presentFlag({ clock }: IContext, flag: TNamedFlag): TFlag {
 
 export function presentChartFlag(
     context: IContext,
-    flag: TNamedFlag,
-    results: TResultRow[],
+    flag: TFlagRow,
+    { client, results }: { client: TFlag['client']; results: TResultRow[] },
     recordCipher: ICipher,
 ): TChartFlag {
     const { acknowledgedAt: at, acknowledgedBy: by } = flag;
     const item = openItem(flag, recordCipher);
     return {
-        ...presentFlag(context, flag),
+        ...presentFlag(context, flag, client),
         acknowledgement: at && by ? { at: toIso(at), by } : null,
         item: item && {
             answer: item.answer,

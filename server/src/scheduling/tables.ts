@@ -19,6 +19,8 @@ export const availability = pgTable('availability', {
         .primaryKey()
         .references(() => users.id),
     hours: jsonb().$type<THours>().notNull(),
+    /** Rises with each change. */
+    version: integer().notNull().default(1),
 });
 
 export const appointments = pgTable(

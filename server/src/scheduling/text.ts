@@ -15,6 +15,8 @@ export const refusals: TTranslations<TSchedulingRefusal> = {
         discharged: 'Your care with this clinic has ended, so booking is closed. Call the clinic to start again.',
         state_not_covered:
             'Your provider isn’t licensed in your state, so booking is paused. Call the clinic to be matched again.',
+        hours_changed:
+            'Your hours were just changed on another device, so this wasn’t saved. Look at them and try again.',
         slot_too_soon: 'That time is less than {{hours}} hours away. Please pick a later one.',
         slot_too_far: 'That time is more than {{days}} days away. Please pick an earlier one.',
         slot_not_offered: 'That time isn’t on offer. Please pick one of the times shown.',
@@ -47,6 +49,8 @@ export const refusals: TTranslations<TSchedulingRefusal> = {
         discharged: 'Su atención en esta clínica terminó y ya no puede reservar. Llame a la clínica para retomarla.',
         state_not_covered:
             'Su profesional no tiene licencia en su estado y no puede reservar por ahora. Llame a la clínica para que le asignen otro.',
+        hours_changed:
+            'Su horario acaba de cambiar en otro dispositivo, así que esto no se guardó. Revíselo e inténtelo de nuevo.',
         slot_too_soon: 'Faltan menos de {{hours}} horas para ese horario. Elija uno posterior.',
         slot_too_far: 'Faltan más de {{days}} días para ese horario. Elija uno más próximo.',
         slot_not_offered: 'Ese horario no está disponible. Elija uno de los que se muestran.',

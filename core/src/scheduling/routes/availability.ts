@@ -23,10 +23,11 @@ export const availabilityRoutes = {
     setAvailability: {
         method: 'put',
         path: '/availability',
-        summary: 'Replace the provider’s hours; no appointment is moved or cancelled',
+        summary:
+            'Replace the provider’s hours, unless they changed after `version`; no appointment is moved or cancelled',
         roles: ['provider'],
         audited: true,
-        body: hoursSchema,
+        body: hoursSchema.extend({ version: z.int().min(0).optional() }),
         reply: availabilitySchema,
     },
     listSlots: {

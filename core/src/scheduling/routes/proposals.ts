@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { idParams, instant } from '../../api/fields';
+import { pageOf } from '../../api/lists';
 import { type TRouteTable } from '../../api/route';
 import { appointmentSchema, note, proposalAnswerSchema, proposalSchema } from '../schemas';
 
@@ -37,6 +38,6 @@ export const proposalRoutes = {
         summary: 'List how the provider’s recent proposals ended, newest first, for appointments still to come',
         roles: ['provider'],
         audited: true,
-        reply: z.object({ items: z.array(proposalAnswerSchema) }),
+        reply: pageOf(proposalAnswerSchema),
     },
 } as const satisfies TRouteTable;

@@ -6,6 +6,7 @@ import { toIso } from '@leeward/core/time/units';
 import { and, eq, inArray, isNull, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
+import { nameOf, storedName } from '@/accounts/names';
 import { clientProfiles, providerProfiles, users } from '@/accounts/tables';
 import { intakes } from '@/intake/tables';
 import { accountColumns, afterCursor } from '@/operator/accountLists';
@@ -24,10 +25,11 @@ const needsProvider = and(
     sql`(${clientProfiles.state} = any(${providerProfiles.licensedStates})) is not true`,
 );
 
-async function findClients({ db }: IContext, which: SQL | undefined, limit: number): Promise<IPage<TClientEntry>> {
-    const rows = await db
+async function findClients(context: IContext, which: SQL | undefined, limit: number): Promise<IPage<TClientEntry>> {
+    const rows = await context.db
         .select({
             account: accountColumns,
+            name: storedName(users),
             profile: clientProfiles,
             provider: { id: providers.id, displayName: providers.displayName },
             licensedStates: providerProfiles.licensedStates,
@@ -45,8 +47,9 @@ async function findClients({ db }: IContext, which: SQL | undefined, limit: numb
 
     const { items, nextCursor } = toPage(rows, limit, (row) => [row.arrivedAt, row.account.id]);
     return {
-        items: items.map(({ account, profile, provider, licensedStates, submittedAt }) => ({
+        items: items.map(({ account, name, profile, provider, licensedStates, submittedAt }) => ({
             ...account,
+            displayName: nameOf(context, name),
             standing: PAST_INTAKE.includes(profile.intakeStatus)
                 ? (bookingBlockOf({ ...profile, licensedStates }) ?? 'in_care')
                 : 'in_intake',

@@ -2,6 +2,7 @@ import { toIso } from '@leeward/core/time/units';
 import { and, eq, getTableColumns, gt, isNull } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
+import { nameOf, storedName } from '@/accounts/names';
 import { users } from '@/accounts/tables';
 import { openRecord } from '@/intake/record';
 import { ledger } from '@/payments/tables';
@@ -26,14 +27,14 @@ export async function exportLedger(call: TCall<'exportLedger'>): Promise<void> {
         for (const { id } of clients) audit.clientIds.add(id);
     });
 
-    const legalNames = new Map<string, string>();
+    const names = new Map<string, { shown: string; legal: string }>();
     await sendCsv(call.response, {
         fileName: 'ledger.csv',
         async rowsAfter(sequence: number) {
             const rows = await db
                 .select({
                     ...getTableColumns(ledger),
-                    client: { id: users.id, displayName: users.displayName, email: users.email },
+                    client: { ...storedName(users), email: users.email },
                     session: { type: appointments.type, startAt: appointments.startAt, status: appointments.status },
                     providerName: providers.displayName,
                 })
@@ -45,8 +46,9 @@ export async function exportLedger(call: TCall<'exportLedger'>): Promise<void> {
                 .orderBy(ledger.sequence)
                 .limit(BATCH_SIZE);
             for (const { client } of rows) {
-                if (!client || legalNames.has(client.id)) continue;
-                legalNames.set(client.id, (await openRecord(call, client.id)).answers.legalName);
+                if (!client || names.has(client.id)) continue;
+                const { answers } = await openRecord(call, client.id);
+                names.set(client.id, { shown: nameOf(call, client), legal: answers.legalName });
                 audit.clientIds.add(client.id);
             }
             return rows;
@@ -63,8 +65,8 @@ export async function exportLedger(call: TCall<'exportLedger'>): Promise<void> {
             card: ({ card }) => card && `${card.brand} ${card.last4}`,
             refund_of: (row) => row.chargeId,
             client_id: (row) => row.clientId,
-            client_name: (row) => row.client?.displayName,
-            client_legal_name: (row) => legalNames.get(row.clientId),
+            client_name: (row) => names.get(row.clientId)?.shown,
+            client_legal_name: (row) => names.get(row.clientId)?.legal,
             client_email: (row) => row.client?.email,
             provider_name: (row) => row.providerName,
             appointment_id: (row) => row.appointmentId,

@@ -25,6 +25,7 @@ async function findProviders({ db }: IContext, which: SQL | undefined, limit: nu
     const rows = await db
         .select({
             ...accountColumns,
+            displayName: users.displayName,
             createdAt: users.createdAt,
             credentials: providerProfiles.credentials,
             licensedStates: providerProfiles.licensedStates,

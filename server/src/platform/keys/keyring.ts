@@ -16,6 +16,8 @@ export interface IKeyring {
     master: ICipher;
     /** A keyed hash: without the master key, a copy of the database cannot be searched for a code or an address. */
     digest: (purpose: string, value: string) => Buffer;
+    /** Seals the names that clients go by. */
+    names: ICipher;
     /** The bearer token of the `/operator/*` routes. */
     operatorKey: string;
 }
@@ -69,9 +71,12 @@ export function openKeyring(database: IDatabase, { masterKeyFile, operatorKeyFil
         if (!stored)
             await db.insert(serverKeys).values({ name: DIGEST_KEY, wrapped: master.seal(digestKey, DIGEST_KEY) });
 
+        const digest: IKeyring['digest'] = (purpose, value) =>
+            createHmac('sha256', digestKey).update(`${purpose}\n${value}`).digest();
         return {
             master,
-            digest: (purpose, value) => createHmac('sha256', digestKey).update(`${purpose}\n${value}`).digest(),
+            digest,
+            names: createCipher(digest('key', 'names')),
             operatorKey: readOrCreateKeyFile(operatorKeyFile).toString('base64'),
         };
     });

@@ -3,6 +3,7 @@ import { type TDeletionRequest } from '@leeward/core/privacy/schemas';
 import { and, eq, isNull, ne } from 'drizzle-orm';
 
 import { readCare } from '@/accounts/care';
+import { NO_NAME } from '@/accounts/names';
 import { deliver } from '@/accounts/notices';
 import { readUser } from '@/accounts/readUser';
 import { clientProfiles, users } from '@/accounts/tables';
@@ -53,6 +54,7 @@ async function endCare(tx: ITransaction, clientId: string): Promise<void> {
     );
 
     await tx.db.update(clientProfiles).set({ assignedProviderId: null }).where(eq(clientProfiles.userId, clientId));
+    await tx.db.update(users).set(NO_NAME).where(eq(users.id, clientId));
     await tx.db.update(clientKeys).set({ personal: null }).where(eq(clientKeys.clientId, clientId));
     if (assignedProviderId) for (const topic of LIVE_TOPICS) tx.publish(toUser(assignedProviderId), { topic });
 }

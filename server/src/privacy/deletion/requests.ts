@@ -3,6 +3,7 @@ import { type TDeletionRequest, type TOpenDeletion } from '@leeward/core/privacy
 import { toIso } from '@leeward/core/time/units';
 import { and, desc, eq, lt, ne, type SQL } from 'drizzle-orm';
 
+import { nameOf, storedName } from '@/accounts/names';
 import { users } from '@/accounts/tables';
 import { tellCoordinator } from '@/clinic/coordinator';
 import { type IContext } from '@/platform/context';
@@ -64,16 +65,13 @@ export function withdrawDeletion({ caller, params: { id }, transaction }: TCall<
     });
 }
 
-export async function listDeletionRequests({
-    db,
-    query,
-    audit,
-}: TCall<'listDeletionRequests'>): Promise<IPage<TOpenDeletion>> {
+export async function listDeletionRequests(call: TCall<'listDeletionRequests'>): Promise<IPage<TOpenDeletion>> {
+    const { db, query, audit } = call;
     const rows = await db
         .select({
             request: deletionRequests,
             role: users.role,
-            displayName: users.displayName,
+            name: storedName(users),
             email: users.email,
             phone: users.phone,
         })
@@ -85,5 +83,12 @@ export async function listDeletionRequests({
 
     const { items, nextCursor } = toPage(rows, query.limit, ({ request }) => [request.sequence]);
     for (const { request, role } of items) if (role === 'client') audit.clientIds.add(request.userId);
-    return { items: items.map(({ request, ...user }) => ({ ...present(request), ...user })), nextCursor };
+    return {
+        items: items.map(({ request, name, ...user }) => ({
+            ...present(request),
+            ...user,
+            displayName: nameOf(call, name),
+        })),
+        nextCursor,
+    };
 }

@@ -2,6 +2,7 @@ import { BOOKING_LEAD, DURATION_MINUTES } from '@leeward/core/scheduling/policy'
 import { type TAppointment, type TProposal } from '@leeward/core/scheduling/schemas';
 import { toIso } from '@leeward/core/time/units';
 
+import { personOf } from '@/accounts/names';
 import { type IContext } from '@/platform/context';
 import { type TProposalRow } from '@/scheduling/tables';
 
@@ -25,14 +26,14 @@ export function presentProposal({
     };
 }
 
-export function presentAppointment({ clock }: IContext, appointment: IAppointmentRecord): TAppointment {
+export function presentAppointment(context: IContext, appointment: IAppointmentRecord): TAppointment {
     const { clientId, providerId, proposal, earlierAlert } = appointment;
     const offered = earlierAlert?.offeredStartAt;
     return {
         id: appointment.id,
         clientId,
         providerId,
-        client: { id: clientId, displayName: appointment.clientName },
+        client: personOf(context, appointment.client),
         provider: { id: providerId, displayName: appointment.providerName, credentials: appointment.credentials },
         type: appointment.type,
         startAt: toIso(appointment.startAt),
@@ -49,7 +50,7 @@ export function presentAppointment({ clock }: IContext, appointment: IAppointmen
         isRated: appointment.isRated,
         proposal: proposal && presentProposal(proposal),
         earlierAlert: earlierAlert && {
-            startAt: offered && offered >= clock.now() + BOOKING_LEAD ? toIso(offered) : null,
+            startAt: offered && offered >= context.clock.now() + BOOKING_LEAD ? toIso(offered) : null,
         },
     };
 }

@@ -5,6 +5,7 @@ import { type IAppointmentState, OPEN_STATUSES } from '@leeward/core/scheduling/
 import { and, eq, getTableColumns, gt, inArray, isNotNull, isNull, lt, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
+import { storedName, type TStoredName } from '@/accounts/names';
 import { clientProfiles, providerProfiles, users } from '@/accounts/tables';
 import { type IContext } from '@/platform/context';
 import { type TDb } from '@/platform/database/database';
@@ -19,7 +20,7 @@ import {
 } from '@/scheduling/tables';
 
 export interface IAppointmentRecord extends TAppointmentRow, IAppointmentState {
-    clientName: string;
+    client: TStoredName;
     providerName: string;
     credentials: string;
     proposal: TProposalRow | null;
@@ -55,7 +56,7 @@ function finder(name: string, ...conditions: SQL[]): TFinder {
                 clientJoined: sql<boolean>`${isNotNull(appointments.clientJoinedAt)}`,
                 providerJoined: sql<boolean>`${isNotNull(appointments.providerJoinedAt)}`,
                 isRated: sql<boolean>`${isNotNull(ratings.id)}`,
-                clientName: clients.displayName,
+                client: storedName(clients),
                 providerName: providers.displayName,
                 credentials: providerProfiles.credentials,
                 proposal: proposals,

@@ -1,6 +1,7 @@
 import { freeUntil } from '@leeward/core/scheduling/deadlines';
 
-import { linkTo, type TRecipient } from '@/accounts/notices';
+import { linkTo } from '@/accounts/notices';
+import { type TUserRow } from '@/accounts/tables';
 import { type IContext } from '@/platform/context';
 import { type IMail } from '@/platform/mail';
 import { spellInstant } from '@/platform/spellInstant';
@@ -20,7 +21,7 @@ const STATES_DEADLINE: TNoticeKind[] = ['booked', 'moved', 'reminder'];
 
 export function composeNotice(
     context: IContext,
-    to: TRecipient,
+    to: TUserRow,
     kind: TNoticeKind,
     { id, startAt, otherStartAt }: INoticeTimes,
 ): IMail {

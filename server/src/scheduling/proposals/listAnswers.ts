@@ -1,8 +1,10 @@
+import { type IPage } from '@leeward/core/api/lists';
 import { ANSWER_SHOWN_FOR } from '@leeward/core/scheduling/policy';
 import { type THistoryEntry, type TProposalAnswer } from '@leeward/core/scheduling/schemas';
 import { toIso } from '@leeward/core/time/units';
 import { and, desc, gt, inArray } from 'drizzle-orm';
 
+import { personOf } from '@/accounts/names';
 import { type TCall } from '@/platform/http/call';
 import { clientCipher } from '@/platform/keys/clientKeys';
 import { upToDate } from '@/scheduling/appointments/access';
@@ -18,7 +20,7 @@ const OUTCOMES = new Map<THistoryEntry['kind'], TProposalAnswer['outcome']>([
 /** After one of these, an earlier answer is no longer news. */
 const SUPERSEDING = ['proposed', 'moved'] as const;
 
-export async function listProposalAnswers(call: TCall<'listProposalAnswers'>): Promise<{ items: TProposalAnswer[] }> {
+export async function listProposalAnswers(call: TCall<'listProposalAnswers'>): Promise<IPage<TProposalAnswer>> {
     const appointments = await upToDate(call, await findComing(call, call.caller));
     const coming = new Map(appointments.map((appointment) => [appointment.id, appointment]));
     const latest = await call.db
@@ -39,16 +41,16 @@ export async function listProposalAnswers(call: TCall<'listProposalAnswers'>): P
         const outcome = OUTCOMES.get(kind);
         if (!appointment || !outcome) continue;
 
-        const { clientId, clientName, startAt } = appointment;
+        const { clientId, client, startAt } = appointment;
         const clientNote =
             sealedNote && (await clientCipher(call, clientId, 'record')).openJson(sealedNote, appointmentId);
         items.push({
             appointmentId,
-            client: { id: clientId, displayName: clientName },
+            client: personOf(call, client),
             outcome,
             startAt: toIso(startAt),
             clientNote: clientNote as string | null,
         });
     }
-    return { items };
+    return { items, nextCursor: null };
 }

@@ -1,10 +1,11 @@
-import { NO_HOURS } from '@leeward/core/scheduling/hours';
+import { isDeepStrictEqual } from 'node:util';
+
 import { sessionAt } from '@leeward/core/scheduling/policy';
 import { type TAvailability } from '@leeward/core/scheduling/schemas';
 import { isWithinHours } from '@leeward/core/scheduling/slots';
-import { eq } from 'drizzle-orm';
 
 import { type ICall, type TCall } from '@/platform/http/call';
+import { Refusal } from '@/platform/refusal';
 import { upToDate } from '@/scheduling/appointments/access';
 import { presentAppointment } from '@/scheduling/appointments/present';
 import { findComing } from '@/scheduling/appointments/records';
@@ -12,30 +13,43 @@ import { availability } from '@/scheduling/tables';
 
 import { announceFreeTimes } from './announceFreeTimes';
 import { lockProvider } from './locks';
+import { readHours } from './readHours';
 
 export async function getAvailability(call: ICall): Promise<TAvailability> {
     const { id, timeZone } = call.caller;
-    const [stored] = await call.db.select().from(availability).where(eq(availability.providerId, id));
-    const hours = stored?.hours ?? NO_HOURS;
+    const { hours, version } = await readHours(call, id);
 
     const coming = await findComing(call, call.caller);
     const outside = await upToDate(
         call,
         coming.filter(({ startAt, type }) => !isWithinHours({ hours, timeZone }, sessionAt(startAt, type))),
     );
-    return { ...hours, timeZone, outside: outside.map((appointment) => presentAppointment(call, appointment)) };
+    return {
+        ...hours,
+        version,
+        timeZone,
+        outside: outside.map((appointment) => presentAppointment(call, appointment)),
+    };
 }
 
 export async function setAvailability(call: TCall<'setAvailability'>): Promise<TAvailability> {
     const providerId = call.caller.id;
-    const hours = call.body;
+    const { version: versionSeen, ...hours } = call.body;
 
     await call.transaction(async (tx) => {
         await lockProvider(tx, providerId);
+        const stored = await readHours(tx, providerId);
+        if (versionSeen !== undefined && versionSeen !== stored.version) {
+            // A repeat after a lost reply names the old version too.
+            if (isDeepStrictEqual(stored.hours, hours)) return;
+            throw new Refusal('hours_changed');
+        }
+
+        const changed = { hours, version: stored.version + 1 };
         await tx.db
             .insert(availability)
-            .values({ providerId, hours })
-            .onConflictDoUpdate({ target: availability.providerId, set: { hours } });
+            .values({ ...changed, providerId })
+            .onConflictDoUpdate({ target: availability.providerId, set: changed });
         announceFreeTimes(tx, providerId);
     });
     return getAvailability(call);

@@ -73,6 +73,27 @@ test.each([
     expect(await provider.getAvailability()).toMatchObject(OFFICE_HOURS);
 });
 
+test('of two saves from one version of the hours, one is refused; a repeat and a save with no version are not', async () => {
+    const { provider } = await practice(clinic);
+    const { version } = await provider.getAvailability();
+    const edits = ['2027-02-08', '2027-02-09'].map((date) => ({
+        ...OFFICE_HOURS,
+        exceptions: [{ date, unavailable: true }],
+    }));
+    const saveBoth = () =>
+        Promise.all(edits.map((hours) => outcomeOf(provider.setAvailability({ body: { ...hours, version } }))));
+
+    const outcomes = await saveBoth();
+    expect(outcomes.toSorted()).toEqual(['409 hours_changed', 'ok']);
+    expect(await saveBoth()).toEqual(outcomes);
+    expect(await provider.getAvailability()).toMatchObject({ ...edits[outcomes.indexOf('ok')], version: version + 1 });
+
+    expect(await provider.setAvailability({ body: OFFICE_HOURS })).toMatchObject({
+        exceptions: [],
+        version: version + 2,
+    });
+});
+
 test('"same time next week" skips weeks that are booked, and offers the nearest times when it is taken', async () => {
     const { provider, client, params } = await bookedPractice(clinic);
     expect(await client.getRepeatOffer({ params })).toEqual({ sameTime: feb(15), nearest: [] });

@@ -9,11 +9,7 @@ const saving = (body: object): IRouteCase => ({ allowed: ANY_CLIENT, arrange: ()
 
 export const cases: TRouteCases = {
     getIntake: { allowed: ANY_CLIENT, arrange: ({ owner }) => owner.saveReasons({ body: REASONS }).then(() => ({})) },
-    savePersonalDetails: {
-        ...saving({ ...ANSWERS.personal, legalName: MARKER, preferredName: 'Noor' }),
-        // It becomes the display name, which is not sealed. Without one, the legal name does.
-        publicText: ['preferredName'],
-    },
+    savePersonalDetails: saving({ ...ANSWERS.personal, legalName: MARKER }),
     saveEmergencyContact: saving({ ...ANSWERS.emergency, emergencyName: MARKER, emergencyRelationship: MARKER }),
     saveReasons: saving(REASONS),
     saveCardSide: {
