@@ -26,7 +26,7 @@ test('A reload keeps the session, and asks for nothing twice', async ({ page, cl
     await signIn(await clinic.addClient());
     await page.goto('about:blank');
 
-    // With the page's timers stopped, reads wait for the stream however slow the machine is.
+    // With the page's clock stopped, the stream vouches for the first reads however slow the machine is.
     await page.clock.install({ time: 0 });
     await page.clock.pauseAt('2027-01-07T14:00:00Z');
     const requests = requestsOf(page);

@@ -1,6 +1,6 @@
 import { type Readable } from 'node:stream';
 
-import { liveEventSchema, type TLiveEvent } from '@leeward/core/live/events';
+import { liveEventSchema, QUIET_EVENT, type TLiveEvent } from '@leeward/core/live/events';
 import { createParser } from 'eventsource-parser';
 
 import { type TApi } from './api';
@@ -9,6 +9,8 @@ const eventAndNothingElse = liveEventSchema.strict();
 
 export interface IEventStream {
     events: TLiveEvent[];
+    /** For how many milliseconds nothing had changed when it opened. */
+    quiet: Promise<number>;
     ended: Promise<void>;
     close: () => void;
 }
@@ -19,8 +21,10 @@ export async function openEventStream({ http }: TApi, onEvent?: (event: TLiveEve
         validateStatus: (status) => status === 200,
     });
     const events: TLiveEvent[] = [];
+    let onQuiet: (duration: number) => void;
     const parser = createParser({
-        onEvent({ data }) {
+        onEvent({ event: name, data }) {
+            if (name === QUIET_EVENT) return onQuiet(Number(data));
             const event = eventAndNothingElse.parse(JSON.parse(data));
             events.push(event);
             onEvent?.(event);
@@ -29,6 +33,7 @@ export async function openEventStream({ http }: TApi, onEvent?: (event: TLiveEve
     stream.setEncoding('utf8').on('data', (text: string) => parser.feed(text));
     return {
         events,
+        quiet: new Promise((resolve) => (onQuiet = resolve)),
         ended: new Promise((ended) => stream.on('close', ended).on('error', () => ended())),
         close: () => stream.destroy(),
     };

@@ -29,3 +29,9 @@ export type TLiveTopic = TLiveEvent['topic'];
 
 /** A quiet stream carries a comment this often, so that silence means a dead connection. */
 export const HEARTBEAT_MS = 20_000;
+
+/**
+ * A stream's first event has this name. Its data is for how many milliseconds nothing had changed when the stream
+ * opened, so a read that was sent within that time is still right.
+ */
+export const QUIET_EVENT = 'quiet';

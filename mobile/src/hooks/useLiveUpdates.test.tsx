@@ -13,6 +13,8 @@ import { aClient, signInAs } from '../../../test/app/people';
 jest.mock('expo/fetch', () => ({ fetch: jest.fn() }));
 
 const wait = (duration) => act(() => jest.advanceTimersByTimeAsync(duration));
+const OPENING_MS = 200;
+let readsBeforeOpen;
 let streams;
 let api;
 
@@ -25,7 +27,7 @@ async function openStream(_url, { signal }) {
             signal.addEventListener('abort', reject);
         });
     streams.push(stream);
-    await new Promise((resolve) => setTimeout(resolve, 200));
+    await new Promise((resolve) => setTimeout(resolve, OPENING_MS));
     return { ok: true, headers: new Map(), body: { getReader: () => ({ read }) } };
 }
 
@@ -46,9 +48,29 @@ beforeEach(async () => {
     renderHook(useLiveUpdates, {
         wrapper: ({ children }) => <QueryClientProvider client={client}>{children}</QueryClientProvider>,
     });
-    await wait(1000);
+    await wait(OPENING_MS - 1);
+    readsBeforeOpen = api.calls('getMe').length;
+    await wait(1);
 });
 afterEach(() => jest.useRealTimers());
+
+it.each([
+    [OPENING_MS, 1],
+    [OPENING_MS - 1, 2],
+])('reads beside the opening stream: after a quiet of %i ms, it has read %i time(s)', async (quiet, reads) => {
+    streams[0].write(`event:quiet\ndata:${quiet}\n\n`);
+    await wait(10);
+    expect([readsBeforeOpen, api.calls('getMe').length]).toEqual([1, reads]);
+});
+
+it('drops an answer that was on its way during a gap', async () => {
+    api = fakeApi({ getMe: () => new Promise(() => undefined) });
+    streams[0].write('data: {"topic":"me"}\n\n');
+    await wait(10);
+    streams[0].write('event:quiet\ndata:0\n\n');
+    await wait(10);
+    expect(api.calls('getMe')).toHaveLength(2);
+});
 
 it('fetches once at the start, and again only for an event of the query’s topic', async () => {
     for (const [chunk, fetches] of [

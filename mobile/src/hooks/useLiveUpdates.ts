@@ -3,7 +3,7 @@ import { useLayoutEffect } from 'react';
 
 import { refreshProfile } from '@/services/accountService';
 import { keepStreamOpen, onLive } from '@/services/live/liveEvents';
-import { refreshTopic } from '@/services/live/refreshTopic';
+import { refreshEverything, refreshTopic } from '@/services/live/refreshTopic';
 
 /** Keeps the signed-in user, and every query, in step with the server. */
 export function useLiveUpdates(): void {
@@ -12,7 +12,7 @@ export function useLiveUpdates(): void {
     // A layout effect, so that the stream is opening before any screen starts to fetch.
     useLayoutEffect(() => {
         const stopListening = onLive({
-            onOpen: () => void client.invalidateQueries({}, { cancelRefetch: false }),
+            onGap: () => void refreshEverything(client),
             onEvent: ({ topic }) => void refreshTopic(client, topic),
         });
         const closeStream = keepStreamOpen();

@@ -1,6 +1,6 @@
 import { finished } from 'node:stream';
 
-import { HEARTBEAT_MS, type TLiveEvent } from '@leeward/core/live/events';
+import { HEARTBEAT_MS, QUIET_EVENT, type TLiveEvent } from '@leeward/core/live/events';
 import { createSession } from 'better-sse';
 
 import { readCare } from '@/accounts/care';
@@ -30,12 +30,12 @@ export async function streamEvents(call: TCall<'streamEvents'>): Promise<void> {
     };
 
     const expiry = setTimeout(end, caller.accessExpiresAt - clock.now());
+    const channels = [toUser(caller.id), TO_EVERYONE, ...(providerId ? [toClientsOf(providerId)] : [])];
+    session.push(bus.quietFor(channels), QUIET_EVENT);
     const subscriptions = [
-        bus.subscribe(toUser(caller.id), relay),
-        bus.subscribe(TO_EVERYONE, relay),
+        ...channels.map((channel) => bus.subscribe(channel, relay)),
         bus.subscribe(toSignIn(caller.signInId), end),
         bus.subscribe(INTERRUPTIONS, end),
-        ...(providerId ? [bus.subscribe(toClientsOf(providerId), relay)] : []),
     ];
     finished(response, () => {
         clearTimeout(expiry);

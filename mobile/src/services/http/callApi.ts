@@ -4,7 +4,6 @@ import { routes, type TRouteName } from '@leeward/core/api/routes';
 import type { ICallOptions, TCall, TResult } from '@/services/apiTypes';
 
 import { authorized } from './authorized';
-import { readsAllowed } from './readGate';
 import { send } from './send';
 
 export type { ICallOptions };
@@ -15,8 +14,7 @@ export async function callApi<TName extends TRouteName>(
     call: TCall<TName>,
     options: ICallOptions = {},
 ): Promise<TResult<TName>> {
-    const { roles, method }: IRoute = routes[name];
-    if (method === 'get') await readsAllowed();
+    const { roles }: IRoute = routes[name];
     if (roles === 'anyone') return send(name, call, options);
     return authorized((accessToken) => send(name, call, { ...options, accessToken }));
 }

@@ -1,6 +1,6 @@
 import { SERVER_TIME_HEADER } from '@leeward/core/api/route';
 import { routes } from '@leeward/core/api/routes';
-import { HEARTBEAT_MS, liveEventSchema, type TLiveEvent } from '@leeward/core/live/events';
+import { HEARTBEAT_MS, liveEventSchema, QUIET_EVENT, type TLiveEvent } from '@leeward/core/live/events';
 import { createParser } from 'eventsource-parser';
 import { fetch } from 'expo/fetch';
 
@@ -12,7 +12,9 @@ import { correctClock } from '@/stores/clockStore';
 
 export interface IStreamListener {
     /** From now on no change is missed. Those before may have been. */
-    onOpen: () => void;
+    onOpen?: () => void;
+    /** Follows `onOpen`, with the milliseconds for which nothing had changed by then. */
+    onQuiet?: (duration: number) => void;
     onEvent: (event: TLiveEvent) => void;
 }
 
@@ -28,7 +30,10 @@ async function connect(accessToken: string, signal: AbortSignal): Promise<Readab
 }
 
 /** Reads one stream until the server ends it. Rejects if it fails, falls silent or is aborted. */
-export async function readEventStream({ onOpen, onEvent }: IStreamListener, signal: AbortSignal): Promise<void> {
+export async function readEventStream(
+    { onOpen, onQuiet, onEvent }: IStreamListener,
+    signal: AbortSignal,
+): Promise<void> {
     const connection = new AbortController();
     const hangUp = (): void => connection.abort();
     signal.addEventListener('abort', hangUp);
@@ -36,7 +41,8 @@ export async function readEventStream({ onOpen, onEvent }: IStreamListener, sign
 
     const decoder = new TextDecoder();
     const parser = createParser({
-        onEvent({ data }) {
+        onEvent({ event: name, data }) {
+            if (name === QUIET_EVENT) return onQuiet?.(Number(data));
             // A newer server may have topics that this build has not.
             const { data: event } = liveEventSchema.safeParse(JSON.parse(data));
             if (event) onEvent(event);
@@ -45,7 +51,7 @@ export async function readEventStream({ onOpen, onEvent }: IStreamListener, sign
 
     try {
         const reader = (await authorized((accessToken) => connect(accessToken, connection.signal))).getReader();
-        onOpen();
+        onOpen?.();
         for (;;) {
             clearTimeout(watchdog);
             watchdog = setTimeout(hangUp, HEARTBEAT_MS + READ_TIMEOUT);

@@ -1,37 +1,46 @@
-import { HEARTBEAT_MS } from '@leeward/core/live/events';
+import { HEARTBEAT_MS, type TLiveEvent } from '@leeward/core/live/events';
 
 import { backoff, pause } from '@/services/backoff';
 import { checkConnection } from '@/services/connectivity';
-import { holdReads } from '@/services/http/readGate';
 import { runWhile } from '@/services/runWhile';
 
 import { type IStreamListener, readEventStream } from './eventStream';
 
-const listeners = new Set<Partial<IStreamListener>>();
+interface ILiveListener {
+    /** Changes may have gone unheard, so whatever was read before now must be read again. */
+    onGap?: () => void;
+    onEvent?: (event: TLiveEvent) => void;
+}
+
+const listeners = new Set<ILiveListener>();
+const reportGap = (): void => listeners.forEach(({ onGap }) => onGap?.());
+const reportEvent = (event: TLiveEvent): void => listeners.forEach(({ onEvent }) => onEvent?.(event));
 
 /** Listens in on the app's one stream. Returns the function that stops listening. */
-export function onLive(listener: Partial<IStreamListener>): () => void {
+export function onLive(listener: ILiveListener): () => void {
     listeners.add(listener);
     return () => listeners.delete(listener);
 }
 
-async function streamOnce(signal: AbortSignal): Promise<void> {
-    const releaseReads = holdReads();
-    const everyone: IStreamListener = {
-        onOpen() {
-            listeners.forEach(({ onOpen }) => onOpen?.());
-            releaseReads();
+/** For when the user is waiting: reads at once, and again only if something changed before the stream was open. */
+function catchUpBeside(): IStreamListener {
+    const readAt = performance.now();
+    reportGap();
+    return {
+        onQuiet(duration) {
+            if (duration < performance.now() - readAt) reportGap();
         },
-        onEvent: (event) => listeners.forEach(({ onEvent }) => onEvent?.(event)),
+        onEvent: reportEvent,
     };
-    await readEventStream(everyone, signal).finally(releaseReads);
 }
 
 async function stream(signal: AbortSignal): Promise<void> {
+    let listener = catchUpBeside();
     for (let failures = 0; !signal.aborted; failures++) {
         const startedAt = performance.now();
         // A proxy may break streams and nothing else, so a plain call decides whether the app is offline.
-        await streamOnce(signal).catch(() => checkConnection(signal));
+        await readEventStream(listener, signal).catch(() => checkConnection(signal));
+        listener = { onOpen: reportGap, onEvent: reportEvent };
         if (performance.now() - startedAt > HEARTBEAT_MS) failures = 0;
         await pause(backoff(failures), signal);
     }
