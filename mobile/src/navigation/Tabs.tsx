@@ -1,9 +1,10 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TabBar, tabIcon } from '@/components/shell';
 
+import { TabPreparer } from './TabPreparer';
 import { type IScreenSet, tabsOf } from './screenSet';
 
 const Tab = createBottomTabNavigator();
@@ -23,6 +24,7 @@ function BadgeCounter({ tab: { navigation }, useBadge }: IBadgeCounterProps): nu
 export function Tabs({ screens }: { screens: IScreenSet }): ReactElement {
     const { t } = useTranslation();
     const tabs = new Map(tabsOf(screens));
+    const [prepared, setPrepared] = useState(0);
 
     const renderBar = (bar: BottomTabBarProps): ReactElement => (
         <>
@@ -31,17 +33,18 @@ export function Tabs({ screens }: { screens: IScreenSet }): ReactElement {
                 const useBadge = tabs.get(tab.route.name)?.useBadge;
                 return useBadge && <BadgeCounter key={tab.route.key} tab={tab} useBadge={useBadge} />;
             })}
+            {prepared <= tabs.size && <TabPreparer count={prepared} onChange={setPrepared} />}
         </>
     );
 
     return (
         <Tab.Navigator tabBar={renderBar} screenOptions={{ headerShown: false }}>
-            {[...tabs].map(([name, { component, title, icon }]) => (
+            {[...tabs].map(([name, { component, title, icon }], index) => (
                 <Tab.Screen
                     key={name}
                     name={name}
                     component={component}
-                    options={{ title: t(title), tabBarIcon: tabIcon(icon) }}
+                    options={{ title: t(title), tabBarIcon: tabIcon(icon), lazy: index >= prepared }}
                 />
             ))}
         </Tab.Navigator>

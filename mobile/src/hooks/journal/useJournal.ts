@@ -1,5 +1,6 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useUser } from '@/hooks/useUser';
@@ -36,7 +37,7 @@ export function useJournalEntries(): IJournalEntries {
     const { journal } = useOpenJournal();
     const { entries, changes, isOpen, isKnown, hasUnread } = useStore(journal.state);
     const shown = useMemo(() => withChanges(entries, changes), [entries, changes]);
-    useEffect(() => void journal.readEverything(), [journal]);
+    useFocusEffect(useCallback(() => void journal.readEverything(), [journal]));
     return { entries: isOpen && (isKnown || shown.length > 0) ? shown : undefined, hasUnread };
 }
 
