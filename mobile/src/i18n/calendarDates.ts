@@ -1,5 +1,6 @@
 /** Arithmetic on calendar dates ('2027-01-19'), which belong to no zone. */
 import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
@@ -11,8 +12,11 @@ export function addCalendarDays(date: string, days: number): string {
     return toCalendarDate(addDays(parseISO(date), days));
 }
 
+export function firstOfMonth(date: string, monthsLater = 0): string {
+    return toCalendarDate(addMonths(startOfMonth(parseISO(date)), monthsLater));
+}
+
 /** The first and last day of the date's month. */
 export function monthRange(date: string): { from: string; to: string } {
-    const day = parseISO(date);
-    return { from: toCalendarDate(startOfMonth(day)), to: toCalendarDate(endOfMonth(day)) };
+    return { from: firstOfMonth(date), to: toCalendarDate(endOfMonth(parseISO(date))) };
 }

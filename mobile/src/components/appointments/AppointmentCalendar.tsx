@@ -4,6 +4,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import useLatestCallback from 'use-latest-callback';
 
 import { QueryView, SkeletonList } from '@/components/feedback';
 import { Card, Hint, type IDayDescription, SectionLabel } from '@/components/ui';
@@ -11,7 +12,7 @@ import { MonthCalendar } from '@/components/ui/MonthCalendar';
 import { comingOf } from '@/hooks/appointments/coming';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
-import { monthRange } from '@/i18n/calendarDates';
+import { firstOfMonth } from '@/i18n/calendarDates';
 import type { IFormat } from '@/i18n/format';
 
 import { AppointmentList } from './AppointmentRow';
@@ -30,20 +31,26 @@ function groupByDate(appointments: readonly TAppointment[], format: IFormat): Ma
 interface IAppointmentCalendarProps {
     /** Holds at least the month on show. */
     query: UseQueryResult<TAppointment[]>;
-    onMonthChange?: (firstOfMonth: string) => void;
+    /** Those of the months on either side, where the query does not hold them. */
+    nearby?: readonly TAppointment[];
+    /** Gives the month's first day, or nothing while the calendar follows today. */
+    onMonthChange?: (month?: string) => void;
     /** Drawn above the month, for an action that applies to the selected day. */
     header?: (selected: string) => ReactElement;
 }
 
 /** A month with a dot for each appointment, over the list of the selected day. */
-export function AppointmentCalendar({ query, onMonthChange, header }: IAppointmentCalendarProps): ReactElement {
+export function AppointmentCalendar({ query, nearby, onMonthChange, header }: IAppointmentCalendarProps): ReactElement {
     const { t } = useTranslation();
     const format = useFormat();
     const words = useSessionWords();
     const now = useNow();
     const today = format.dateOf(now);
     const [selected = today, setSelected] = useState<string>();
-    const days = useMemo(() => groupByDate(query.data ?? [], format), [query.data, format]);
+    const days = useMemo(
+        () => new Map([...groupByDate(nearby ?? [], format), ...groupByDate(query.data ?? [], format)]),
+        [nearby, query.data, format],
+    );
     const listed = days.get(selected);
     const next = comingOf(query.data ?? [], now).find(({ startAt }) => format.dateOf(startAt) > selected);
 
@@ -56,10 +63,11 @@ export function AppointmentCalendar({ query, onMonthChange, header }: IAppointme
         };
     };
 
-    const turnTo = (firstOfMonth: string): void => {
-        setSelected(firstOfMonth === monthRange(today).from ? undefined : firstOfMonth);
-        onMonthChange?.(firstOfMonth);
-    };
+    const select = useLatestCallback((date?: string): void => {
+        setSelected(date);
+        onMonthChange?.(date && firstOfMonth(date));
+    });
+    const turnTo = (month: string): void => select(month === firstOfMonth(today) ? undefined : month);
 
     const emptyDay = (
         <>
@@ -78,7 +86,7 @@ export function AppointmentCalendar({ query, onMonthChange, header }: IAppointme
                 <MonthCalendar
                     today={today}
                     selected={selected}
-                    onSelect={setSelected}
+                    onSelect={select}
                     onMonthChange={turnTo}
                     describeDay={describeDay}
                 />

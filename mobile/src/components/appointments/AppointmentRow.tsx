@@ -77,11 +77,12 @@ interface IAppointmentListProps extends Pick<IAppointmentRowProps, 'hasDate'> {
     appointments: readonly TAppointment[];
 }
 
+/** A row holds no state, so rows go by their place: another day's list then reuses them instead of making its own. */
 export function AppointmentList({ appointments, hasDate }: IAppointmentListProps): ReactElement {
     return (
         <RowGroup>
-            {appointments.map((appointment) => (
-                <AppointmentRow key={appointment.id} appointment={appointment} hasDate={hasDate} />
+            {appointments.map((appointment, place) => (
+                <AppointmentRow key={place} appointment={appointment} hasDate={hasDate} />
             ))}
         </RowGroup>
     );

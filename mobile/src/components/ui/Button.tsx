@@ -7,6 +7,7 @@ import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { cn } from './cn';
 import { type ILook, TONES } from './colors';
+import { memoControl } from './memoControl';
 
 const VARIANTS = {
     primary: TONES['accent-solid'],
@@ -45,7 +46,7 @@ export interface IButtonProps {
     className?: string;
 }
 
-export function Button({
+export const Button = memoControl(function Button({
     label,
     onPress,
     variant = 'primary',
@@ -89,4 +90,4 @@ export function Button({
             </Text>
         </HeroButton>
     );
-}
+});

@@ -1,5 +1,4 @@
 import { createContext, memo, type ReactElement, use } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { DateData } from 'react-native-calendars';
 import { shallow } from 'zustand/shallow';
@@ -29,19 +28,23 @@ export interface ICalendarDays {
     describeDay?: (date: string) => IDayDescription | undefined;
 }
 
-export const CalendarContext = createContext<(ICalendarDays & { spokenDate: Intl.DateTimeFormat }) | null>(null);
+export interface IDrawnDays extends ICalendarDays {
+    spokenDate: (date: string) => string;
+    spokenToday: string;
+}
+
+export const CalendarContext = createContext<IDrawnDays | null>(null);
 
 function Dot({ color }: { color: TColor }): ReactElement {
     return <View className="size-1.5 rounded-full" style={{ backgroundColor: useColor(color) }} />;
 }
 
-interface ICellProps extends Pick<ICalendarDays, 'today' | 'onSelect'> {
+interface ICellProps extends Pick<IDrawnDays, 'today' | 'onSelect' | 'spokenDate' | 'spokenToday'> {
     day: string;
     dots: readonly TColor[];
     note: string | undefined;
     isOff: boolean;
     isSelected: boolean;
-    spokenDate: Intl.DateTimeFormat;
 }
 
 const looksTheSame = ({ dots, ...before }: ICellProps, { dots: newDots, ...after }: ICellProps): boolean =>
@@ -56,11 +59,11 @@ const Cell = memo(function Cell({
     isOff,
     isSelected,
     spokenDate,
+    spokenToday,
     onSelect,
 }: ICellProps): ReactElement {
-    const { t } = useTranslation();
     const isToday = day === today;
-    const label = [isToday && t('common.today'), spokenDate.format(new Date(day)), note].filter(Boolean).join(', ');
+    const label = [isToday && spokenToday, spokenDate(day), note].filter(Boolean).join(', ');
 
     let tone: TTextTone = isOff || day < today ? 'muted' : 'foreground';
     if (isToday) tone = 'accent';

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { type TColor, useColor } from './colors';
@@ -16,7 +16,7 @@ interface IIconProps {
 }
 
 /** Never spoken: the control or the words beside an icon carry its meaning. */
-export function Icon({
+export const Icon = memo(function Icon({
     icon: Glyph,
     size = 20,
     color = 'foreground',
@@ -31,4 +31,4 @@ export function Icon({
             <Glyph size={size} color={strokeColor} fill={fill ? fillColor : 'none'} strokeWidth={strokeWidth} />
         </View>
     );
-}
+});

@@ -4,6 +4,7 @@ import { Icon, type TIcon } from './Icon';
 import { Touchable } from './Touchable';
 import { cn } from './cn';
 import { type TColor, TONES, type TTone } from './colors';
+import { memoControl } from './memoControl';
 
 interface IIconButtonProps {
     icon: TIcon;
@@ -16,7 +17,7 @@ interface IIconButtonProps {
     className?: string;
 }
 
-export function IconButton({
+export const IconButton = memoControl(function IconButton({
     icon,
     label,
     onPress,
@@ -44,4 +45,4 @@ export function IconButton({
             <Icon icon={icon} size={isLarge ? 24 : 22} color={isDisabled ? 'muted' : (color ?? look?.ink)} />
         </Touchable>
     );
-}
+});

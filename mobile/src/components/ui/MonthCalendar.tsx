@@ -1,11 +1,15 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { memo, type ReactElement, useMemo, useState } from 'react';
+import { memo, type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 import { Calendar } from 'react-native-calendars';
 
-import { CalendarContext, CalendarDay, type ICalendarDays } from './CalendarDay';
+import type { TLanguage } from '@/i18n';
+import { firstOfMonth } from '@/i18n/calendarDates';
+import { capitalized, createFormat } from '@/i18n/format';
+
+import { CalendarContext, CalendarDay, type ICalendarDays, type IDrawnDays } from './CalendarDay';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -17,7 +21,6 @@ const NoHeader = (): null => null;
 const Weeks = memo(function Weeks({ month }: { month: string }): ReactElement {
     return (
         <Calendar
-            key={month}
             current={month}
             hideExtraDays
             customHeader={NoHeader}
@@ -28,25 +31,34 @@ const Weeks = memo(function Weeks({ month }: { month: string }): ReactElement {
     );
 });
 
-const SUNDAY_TO_SATURDAY = Array.from({ length: 7 }, (_, weekday) => Date.UTC(2023, 0, 1 + weekday));
-
-function firstOfMonth(day: string, monthsLater = 0): string {
-    const date = new Date(day);
-    date.setUTCMonth(date.getUTCMonth() + monthsLater, 1);
-    return date.toISOString().slice(0, 10);
+interface IPageProps {
+    month: string;
+    days: IDrawnDays;
+    isShown: boolean;
 }
 
-function dateNames(language: string): Record<'month' | 'weekday' | 'day', Intl.DateTimeFormat> {
-    const format = (options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat =>
-        new Intl.DateTimeFormat(language, { ...options, timeZone: 'UTC' });
-    return {
-        month: format({ month: 'long', year: 'numeric' }),
-        weekday: format({ weekday: 'short' }),
-        day: format({ weekday: 'long', month: 'long', day: 'numeric' }),
-    };
+const Page = memo(function Page({ month, days, isShown }: IPageProps): ReactElement {
+    return (
+        <View style={{ display: isShown ? 'flex' : 'none' }}>
+            <CalendarContext value={days}>
+                <Weeks month={month} />
+            </CalendarContext>
+        </View>
+    );
+});
+
+/** The months on either side are drawn in the background, so that turning the page only has to show one. */
+function Pages({ month, days }: Omit<IPageProps, 'isShown'>): ReactElement[] {
+    const settledMonth = useDeferredValue<string | null>(month, null);
+    const settledDays = useDeferredValue(days);
+    const drawn = settledMonth ? [-1, 0, 1].map((offset) => firstOfMonth(settledMonth, offset)) : [];
+
+    return [...new Set([...drawn, month])].map((each) => (
+        <Page key={each} month={each} days={each === month ? days : settledDays} isShown={each === month} />
+    ));
 }
 
-const capitalize = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
+const SUNDAY_TO_SATURDAY = [0, 1, 2, 3, 4, 5, 6];
 
 interface IMonthCalendarProps extends ICalendarDays {
     onMonthChange?: (firstOfMonth: string) => void;
@@ -55,7 +67,7 @@ interface IMonthCalendarProps extends ICalendarDays {
 
 export function MonthCalendar({ onMonthChange, className, ...days }: IMonthCalendarProps): ReactElement {
     const { t, i18n } = useTranslation();
-    const names = useMemo(() => dateNames(i18n.language), [i18n.language]);
+    const format = useMemo(() => createFormat(i18n.language as TLanguage, 'UTC', t), [i18n.language, t]);
 
     // The page that the user turned to stays open until another day is selected.
     const anchor = days.selected ?? days.today;
@@ -66,7 +78,7 @@ export function MonthCalendar({ onMonthChange, className, ...days }: IMonthCalen
     const turn = (months: number): void => {
         const next = firstOfMonth(month, months);
         setPage({ anchor, month: next });
-        AccessibilityInfo.announceForAccessibility(names.month.format(new Date(next)));
+        AccessibilityInfo.announceForAccessibility(format.monthTitle(next));
         onMonthChange?.(next);
     };
 
@@ -74,7 +86,7 @@ export function MonthCalendar({ onMonthChange, className, ...days }: IMonthCalen
         <View className={className}>
             <View className="-mt-2 -mr-2 flex-row items-center gap-1 pl-1">
                 <Text variant="subheading" isHeading aria-live="polite" className="flex-1">
-                    {capitalize(names.month.format(new Date(month)))}
+                    {format.monthTitle(month)}
                 </Text>
                 <IconButton
                     icon={ChevronLeft}
@@ -102,13 +114,11 @@ export function MonthCalendar({ onMonthChange, className, ...days }: IMonthCalen
                             maxFontSizeMultiplier={1.4}
                             className="flex-1 text-center"
                         >
-                            {capitalize(names.weekday.format(weekday))}
+                            {capitalized(format.weekdayName(weekday, 'short'))}
                         </Text>
                     ))}
                 </View>
-                <CalendarContext value={{ ...days, spokenDate: names.day }}>
-                    <Weeks month={month} />
-                </CalendarContext>
+                <Pages month={month} days={{ ...days, spokenDate: format.longDay, spokenToday: t('common.today') }} />
             </View>
         </View>
     );

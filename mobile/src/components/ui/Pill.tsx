@@ -5,6 +5,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { cn } from './cn';
 import type { ILook } from './colors';
+import { memoControl } from './memoControl';
 import { selectedState } from './selectedState';
 
 const VARIANTS = {
@@ -27,7 +28,7 @@ interface IPillProps {
     className?: string;
 }
 
-export function Pill({
+export const Pill = memoControl(function Pill({
     label,
     onPress,
     variant = 'outline',
@@ -59,4 +60,4 @@ export function Pill({
             {trailingIcon && <Icon icon={trailingIcon} size={16} color={ink} />}
         </Touchable>
     );
-}
+});

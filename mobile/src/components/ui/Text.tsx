@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 
 import { cn } from './cn';
@@ -27,7 +27,7 @@ export interface ITextProps extends Omit<TextProps, 'style' | 'allowFontScaling'
     isHeading?: boolean;
 }
 
-export function Text({
+export const Text = memo(function Text({
     variant = 'body',
     tone = variant === 'label' ? 'muted' : 'foreground',
     weight,
@@ -45,7 +45,7 @@ export function Text({
             {...props}
         />
     );
-}
+});
 
 /** Stressed words inside a Text, at its size. */
 export function Strong({ tone, children }: { tone?: TTextTone; children?: ReactNode }): ReactElement {
