@@ -44,7 +44,13 @@ const BUNDLES = {
 };
 
 beforeAll(async () => {
-    const env = { ...process.env, NODE_ENV: 'production', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+    const env = {
+        ...process.env,
+        NODE_ENV: 'production',
+        EXPO_OFFLINE: '1',
+        EXPO_NO_TELEMETRY: '1',
+        EXPO_PUBLIC_SENTRY_DSN: 'https://key@sentry.invalid/1',
+    };
     const run = (command, folder) => promisify(exec)(command, { cwd: join(ROOT, folder), env });
     await run('npm run build', '.');
     await run(`npx expo export --platform all --no-bytecode --source-maps --output-dir ../${EXPORT}`, 'mobile');
@@ -74,4 +80,10 @@ test('only the phone apps carry Sentry', () => {
 test.for(['ios', 'android', 'web'])('the %s app carries zod’s messages in one language', (platform) => {
     const files = app(platform).sources();
     expect(files.filter((file) => file.includes('zod/v4/locales/'))).toHaveLength(1);
+});
+
+test.for(['ios', 'android', 'web'])('the %s app carries one form library, and no agenda’s libraries', (platform) => {
+    const files = app(platform).sources();
+    const counted = /node_modules\/(react-hook-form|moment|recyclerlistview)\/|lodash\/lodash/;
+    expect(files.filter((file) => counted.test(file))).toEqual([expect.stringContaining('react-hook-form')]);
 });
