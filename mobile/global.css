@@ -107,13 +107,6 @@
         }
     }
 
-    /* The navigator switches this inherited property for a whole tab, which would restyle all that is in it. */
-    main {
-        @variant web {
-            pointer-events: auto;
-        }
-    }
-
     /* A tab beneath the open one is neither styled, laid out nor painted. */
     [aria-hidden='true'] main {
         @variant web {

@@ -1,5 +1,5 @@
 import type { TAppointment } from '@leeward/core/scheduling/schemas';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -31,7 +31,7 @@ interface IAppointmentRowProps {
     hasDate?: boolean;
 }
 
-function AppointmentRow({ appointment, hasDate }: IAppointmentRowProps): ReactElement {
+const AppointmentRow = memo(function AppointmentRow({ appointment, hasDate }: IAppointmentRowProps): ReactElement {
     const { t } = useTranslation();
     const format = useFormat();
     const words = useSessionWords();
@@ -71,7 +71,7 @@ function AppointmentRow({ appointment, hasDate }: IAppointmentRowProps): ReactEl
             <StatusChip status={status} />
         </ListRow>
     );
-}
+});
 
 interface IAppointmentListProps extends Pick<IAppointmentRowProps, 'hasDate'> {
     appointments: readonly TAppointment[];

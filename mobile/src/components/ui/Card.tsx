@@ -1,5 +1,5 @@
 import { Surface } from 'heroui-native/surface';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 import { Touchable } from './Touchable';
@@ -25,6 +25,6 @@ export function Panel({ tone, className, ...props }: IPanelProps): ReactElement 
     return <View className={cn('rounded-panel bg-background p-4', tone && TONES[tone].ground, className)} {...props} />;
 }
 
-export function Divider({ className }: { className?: string }): ReactElement {
+export const Divider = memo(function Divider({ className }: { className?: string }): ReactElement {
     return <View className={cn('h-px bg-separator', className)} />;
-}
+});

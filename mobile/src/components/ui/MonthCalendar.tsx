@@ -1,13 +1,13 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { memo, type ReactElement, useDeferredValue, useMemo, useState } from 'react';
+import { memo, type ReactElement, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 import { Calendar } from 'react-native-calendars';
 
 import type { TLanguage } from '@/i18n';
 import { firstOfMonth } from '@/i18n/calendarDates';
-import { capitalized, createFormat } from '@/i18n/format';
+import { capitalized, createFormat, type IFormat } from '@/i18n/format';
 
 import { CalendarContext, CalendarDay, type ICalendarDays, type IDrawnDays } from './CalendarDay';
 import { IconButton } from './IconButton';
@@ -31,6 +31,9 @@ const Weeks = memo(function Weeks({ month }: { month: string }): ReactElement {
     );
 });
 
+/** Unlike what is not displayed, a browser lays this out when it is measured, and keeps the result. */
+const OUT_OF_SIGHT = 'native:hidden web:[content-visibility:hidden]';
+
 interface IPageProps {
     month: string;
     days: IDrawnDays;
@@ -38,11 +41,18 @@ interface IPageProps {
 }
 
 const Page = memo(function Page({ month, days, isShown }: IPageProps): ReactElement {
+    const grid = useRef<View>(null);
+    useEffect(() => {
+        if (!isShown) grid.current?.measure(() => undefined);
+    });
+
     return (
-        <View style={{ display: isShown ? 'flex' : 'none' }}>
-            <CalendarContext value={days}>
-                <Weeks month={month} />
-            </CalendarContext>
+        <View aria-hidden={!isShown} className={isShown ? undefined : OUT_OF_SIGHT}>
+            <View ref={grid}>
+                <CalendarContext value={days}>
+                    <Weeks month={month} />
+                </CalendarContext>
+            </View>
         </View>
     );
 });
@@ -59,6 +69,25 @@ function Pages({ month, days }: Omit<IPageProps, 'isShown'>): ReactElement[] {
 }
 
 const SUNDAY_TO_SATURDAY = [0, 1, 2, 3, 4, 5, 6];
+
+const Weekdays = memo(function Weekdays({ format }: { format: IFormat }): ReactElement {
+    return (
+        <View aria-hidden className="flex-row py-1.5">
+            {SUNDAY_TO_SATURDAY.map((weekday) => (
+                <Text
+                    key={weekday}
+                    variant="micro"
+                    weight="medium"
+                    tone="muted"
+                    maxFontSizeMultiplier={1.4}
+                    className="flex-1 text-center"
+                >
+                    {capitalized(format.weekdayName(weekday, 'short'))}
+                </Text>
+            ))}
+        </View>
+    );
+});
 
 interface IMonthCalendarProps extends ICalendarDays {
     onMonthChange?: (firstOfMonth: string) => void;
@@ -104,20 +133,7 @@ export function MonthCalendar({ onMonthChange, className, ...days }: IMonthCalen
                 />
             </View>
             <View className="-mx-2 -mb-2">
-                <View aria-hidden className="flex-row py-1.5">
-                    {SUNDAY_TO_SATURDAY.map((weekday) => (
-                        <Text
-                            key={weekday}
-                            variant="micro"
-                            weight="medium"
-                            tone="muted"
-                            maxFontSizeMultiplier={1.4}
-                            className="flex-1 text-center"
-                        >
-                            {capitalized(format.weekdayName(weekday, 'short'))}
-                        </Text>
-                    ))}
-                </View>
+                <Weekdays format={format} />
                 <Pages month={month} days={{ ...days, spokenDate: format.longDay, spokenToday: t('common.today') }} />
             </View>
         </View>

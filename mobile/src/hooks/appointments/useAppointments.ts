@@ -1,6 +1,8 @@
 import type { TActivity, TAppointment } from '@leeward/core/scheduling/schemas';
 import { type QueryClient, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useDeferredValue, useMemo } from 'react';
 
+import { firstOfMonth, monthRange } from '@/i18n/calendarDates';
 import {
     fetchActivity,
     fetchAppointment,
@@ -33,6 +35,19 @@ export function useAppointments(filter: TAppointmentFilter = {}): UseQueryResult
             return appointments;
         },
     });
+}
+
+/** Those of the months before and after a date's. They follow it a moment late, so as not to hold up the month itself. */
+export function useNearbyAppointments(date: string): TAppointment[] {
+    const settled = useDeferredValue(date);
+    const before = useAppointments(monthRange(firstOfMonth(settled, -1))).data;
+    const after = useAppointments(monthRange(firstOfMonth(settled, 1))).data;
+    return useMemo(() => [...(before ?? []), ...(after ?? [])], [before, after]);
+}
+
+export function useRefreshAppointments(): () => Promise<void> {
+    const client = useQueryClient();
+    return () => client.invalidateQueries({ queryKey: LISTS });
 }
 
 /** Starts from a list's copy, so that it opens at once, and offline too. */
