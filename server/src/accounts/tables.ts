@@ -5,26 +5,30 @@ import { boolean, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm
 
 import { bytes, instant } from '@/platform/database/columns';
 
-export const users = pgTable('users', {
-    id: uuid().primaryKey().defaultRandom(),
-    role: text({ enum: ROLES }).notNull(),
-    /** `email` and `phone` sign the account in. */
-    email: text().unique(),
-    phone: text().unique(),
-    /** A provider's name is the first of these, and a client's the second. `nameOf` reads either. */
-    displayName: text().notNull().default(''),
-    sealedName: bytes(),
-    timeZone: text().notNull(),
-    language: text({ enum: LANGUAGES }).notNull().default('en'),
-    isLanguageChosen: boolean().notNull().default(false),
-    notifications: jsonb()
-        .$type<TNotifications>()
-        .notNull()
-        .default({ reminders: true, messages: true, questionnaires: true }),
-    createdAt: instant().notNull(),
-    /** From then on, no app route shows this user or their record. */
-    deletedAt: instant(),
-});
+export const users = pgTable(
+    'users',
+    {
+        id: uuid().primaryKey().defaultRandom(),
+        role: text({ enum: ROLES }).notNull(),
+        /** `email` and `phone` sign the account in. */
+        email: text().unique(),
+        phone: text().unique(),
+        /** A provider's name is the first of these, and a client's the second. `nameOf` reads either. */
+        displayName: text().notNull().default(''),
+        sealedName: bytes(),
+        timeZone: text().notNull(),
+        language: text({ enum: LANGUAGES }).notNull().default('en'),
+        isLanguageChosen: boolean().notNull().default(false),
+        notifications: jsonb()
+            .$type<TNotifications>()
+            .notNull()
+            .default({ reminders: true, messages: true, questionnaires: true }),
+        createdAt: instant().notNull(),
+        /** From then on, no app route shows this user or their record. */
+        deletedAt: instant(),
+    },
+    (table) => [index('users_created').on(table.createdAt, table.id)],
+);
 
 export const providerProfiles = pgTable('provider_profiles', {
     userId: uuid()

@@ -1,10 +1,9 @@
 import { type TIntake, type TIntakeAnswers } from '@leeward/core/intake/schemas';
 import { toIso } from '@leeward/core/time/units';
-import { eq, sql } from 'drizzle-orm';
 
 import { readCare } from '@/accounts/care';
 import { type IContext } from '@/platform/context';
-import { prepared } from '@/platform/database/queries';
+import { lookUp } from '@/platform/database/lookUp';
 import { clientCipher } from '@/platform/keys/clientKeys';
 
 import { intakes } from './tables';
@@ -30,17 +29,16 @@ const UNSTARTED: TIntakeRecord = {
     submittedAt: null,
 };
 
-const intakeOf = prepared('intake', (db) =>
-    db
-        .select()
-        .from(intakes)
-        .where(eq(intakes.clientId, sql.placeholder('clientId'))),
-);
+const intakeOf = lookUp((db, isWanted) => db.select().from(intakes).where(isWanted), {
+    name: 'intakes',
+    by: intakes.clientId,
+    keyOf: ({ clientId }) => clientId,
+});
 
 export const intakeLabel = (clientId: string): string => `intake of ${clientId}`;
 
 export async function openRecord(context: IContext, clientId: string): Promise<TIntakeRecord> {
-    const [row] = await intakeOf(context.db).execute({ clientId });
+    const row = await intakeOf(context.db, clientId);
     if (!row) return UNSTARTED;
     const cipher = await clientCipher(context, clientId, 'record');
     return { ...row, answers: cipher.openJson(row.answers, intakeLabel(clientId)) as TIntakeAnswers };

@@ -18,14 +18,20 @@ import { Refusal } from '@/platform/refusal';
 const PAST_INTAKE: TIntakeStatus[] = ['submitted', 'complete'];
 
 const providers = alias(users, 'providers');
-const arrivedAt = sql`coalesce(${intakes.submittedAt}, ${users.createdAt})`.mapWith(users.createdAt);
+const signedUpAt = sql`${users.createdAt}`.mapWith(users.createdAt);
+const waitingSince = sql`coalesce(${intakes.submittedAt}, ${users.createdAt})`.mapWith(users.createdAt);
 const needsProvider = and(
     inArray(clientProfiles.intakeStatus, PAST_INTAKE),
     isNull(clientProfiles.dischargedAt),
     sql`(${clientProfiles.state} = any(${providerProfiles.licensedStates})) is not true`,
 );
 
-async function findClients(context: IContext, which: SQL | undefined, limit: number): Promise<IPage<TClientEntry>> {
+async function findClients(
+    context: IContext,
+    which: SQL | undefined,
+    limit: number,
+    arrivedAt = signedUpAt,
+): Promise<IPage<TClientEntry>> {
     const rows = await context.db
         .select({
             account: accountColumns,
@@ -65,12 +71,13 @@ async function findClients(context: IContext, which: SQL | undefined, limit: num
 
 export async function listClients(call: TCall<'listClientsAsOperator'>): Promise<IPage<TClientEntry>> {
     const { scope, providerId, cursor, limit } = call.query;
+    const arrivedAt = scope === 'waiting' ? waitingSince : signedUpAt;
     const which = and(
         scope === 'waiting' ? needsProvider : undefined,
         providerId ? eq(clientProfiles.assignedProviderId, providerId) : undefined,
         afterCursor(arrivedAt, cursor),
     );
-    const page = await findClients(call, which, limit);
+    const page = await findClients(call, which, limit, arrivedAt);
     for (const { id } of page.items) call.audit.clientIds.add(id);
     return page;
 }

@@ -2,7 +2,7 @@ import { toIso } from '@leeward/core/time/units';
 import { and, eq, getTableColumns, gt, isNull } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
-import { nameOf, storedName } from '@/accounts/names';
+import { nameOf, storedName, type TStoredName } from '@/accounts/names';
 import { users } from '@/accounts/tables';
 import { openRecord } from '@/intake/record';
 import { ledger } from '@/payments/tables';
@@ -28,6 +28,13 @@ export async function exportLedger(call: TCall<'exportLedger'>): Promise<void> {
     });
 
     const names = new Map<string, { shown: string; legal: string }>();
+    async function learnNames(client: TStoredName | null): Promise<void> {
+        if (!client || names.has(client.id)) return;
+        const { answers } = await openRecord(call, client.id);
+        names.set(client.id, { shown: nameOf(call, client), legal: answers.legalName });
+        audit.clientIds.add(client.id);
+    }
+
     await sendCsv(call.response, {
         fileName: 'ledger.csv',
         async rowsAfter(sequence: number) {
@@ -45,12 +52,8 @@ export async function exportLedger(call: TCall<'exportLedger'>): Promise<void> {
                 .where(and(chosen, gt(ledger.sequence, sequence)))
                 .orderBy(ledger.sequence)
                 .limit(BATCH_SIZE);
-            for (const { client } of rows) {
-                if (!client || names.has(client.id)) continue;
-                const { answers } = await openRecord(call, client.id);
-                names.set(client.id, { shown: nameOf(call, client), legal: answers.legalName });
-                audit.clientIds.add(client.id);
-            }
+            const clients = new Map(rows.map(({ clientId, client }) => [clientId, client]));
+            await Promise.all([...clients.values()].map(learnNames));
             return rows;
         },
         columns: {
