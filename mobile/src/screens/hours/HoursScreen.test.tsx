@@ -8,13 +8,16 @@ const off = (date) => ({ date, unavailable: true });
 const button = (name) => screen.getByRole('button', { name });
 
 async function openHours(exceptions = []) {
-    const server = { hours: { blocks: [morning(1)], exceptions }, isDown: false };
-    const reply = () => ({ ...server.hours, timeZone: 'America/New_York', outside: [] });
+    const server = { hours: { blocks: [morning(1)], exceptions }, version: 1, isDown: false, savedMeanwhile: [] };
+    const reply = () => ({ ...server.hours, version: server.version, timeZone: 'America/New_York', outside: [] });
+    const save = (hours) => Object.assign(server, { hours, version: server.version + 1 });
     fakeApi({
         getAvailability: reply,
-        setAvailability({ body }) {
+        setAvailability({ body: { version, ...hours } }) {
             if (server.isDown) return refusal('internal_error', 'Something went wrong.');
-            server.hours = body;
+            if (server.savedMeanwhile.length > 0) save(server.savedMeanwhile.shift());
+            if (version !== server.version) return refusal('hours_changed', 'Your hours were just changed.');
+            save(hours);
             return reply();
         },
     });
@@ -41,6 +44,26 @@ test('two quick edits both hold, and so does one from another phone', async () =
 
     await waitFor(() => expect(screen.queryAllByText('Day off').length).toBe(0));
     expect(server.hours).toEqual({ blocks: [morning(3)], exceptions: [] });
+});
+
+test('an edit that another phone overtakes is made again, on top of that one', async () => {
+    const server = await openHours([off('2027-01-18')]);
+    server.savedMeanwhile = [{ ...server.hours, blocks: [morning(3)] }];
+
+    fireEvent.press(button('Remove Monday, January 18'));
+
+    await waitFor(() => expect(screen.queryAllByText('Day off').length).toBe(0));
+    expect(server.hours).toEqual({ blocks: [morning(3)], exceptions: [] });
+});
+
+test('one that is overtaken again is not saved, and says so', async () => {
+    const server = await openHours([off('2027-01-18')]);
+    server.savedMeanwhile = [3, 4].map((weekday) => ({ ...server.hours, blocks: [morning(weekday)] }));
+
+    fireEvent.press(button('Remove Monday, January 18'));
+
+    expect(await screen.findByText('Your hours were just changed.')).toBeOnTheScreen();
+    expect(server.hours).toEqual({ blocks: [morning(4)], exceptions: [off('2027-01-18')] });
 });
 
 test('a failed save is shown, and can be repeated as it was', async () => {
