@@ -4,7 +4,7 @@ import { type AddressInfo } from 'node:net';
 
 import { type ICertificateFiles } from '@leeward/server/platform/tls/localAuthority';
 import { simpleParser } from 'mailparser';
-import { SMTPServer } from 'smtp-server';
+import { SMTPServer, type SMTPServerAddress } from 'smtp-server';
 
 export interface ICaughtMail {
     to: string;
@@ -18,7 +18,14 @@ export interface IMailCatcher {
     close: () => Promise<void>;
 }
 
-/** A real SMTP server, with STARTTLS, that delivers to `onMail`. It refuses addresses that end in `.invalid`. */
+function refuseInvalid({ address }: SMTPServerAddress, _session: unknown, done: (error: Error | null) => void): void {
+    done(address.endsWith('.invalid') ? new Error('No such mailbox') : null);
+}
+
+/**
+ * A real SMTP server, with STARTTLS, that delivers to `onMail`. It refuses a sender or recipient that ends in
+ * `.invalid`, and whatever is written to one that ends in `.filtered`.
+ */
 export async function startMailCatcher(
     { certFile, keyFile }: ICertificateFiles,
     onMail: (mail: ICaughtMail) => void,
@@ -29,11 +36,13 @@ export async function startMailCatcher(
         authOptional: true,
         disableReverseLookup: true,
         closeTimeout: 1,
-        onRcptTo: ({ address }, _session, done) =>
-            done(address.endsWith('.invalid') ? new Error('No such mailbox') : null),
+        onMailFrom: refuseInvalid,
+        onRcptTo: refuseInvalid,
         onData(stream, { envelope }, done) {
             simpleParser(stream)
                 .then(({ subject = '', text = '', attachments }) => {
+                    if (envelope.rcptTo.some(({ address }) => address.endsWith('.filtered')))
+                        throw Object.assign(new Error('Looks like spam'), { responseCode: 554 });
                     const calendar =
                         attachments.find(({ filename }) => filename?.endsWith('.ics'))?.content.toString() ?? null;
                     for (const { address } of envelope.rcptTo) onMail({ to: address, subject, text, calendar });

@@ -22,10 +22,20 @@ export function linkTo({ publicUrl }: IContext, screenPath: string): string {
     return `${publicUrl}${WEB_APP_PATH}/${screenPath}`;
 }
 
+/** The log names an error by its class. */
+class MailSenderRefused extends Error {}
+
 /** By e-mail, or by SMS where there is none or it is refused. Says whether either took it. */
 export async function deliver(context: IContext, { email, phone }: Partial<TAddresses>, mail: IMail): Promise<boolean> {
-    if (email && (await context.mailer.send(email, mail)) === 'sent') return true;
-    return !!phone && (await sendSms(context, phone, mail.text.replaceAll('\n\n', '\n'))) === 'sent';
+    const outcome = email && (await context.mailer.send(email, mail));
+    if (outcome === 'sent') return true;
+    if (outcome === 'message_refused' || outcome === 'sender_refused')
+        context.log.error({ kind: outcome }, 'The mail server refused the clinic’s mail. Its own log says why');
+
+    if (phone && (await sendSms(context, phone, mail.text.replaceAll('\n\n', '\n'))) === 'sent') return true;
+    // No mail at all goes until the operator mends this, so it waits as it would through an outage.
+    if (outcome === 'sender_refused') throw new MailSenderRefused();
+    return false;
 }
 
 /**

@@ -13,9 +13,19 @@ export interface IMail {
     calendar?: { method: string; content: string };
 }
 
+type TMailOutcome = 'sent' | 'address_refused' | 'message_refused' | 'sender_refused';
+
+/** What a permanent refusal is about, by the first word of the command that it answers. */
+const REFUSALS: Partial<Record<string, TMailOutcome>> = {
+    AUTH: 'sender_refused',
+    MAIL: 'sender_refused',
+    RCPT: 'address_refused',
+    DATA: 'message_refused',
+};
+
 export interface IMailer {
-    /** `refused` is the mail server's final word on that address. Any other failure throws, and is worth a retry. */
-    send: (to: string, mail: IMail) => Promise<'sent' | 'refused'>;
+    /** A refusal is the mail server's final word. Any other failure throws, and is worth a retry. */
+    send: (to: string, mail: IMail) => Promise<TMailOutcome>;
     /** Connects and signs in, and sends nothing. */
     verify: () => Promise<unknown>;
     close: () => void;
@@ -50,8 +60,9 @@ export function createMailer({ smtpUrl, mailFrom }: TSettings, secureContext: Se
                 });
                 return 'sent';
             } catch (error) {
-                const { command, responseCode = 0 } = error as { command?: string; responseCode?: number };
-                if (command === 'RCPT TO' && responseCode >= 500) return 'refused';
+                const { command = '', responseCode = 0 } = error as { command?: string; responseCode?: number };
+                const refusal = REFUSALS[command.replace(/ .*/, '')];
+                if (refusal && responseCode >= 500) return refusal;
                 throw error;
             }
         },
