@@ -9,6 +9,7 @@ export const operatorRefusals = {
     not_assigned: 409,
     care_changed: 409,
     charge_unsettled: 409,
+    session_under_way: 409,
     no_copay_for_self_pay: 409,
     on_call_unreachable: 422,
 } as const;

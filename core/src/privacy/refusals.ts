@@ -2,5 +2,4 @@ export const privacyRefusals = {
     deletion_requested: 409,
     deletion_begun: 409,
     flag_open: 409,
-    session_under_way: 409,
 } as const;

@@ -17,6 +17,7 @@ export const refusals: TTranslations<keyof typeof operatorRefusals> = {
             'This client’s provider or appointments aren’t as they were shown, so nothing was done. Look again.',
         charge_unsettled:
             'A payment for one of this client’s bookings is still being confirmed, so nothing was done. Try again once the card gateway has answered.',
+        session_under_way: 'This client is in a session now. Try again once it has finished.',
         no_copay_for_self_pay: 'This client pays without insurance, so a copay wouldn’t apply.',
         on_call_unreachable:
             'This server sends no texts, so a safety flag couldn’t reach that phone. Give an on-call email address too, or set LEEWARD_SMS_URL.',
@@ -34,6 +35,7 @@ export const refusals: TTranslations<keyof typeof operatorRefusals> = {
             'El profesional o las citas de este cliente han cambiado, así que no se hizo nada. Revíselos de nuevo.',
         charge_unsettled:
             'Aún se está confirmando el pago de una reserva de este cliente, así que no se hizo nada. Inténtelo cuando responda la pasarela de pago.',
+        session_under_way: 'Este cliente está en una sesión. Inténtelo de nuevo cuando termine.',
         no_copay_for_self_pay: 'Este cliente paga sin seguro, así que no se le aplica un copago.',
         on_call_unreachable:
             'Este servidor no envía SMS, así que una alerta no llegaría a ese teléfono. Indique también un correo de guardia o configure LEEWARD_SMS_URL.',

@@ -8,13 +8,11 @@ export const refusals: TTranslations<keyof typeof privacyRefusals> = {
         deletion_requested: 'You’ve already asked for your data to be deleted. The clinic has your request.',
         deletion_begun: 'The clinic has already begun, so this request can’t be taken back.',
         flag_open: 'This client has a safety flag that no one has acknowledged. Have a clinician take it up first.',
-        session_under_way: 'This client is in a session now. Try again once it has finished.',
     },
     es: {
         deletion_requested: 'Ya pidió que se eliminen sus datos. La clínica tiene su solicitud.',
         deletion_begun: 'La clínica ya empezó, así que no se puede retirar esta solicitud.',
         flag_open: 'Este cliente tiene una alerta de seguridad sin atender. Un profesional debe atenderla primero.',
-        session_under_way: 'Este cliente está en una sesión. Inténtelo de nuevo cuando termine.',
     },
 };
 

@@ -1,17 +1,12 @@
 import { and, eq, isNull } from 'drizzle-orm';
 
-import { toUser } from '@/platform/live/channels';
 import { type ITransaction } from '@/platform/transaction';
 
 import { dispatchFlags } from './dispatchFlags';
 import { safetyFlags } from './tables';
 
 /** Call it after changing who cares for a client. The wait before escalation does not start again. */
-export async function handOverFlags(
-    tx: ITransaction,
-    clientId: string,
-    previousProviderId: string | null,
-): Promise<void> {
+export async function handOverFlags(tx: ITransaction, clientId: string): Promise<void> {
     const open = await tx.db
         .update(safetyFlags)
         .set({ providerToldAt: null })
@@ -19,5 +14,4 @@ export async function handOverFlags(
         .returning();
     const flagIds = open.map(({ id }) => id);
     await dispatchFlags(tx, clientId, flagIds);
-    if (previousProviderId) tx.publish(toUser(previousProviderId), { topic: 'clients', id: clientId });
 }

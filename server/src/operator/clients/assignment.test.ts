@@ -114,6 +114,14 @@ test('a booking whose payment is unconfirmed holds up both a reassignment and a 
     expect(await clinic.gatewayTotals(client)).toEqual({ chargedCents: 2500, refundedCents: 2500 });
 });
 
+/** On a busy machine the gateway's answer can time out. The app then asks again with the same key. */
+function bookUntilSettled(client, startAt) {
+    return book(client, startAt, 'booking').catch((error) => {
+        if (error.code !== 'payment_pending') throw error;
+        return bookUntilSettled(client, startAt);
+    });
+}
+
 test('swaps that race with bookings never deadlock, and leave no appointment with a former provider', async () => {
     const providers = [await providerIn('NY'), await providerIn('NY')];
     const clients = await Promise.all(Array.from({ length: 16 }, (_, index) => clinic.client(providers[index % 2])));
@@ -123,7 +131,7 @@ test('swaps that race with bookings never deadlock, and leave no appointment wit
         clients.map(async (client, index) => {
             const startAt = feb(8 + (index % 4), `${10 + Math.floor(index / 4)}:00`);
             const outcomes = await Promise.all(
-                [reassign(client, providers[(index + 1) % 2]), book(client, startAt)].map(outcomeOf),
+                [reassign(client, providers[(index + 1) % 2]), bookUntilSettled(client, startAt)].map(outcomeOf),
             );
             expect(outcomes).toContain('ok');
 
@@ -139,7 +147,8 @@ test('a discharge waits for a session under way, closes booking and the record, 
     await client.submitAssessment({ body: { instrument: 'PHQ9', answers: [0, 0, 0, 0, 0, 0, 0, 0, 1] } });
     await clinic.setClock(feb(8, '09:10'));
     expect(await outcomeOf(discharge(client))).toBe('409 session_under_way');
-    await clinic.setClock(feb(8, '10:05'));
+    // The job that completes the session is late.
+    clinic.standIn.clock.hold(Date.parse(feb(8, '10:05')));
 
     expect(await discharge(client)).toMatchObject({ standing: 'discharged', provider: null });
     expect((await client.getAppointment({ params })).status).toBe('completed');

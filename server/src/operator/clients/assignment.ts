@@ -1,31 +1,21 @@
 /** Who cares for a client. Repeating any of these changes nothing, and tells no one twice. */
 
 import { stateName } from '@leeward/core/intake/states';
-import { LIVE_TOPICS } from '@leeward/core/live/events';
 import { type TClientEntry } from '@leeward/core/operator/schemas';
 import { eq } from 'drizzle-orm';
 
 import { clientProfiles } from '@/accounts/tables';
-import { tell } from '@/operator/notices';
+import { announceAssignment } from '@/operator/notices';
 import { readWorkingProvider } from '@/operator/providers/entries';
-import { toUser } from '@/platform/live/channels';
 import { Refusal } from '@/platform/refusal';
 import { type ITransaction } from '@/platform/transaction';
 import { handOverFlags } from '@/safety/handOverFlags';
-import { lockClient, lockProvider } from '@/scheduling/time/locks';
 
 import { cancelComing } from './cancelComing';
-import { readClient } from './entries';
+import { holdClient } from './holdClient';
 
-/** Takes scheduling's locks in scheduling's order: the present and the next provider, by id, and then the client. */
-async function holdClient(tx: ITransaction, clientId: string, nextProviderId?: string): Promise<TClientEntry> {
-    const presentProviderId = (await readClient(tx, clientId)).provider?.id;
-    const providerIds = [presentProviderId, nextProviderId].filter((id) => id !== undefined);
-    for (const providerId of providerIds.sort()) await lockProvider(tx, providerId);
-    await lockClient(tx, clientId);
-
-    const client = await readClient(tx, clientId);
-    if (client.provider && !providerIds.includes(client.provider.id)) throw new Refusal('care_changed');
+async function holdPastIntake(tx: ITransaction, clientId: string, nextProviderId?: string): Promise<TClientEntry> {
+    const client = await holdClient(tx, clientId, nextProviderId);
     if (client.standing === 'in_intake') throw new Refusal('intake_not_submitted');
     return client;
 }
@@ -40,24 +30,19 @@ async function requireLicence(tx: ITransaction, client: TClientEntry, providerId
 
 /** With no next provider, this is a discharge. */
 async function handOver(tx: ITransaction, { id, provider }: TClientEntry, nextId: string | null): Promise<void> {
-    const previousId = provider?.id ?? null;
     await tx.db
         .update(clientProfiles)
         .set({ assignedProviderId: nextId, intakeStatus: 'complete', dischargedAt: nextId ? null : tx.clock.now() })
         .where(eq(clientProfiles.userId, id));
-    await handOverFlags(tx, id, previousId);
+    await handOverFlags(tx, id);
 
-    tell(tx, id, nextId ? 'matched' : 'discharged');
-    if (nextId) tell(tx, nextId, 'clientJoined');
-    if (previousId) tell(tx, previousId, 'clientLeft');
-    // Nearly everything that these people's apps show depends on who is assigned to whom.
-    for (const userId of [id, previousId, nextId].filter((each) => each !== null)) {
-        for (const topic of LIVE_TOPICS) tx.publish(toUser(userId), { topic });
-    }
+    announceAssignment(tx, id, nextId ? 'matched' : 'discharged');
+    if (nextId) announceAssignment(tx, nextId, 'clientJoined');
+    if (provider) announceAssignment(tx, provider.id, 'clientLeft');
 }
 
 export async function assign(tx: ITransaction, clientId: string, providerId: string): Promise<void> {
-    const client = await holdClient(tx, clientId, providerId);
+    const client = await holdPastIntake(tx, clientId, providerId);
     if (client.provider?.id === providerId) return;
     if (client.provider) throw new Refusal('already_assigned', { provider: client.provider.displayName });
     await requireLicence(tx, client, providerId);
@@ -69,7 +54,7 @@ export async function reassign(
     clientId: string,
     { providerId, shownAppointmentIds }: { providerId: string; shownAppointmentIds: string[] },
 ): Promise<void> {
-    const client = await holdClient(tx, clientId, providerId);
+    const client = await holdPastIntake(tx, clientId, providerId);
     if (client.provider?.id === providerId) return;
     if (!client.provider) throw new Refusal('not_assigned');
     await requireLicence(tx, client, providerId);
@@ -78,7 +63,7 @@ export async function reassign(
 }
 
 export async function discharge(tx: ITransaction, clientId: string, shownAppointmentIds: string[]): Promise<void> {
-    const client = await holdClient(tx, clientId);
+    const client = await holdPastIntake(tx, clientId);
     if (client.standing === 'discharged') return;
     await cancelComing(tx, clientId, shownAppointmentIds);
     await handOver(tx, client, null);

@@ -1,3 +1,4 @@
+import { isOpen } from '@leeward/core/scheduling/states';
 import { and, eq } from 'drizzle-orm';
 
 import { Refusal } from '@/platform/refusal';
@@ -7,19 +8,21 @@ import { lockAndCatchUp } from '@/scheduling/lifecycle/catchUp';
 import { closeAsCancelled } from '@/scheduling/lifecycle/close';
 import { timeClaims } from '@/scheduling/tables';
 
-/** Cancels and refunds what has not started, provided that the operator saw all of it. The caller holds the locks. */
-export async function cancelComing(tx: ITransaction, clientId: string, shownIds: string[]): Promise<void> {
+/** Every appointment was still to come at this instant. */
+const LONG_AGO = 0;
+
+/** Cancels and refunds what has not started, unless some of it is missing from `shownIds`. Hold the client first. */
+export async function cancelComing(tx: ITransaction, clientId: string, shownIds?: string[]): Promise<void> {
     // A booking that is being paid for is no appointment yet, and would become one with the former provider.
     const beingPaidFor = and(eq(timeClaims.clientId, clientId), eq(timeClaims.kind, 'payment'));
     if ((await tx.db.$count(timeClaims, beingPaidFor)) > 0) throw new Refusal('charge_unsettled');
 
-    const coming = await findComing(tx, { id: clientId, role: 'client' });
-    if (coming.some(({ id }) => !shownIds.includes(id))) throw new Refusal('care_changed');
-    for (const appointment of coming) {
-        await closeAsCancelled(tx, await lockAndCatchUp(tx, appointment), { actor: 'operator', isLate: false });
+    for (const stored of await findComing(tx, { id: clientId, role: 'client' }, LONG_AGO)) {
+        const appointment = await lockAndCatchUp(tx, stored);
+        if (!isOpen(appointment)) continue;
+        // Its provider must be able to see it through.
+        if (appointment.startAt <= tx.clock.now()) throw new Refusal('session_under_way');
+        if (shownIds && !shownIds.includes(appointment.id)) throw new Refusal('care_changed');
+        await closeAsCancelled(tx, appointment, { actor: 'operator', isLate: false });
     }
-
-    // Whatever still holds a time has started, and its provider must be able to see it through.
-    const started = await tx.db.$count(timeClaims, eq(timeClaims.clientId, clientId));
-    if (started > 0) throw new Refusal('session_under_way');
 }

@@ -1,7 +1,7 @@
 import { type TProviderEntry } from '@leeward/core/operator/schemas';
 
 import { createProvider } from '@/accounts/createAccount';
-import { tell } from '@/operator/notices';
+import { queueClinicNews } from '@/operator/notices';
 import { type TCall } from '@/platform/http/call';
 
 import { refuseAddressInUse } from './addressInUse';
@@ -11,7 +11,7 @@ export async function addProvider(call: TCall<'addProvider'>): Promise<TProvider
     const { credentials, licensedStates, bio, ...account } = call.body;
     const providerId = await call.once(async (tx, id) => {
         await createProvider(tx, { ...account, id }, { credentials, licensedStates, bio }).catch(refuseAddressInUse);
-        tell(tx, id, 'invited');
+        queueClinicNews(tx, id, 'invited');
     });
     return readProvider(call, providerId);
 }

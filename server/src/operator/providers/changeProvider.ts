@@ -5,7 +5,7 @@ import { and, eq, inArray } from 'drizzle-orm';
 import { providerProfiles, users } from '@/accounts/tables';
 import { endSignIns } from '@/auth/signIns';
 import { signIns } from '@/auth/tables';
-import { tell } from '@/operator/notices';
+import { queueClinicNews } from '@/operator/notices';
 import { type TCall } from '@/platform/http/call';
 import { toClientsOf, toUser } from '@/platform/live/channels';
 import { Refusal } from '@/platform/refusal';
@@ -46,7 +46,7 @@ export function changeProvider(call: TCall<'changeProvider'>): Promise<TProvider
         if ([before.email, before.phone].some((old) => old && old !== email && old !== phone)) {
             await endSignIns(tx, eq(signIns.userId, id));
         }
-        if (email !== before.email) tell(tx, id, 'invited');
+        if (email !== before.email) queueClinicNews(tx, id, 'invited');
         for (const channel of [toUser(id), toClientsOf(id)]) {
             for (const topic of ['me', 'appointments'] as const) tx.publish(channel, { topic });
         }

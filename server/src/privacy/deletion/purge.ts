@@ -5,7 +5,7 @@ import { users } from '@/accounts/tables';
 import { type IContext } from '@/platform/context';
 import { inTransaction } from '@/platform/transaction';
 
-import { removeRows, SEALED } from './rules';
+import { ERASED, removeRows, SEALED } from './rules';
 
 /** Removes the sealed records whose retention period, counted from the deletion, is over. Their keys go with them. */
 export async function purgeSealedRecords(context: IContext): Promise<void> {
@@ -15,5 +15,6 @@ export async function purgeSealedRecords(context: IContext): Promise<void> {
         .select({ id: users.id })
         .from(users)
         .where(and(eq(users.role, 'client'), isDue));
-    for (const { id } of due) await inTransaction(context, (tx) => removeRows(tx, SEALED, id));
+    // A request that was under way during the deletion can have left a row behind, which would block the purge.
+    for (const { id } of due) await inTransaction(context, (tx) => removeRows(tx, [...ERASED, ...SEALED], id));
 }
