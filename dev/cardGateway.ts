@@ -44,7 +44,7 @@ export interface ICardGateway {
     totalsFor: (customer: string) => IGatewayTotals;
 }
 
-export function tokenize({ number, expMonth, expYear }: Omit<z.infer<typeof cardSchema>, 'cvc'>): TTokenizedCard {
+function tokenize({ number, expMonth, expYear }: Omit<z.infer<typeof cardSchema>, 'cvc'>): TTokenizedCard {
     const token = `${number === TEST_CARDS.declined ? 'declined' : 'working'}-${randomUUID()}`;
     return { token, brand: BRANDS[number.charAt(0)] ?? 'Card', last4: number.slice(-4), expMonth, expYear };
 }

@@ -13,7 +13,7 @@ export interface ICaughtMail {
     calendar: string | null;
 }
 
-export interface IMailCatcher {
+interface IMailCatcher {
     url: string;
     close: () => Promise<void>;
 }

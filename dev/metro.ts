@@ -6,7 +6,7 @@ import { createProxyMiddleware } from 'http-proxy-middleware';
 
 const METRO_PATHS = /^\/(app|assets|_expo|hot|message|symbolicate|logs)(\/|$)|\.(bundle|map)$/;
 
-export interface IMetroProxy {
+interface IMetroProxy {
     middleware: RequestHandler;
     carrySockets: (listener: Server) => void;
 }

@@ -6,7 +6,7 @@ const WORST_ROUND_TRIP_SECONDS = 0.8;
 /** Slow to warn and slower to relent, so that the offer of audio only does not flicker. */
 const READINGS_TO_CHANGE = { toWeak: 3, toGood: 5 };
 
-export interface IReading {
+interface IReading {
     /** Incoming packets, since the call began. */
     received: number;
     lost: number;

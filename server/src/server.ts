@@ -22,7 +22,7 @@ import { watchCertificate } from '@/platform/tls/renewal';
 
 import { features } from './features';
 
-export interface IServerOptions {
+interface IServerOptions {
     settings: TSettings;
     assets: IAssets;
     clock?: IClock;

@@ -30,7 +30,7 @@ export interface INewUser {
     displayName?: string;
 }
 
-export interface INewAppointment {
+interface INewAppointment {
     clientId: string;
     type: TAppointmentType;
     startAt: string;

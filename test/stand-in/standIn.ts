@@ -20,7 +20,7 @@ import { buildRoom } from '../../scripts/room';
 /** Always the same, so that a later stand-in can open a PostgreSQL database that an earlier one used. */
 const MASTER_KEY = Buffer.alloc(KEY_BYTES, 'stand-in').toString('base64');
 
-export interface IStandInOptions {
+interface IStandInOptions {
     /** Settings to add, or with an empty value to remove. */
     environment?: NodeJS.ProcessEnv;
     onLog?: (line: string) => void;

@@ -28,7 +28,7 @@ export interface IServerAddress {
     caFile: string;
 }
 
-export class Refused extends Error {
+class Refused extends Error {
     readonly code: string;
     readonly fields: TRefusal['fields'];
 

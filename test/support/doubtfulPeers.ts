@@ -18,7 +18,7 @@ import { SubjectAlternativeNameExtension, X509CertificateGenerator } from '@pecu
 import { SMTPServer } from 'smtp-server';
 import { onTestFinished } from 'vitest';
 
-export interface IPeer {
+interface IPeer {
     /** Host and port. */
     address: string;
     received: string[];

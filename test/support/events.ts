@@ -7,7 +7,7 @@ import { type TApi } from './api';
 
 const eventAndNothingElse = liveEventSchema.strict();
 
-export interface IEventStream {
+interface IEventStream {
     events: TLiveEvent[];
     /** For how many milliseconds nothing had changed when it opened. */
     quiet: Promise<number>;

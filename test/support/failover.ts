@@ -8,7 +8,7 @@ import { type IDeployedServer, type ISignedUp } from '../stand-in/deployment';
 
 const MESSAGES_EACH = 10;
 
-export interface IFailover {
+interface IFailover {
     /** How many writes each server acknowledged. */
     byDoomed: number;
     bySurvivor: number;

@@ -8,7 +8,7 @@ import getPort from 'get-port';
 import { Client } from 'pg';
 import { globSync } from 'tinyglobby';
 
-export interface IPostgres {
+interface IPostgres {
     url: string;
     stop: () => void;
 }

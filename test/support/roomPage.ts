@@ -11,7 +11,7 @@ import { WebSocket } from 'ws';
 import { type IServerAddress } from './api';
 
 /** Speaks to the server as the room page does, with no browser and no media. */
-export interface IRoomPage {
+interface IRoomPage {
     id: string;
     socket: WebSocket;
     signals: TSignal[];

@@ -1,6 +1,6 @@
 import { MAX_ANSWER, SCALES, SELF_HARM_ITEM, type TBand, type TInstrument } from './instruments';
 
-export interface IChange {
+interface IChange {
     /** Below 0 means fewer symptoms. */
     points: number;
     isReliable: boolean;

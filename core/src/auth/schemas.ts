@@ -11,7 +11,7 @@ export const addressSchema = z
     .object({ email: email.optional(), phone: phone.optional() })
     .refine((given) => (given.email === undefined) !== (given.phone === undefined), 'address');
 
-export const codeSchema = z
+const codeSchema = z
     .string('code')
     .overwrite((typed) => typed.replace(/[\s-]/g, ''))
     .regex(new RegExp(`^\\d{${CODE_LENGTH}}$`), 'code');

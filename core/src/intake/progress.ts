@@ -1,8 +1,10 @@
 import { CARD_SIDES, type TCardSide, type TInsuranceCard, type TOwnIntake } from './schemas';
 import { type TIntakeStatus } from '../accounts/schemas';
 
+export const SUBMITTED_STATUSES: TIntakeStatus[] = ['submitted', 'complete'];
+
 export function isSubmitted(status: TIntakeStatus | null): boolean {
-    return status === 'submitted' || status === 'complete';
+    return status !== null && SUBMITTED_STATUSES.includes(status);
 }
 
 export function missingSides(card: TInsuranceCard): TCardSide[] {

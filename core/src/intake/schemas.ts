@@ -26,7 +26,7 @@ export const REASONS = [
     'unsure',
 ] as const;
 
-export const MAX_NAME_LENGTH = 120;
+const MAX_NAME_LENGTH = 120;
 export const MAX_REASON_NOTE_LENGTH = 2000;
 
 /** Pasted text brings tabs, doubled spaces and invisible marks. Case and accents are the person's own. */

@@ -25,7 +25,6 @@ export const liveEventSchema = z.object({
 });
 
 export type TLiveEvent = z.infer<typeof liveEventSchema>;
-export type TLiveTopic = TLiveEvent['topic'];
 
 /** A quiet stream carries a comment this often, so that silence means a dead connection. */
 export const HEARTBEAT_MS = 20_000;

@@ -66,7 +66,6 @@ export const newMessageSchema = z
 export const nextHoursSchema = z.object({ hours: z.object({ startAt: instant, endAt: instant }).nullable() });
 
 export type TThreadKind = (typeof THREAD_KINDS)[number];
-export type TAuthor = (typeof AUTHORS)[number];
 export type TMessage = z.infer<typeof messageSchema>;
 export type TThread = z.infer<typeof threadSchema>;
 export type TNewMessage = z.infer<typeof newMessageSchema>;

@@ -10,7 +10,7 @@ const OFFICE_DAY: TBlock = { startMinute: 9 * 60, endMinute: 17 * 60 };
 const BREAK_MINUTES = 60;
 const SHIFT_MINUTES = 4 * 60;
 
-export interface IWeekdayHours {
+interface IWeekdayHours {
     weekdays: number[];
     blocks: TBlock[];
 }

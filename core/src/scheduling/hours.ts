@@ -5,7 +5,7 @@ import { calendarDate } from '../api/fields';
 import { DAYS_PER_WEEK, MINUTES_PER_DAY } from '../time/units';
 
 export const MAX_BLOCKS_PER_DAY = 24;
-export const MAX_EXCEPTIONS = 750;
+const MAX_EXCEPTIONS = 750;
 
 const minuteOfDay = z.int().min(0).max(MINUTES_PER_DAY).multipleOf(SLOT_STEP_MINUTES, 'quarterHour');
 
@@ -42,7 +42,6 @@ export const hoursSchema = z.object({
 
 export type TBlock = z.infer<typeof blockSchema>;
 export type TWeeklyBlock = z.infer<typeof weeklyBlockSchema>;
-export type THoursException = z.infer<typeof exceptionSchema>;
 export type THours = z.infer<typeof hoursSchema>;
 
 export const NO_HOURS: THours = { blocks: [], exceptions: [] };

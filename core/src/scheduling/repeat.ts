@@ -13,7 +13,7 @@ interface IRepeatRequest {
     booked: readonly number[];
 }
 
-export interface IRepeatOffer {
+interface IRepeatOffer {
     sameTime: number | null;
     nearest: number[];
 }

@@ -5,7 +5,7 @@ import { findSlots, type ISlotRules } from './slots';
 import { dateToDay, DAY, dayToDate, MINUTE, MINUTES_PER_DAY, toIso } from '../time/units';
 import { zoneNamed } from '../time/zone';
 
-export interface IDateSpan {
+interface IDateSpan {
     /** The asking user's. */
     timeZone: string;
     date: string;

@@ -21,7 +21,7 @@ export interface ISlotRules extends IWorkingHours {
     lead: number;
 }
 
-export type TSlotObstacle = 'slot_too_soon' | 'slot_too_far' | 'slot_not_offered' | 'slot_taken';
+type TSlotObstacle = 'slot_too_soon' | 'slot_too_far' | 'slot_not_offered' | 'slot_taken';
 
 const STEP = SLOT_STEP_MINUTES * MINUTE;
 

@@ -8,12 +8,12 @@ interface IPriced {
     copayCents: number;
 }
 
-export interface ICancelTerms {
+interface ICancelTerms {
     isLate: boolean;
     refundCents: number;
 }
 
-export interface IMoveTerms {
+interface IMoveTerms {
     isLate: boolean;
     chargeCents: number;
 }

@@ -5,12 +5,12 @@ import { LRUCache } from 'lru-cache';
 
 import { DAY, MINUTE } from './units';
 
-export interface IWallTime {
+interface IWallTime {
     day: number;
     minute: number;
 }
 
-export interface IZone {
+interface IZone {
     /** A skipped time moves forward by the gap. A repeated time means its first occurrence. */
     instantAt: (day: number, minute: number) => number;
     wallTimeAt: (instant: number) => IWallTime;

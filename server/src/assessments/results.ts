@@ -2,7 +2,7 @@ import { INSTRUMENTS, RETAKE_INTERVAL } from '@leeward/core/assessments/instrume
 import { type TAssessmentResult } from '@leeward/core/assessments/schemas';
 import { bandOf, crisisAnswerIn, scoreOf } from '@leeward/core/assessments/scoring';
 import { toIso } from '@leeward/core/time/units';
-import { desc, sql } from 'drizzle-orm';
+import { and, desc, eq, lt, sql } from 'drizzle-orm';
 
 import { type IContext } from '@/platform/context';
 import { prepared } from '@/platform/database/queries';
@@ -18,6 +18,29 @@ const latest = prepared('latest_results', (db) => {
         .where(sql`${clientId} = any(${sql.placeholder('clientIds')})`)
         .orderBy(clientId, instrument, desc(sequence));
 });
+
+const resultsBefore = prepared('results_before', (db) =>
+    db
+        .select()
+        .from(assessmentResults)
+        .where(
+            and(
+                eq(assessmentResults.clientId, sql.placeholder('clientId')),
+                lt(assessmentResults.sequence, sql.placeholder('before')),
+            ),
+        )
+        .orderBy(desc(assessmentResults.sequence))
+        .limit(sql.placeholder('limit')),
+);
+
+/** Newest first: all of them, or a page. */
+export function findResults(
+    { db }: IContext,
+    clientId: string,
+    page: { before: number; limit: number | null } = { before: Number.MAX_SAFE_INTEGER, limit: null },
+): Promise<TResultRow[]> {
+    return resultsBefore(db).execute({ ...page, clientId });
+}
 
 /** Each client's last result of each instrument. */
 export function findLatestResults({ db }: IContext, clientIds: string[]): Promise<TResultRow[]> {

@@ -1,10 +1,11 @@
 import { type TUser } from '@leeward/core/accounts/schemas';
 import { eq } from 'drizzle-orm';
 
+import { refuseAddressInUse } from '@/accounts/addressInUse';
 import { type TAddresses } from '@/accounts/notices';
 import { readUser } from '@/accounts/readUser';
 import { users } from '@/accounts/tables';
-import { only, violates } from '@/platform/database/queries';
+import { only } from '@/platform/database/queries';
 import { type ICall, type TCall } from '@/platform/http/call';
 import { toUser } from '@/platform/live/channels';
 import { Refusal } from '@/platform/refusal';
@@ -31,9 +32,7 @@ async function setAddresses(call: ICall, changes: Partial<TAddresses>): Promise<
 export async function changeAddress(call: TCall<'changeAddress'>): Promise<TUser> {
     const { code, ...address } = call.body;
     await spendCode(call, { ...address, userId: call.caller.id }, code);
-    return setAddresses(call, address).catch((error: unknown) => {
-        throw violates('unique', error) ? new Refusal('address_in_use') : error;
-    });
+    return setAddresses(call, address).catch(refuseAddressInUse);
 }
 
 /** A number that someone gives up goes to a stranger, who could then sign in with it. */

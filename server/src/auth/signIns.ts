@@ -15,7 +15,7 @@ import { type ITransaction } from '@/platform/transaction';
 
 import { signIns, tokenPairs } from './tables';
 
-const newToken = (): string => randomBytes(32).toString('base64url');
+export const newToken = (): string => randomBytes(32).toString('base64url');
 
 export function tokenDigest({ keyring }: IContext, token: string): Buffer {
     return keyring.digest('token', token);

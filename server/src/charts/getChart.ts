@@ -3,34 +3,17 @@ import { toIso } from '@leeward/core/time/units';
 import { and, desc, eq, sql } from 'drizzle-orm';
 
 import { readUser } from '@/accounts/readUser';
-import { presentResult } from '@/assessments/results';
-import { assessmentResults } from '@/assessments/tables';
+import { findResults, presentResult } from '@/assessments/results';
 import { readIntake } from '@/intake/record';
 import { prepared } from '@/platform/database/queries';
 import { type TCall } from '@/platform/http/call';
 import { clientCipher } from '@/platform/keys/clientKeys';
+import { findFlags } from '@/safety/flags';
 import { presentChartFlag } from '@/safety/present';
-import { safetyFlags } from '@/safety/tables';
 import { presentRating } from '@/scheduling/sessions/rateSession';
 import { appointments, ratings } from '@/scheduling/tables';
 
 import { requireOwnClient } from './access';
-
-const flagsOf = prepared('chart_flags', (db) =>
-    db
-        .select()
-        .from(safetyFlags)
-        .where(eq(safetyFlags.clientId, sql.placeholder('clientId')))
-        .orderBy(desc(safetyFlags.sequence)),
-);
-
-const resultsOf = prepared('chart_results', (db) =>
-    db
-        .select()
-        .from(assessmentResults)
-        .where(eq(assessmentResults.clientId, sql.placeholder('clientId')))
-        .orderBy(desc(assessmentResults.sequence)),
-);
 
 const ratingsOf = prepared('chart_ratings', (db) =>
     db
@@ -47,7 +30,6 @@ const ratingsOf = prepared('chart_ratings', (db) =>
 );
 
 export async function getChart(call: TCall<'getChart'>): Promise<TChart> {
-    const { db } = call;
     const clientId = call.params.id;
     await requireOwnClient(call, call.caller.id, clientId);
     call.audit.clientIds.add(clientId);
@@ -56,9 +38,9 @@ export async function getChart(call: TCall<'getChart'>): Promise<TChart> {
         clientCipher(call, clientId, 'record'),
         readUser(call, clientId),
         readIntake(call, clientId),
-        flagsOf(db).execute({ clientId }),
-        resultsOf(db).execute({ clientId }),
-        ratingsOf(db).execute({ clientId, providerId: call.caller.id }),
+        findFlags(call, clientId),
+        findResults(call, clientId),
+        ratingsOf(call.db).execute({ clientId, providerId: call.caller.id }),
     ]);
 
     const client = { id: clientId, displayName };

@@ -3,7 +3,7 @@ import { prepared } from '@/platform/database/queries';
 
 import { clinics } from './tables';
 
-export type TClinic = typeof clinics.$inferSelect;
+type TClinic = typeof clinics.$inferSelect;
 
 const clinicRow = prepared('clinic', (db) => db.select().from(clinics));
 

@@ -15,7 +15,7 @@ const NOTICES = {
     },
 };
 
-export type TCoordinatorNotice = keyof typeof NOTICES;
+type TCoordinatorNotice = keyof typeof NOTICES;
 
 export const coordinatorNoticeJob: IJob<{ notice: TCoordinatorNotice; clientId: string }> = {
     kind: 'coordinatorNotice',

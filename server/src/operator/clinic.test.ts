@@ -3,6 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { DAY, toIso } from '@leeward/core/time/units';
 import { SAMPLE_CLINIC } from '@leeward/dev/sample/clinic';
 import { SAMPLE_CONSENT } from '@leeward/dev/sample/consent';
+import { outcomeOf } from '@leeward/test/support/api';
+import { openClinic, START } from '@leeward/test/support/clinic';
+import { openEventStream } from '@leeward/test/support/events';
+import { book, bookedPractice, feb, OFFICE_HOURS, practice } from '@leeward/test/support/scheduling';
 import { eq, sql } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
 
@@ -10,10 +14,6 @@ import { users } from '@/accounts/tables';
 import { readCoveredStates } from '@/clinic/coveredStates';
 
 import { BATCH_SIZE } from './exports/csv';
-import { outcomeOf } from '../../../test/support/api';
-import { openClinic, START } from '../../../test/support/clinic';
-import { openEventStream } from '../../../test/support/events';
-import { book, bookedPractice, feb, OFFICE_HOURS, practice } from '../../../test/support/scheduling';
 
 const clinic = await openClinic({ LEEWARD_SMS_URL: '', LEEWARD_SMS_KEY: '' });
 const { operator, anyone, context } = clinic;

@@ -3,8 +3,9 @@ import { type privacyRoutes } from '@leeward/core/privacy/routes';
 import { type IFeature } from '@/platform/feature';
 
 import { carryOutDeletion } from './deletion/carryOut';
+import { listDeletionRequests } from './deletion/listRequests';
 import { purgeSealedRecords } from './deletion/purge';
-import { getDeletion, listDeletionRequests, requestDeletion, withdrawDeletion } from './deletion/requests';
+import { getDeletion, requestDeletion, withdrawDeletion } from './deletion/requests';
 import { downloadMyData } from './download/downloadMyData';
 import { refusals } from './text';
 

@@ -6,8 +6,9 @@ import { type IJob } from '@/platform/jobs/job';
 import { spellInstant } from '@/platform/spellInstant';
 import { inTransaction } from '@/platform/transaction';
 
-import { findOpenFlag, sendAlert } from './alert';
 import { escalateNow } from './escalate';
+import { findOpenFlag } from './flags';
+import { sendAlert } from './sendAlert';
 import { safetyFlags } from './tables';
 import { safetyText } from './text';
 

@@ -6,7 +6,8 @@ import { findClinic } from '@/clinic/clinic';
 import { type IJob } from '@/platform/jobs/job';
 import { inTransaction, type ITransaction } from '@/platform/transaction';
 
-import { findOpenFlag, sendAlert } from './alert';
+import { findOpenFlag } from './flags';
+import { sendAlert } from './sendAlert';
 import { safetyFlags } from './tables';
 import { onCallAlert } from './text';
 

@@ -1,8 +1,7 @@
-import { randomBytes } from 'node:crypto';
-
 import { DAY } from '@leeward/core/time/units';
 import { and, desc, eq, getTableColumns, isNull, lt, sql, type SQL } from 'drizzle-orm';
 
+import { newToken } from '@/auth/signIns';
 import { signIns } from '@/auth/tables';
 import { type IContext } from '@/platform/context';
 import { prepared } from '@/platform/database/queries';
@@ -12,7 +11,7 @@ import { type TAppointmentRow } from '@/scheduling/tables';
 import { seats } from './tables';
 
 export type TSeat = typeof seats.$inferSelect & { userId: string; signedOutAt: number | null };
-export type TSeatChange = Partial<Pick<TSeat, 'lineId' | 'vacated'>>;
+type TSeatChange = Partial<Pick<TSeat, 'lineId' | 'vacated'>>;
 
 const digestOf = ({ keyring }: IContext, token: string): Buffer => keyring.digest('room', token);
 
@@ -43,7 +42,7 @@ export async function reserveSeat(
     { id: appointmentId, revision }: TAppointmentRow,
     { role, signInId }: ISignedInUser,
 ): Promise<string> {
-    const token = randomBytes(32).toString('base64url');
+    const token = newToken();
     const seat = { appointmentId, revision, role, signInId, tokenDigest: digestOf(context, token) };
     await context.db.insert(seats).values({ ...seat, seenAt: context.clock.now() });
     return token;

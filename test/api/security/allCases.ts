@@ -5,7 +5,7 @@ import { routes, type TRouteName } from '@leeward/core/api/routes';
 
 import { type IRouteCase, type TRouteCases } from './routeCase';
 
-export interface IRouteUnderTest extends IRouteCase {
+interface IRouteUnderTest extends IRouteCase {
     name: string;
     route: IRoute;
 }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 type TSchema = z.core.JSONSchema.JSONSchema;
 
-export interface IField {
+interface IField {
     /** A list is entered at its first item. */
     path: string[];
     schema: TSchema;

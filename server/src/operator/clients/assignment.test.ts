@@ -1,11 +1,10 @@
 import { MINUTE } from '@leeward/core/time/units';
+import { outcomeOf } from '@leeward/test/support/api';
+import { openClinic } from '@leeward/test/support/clinic';
+import { openEventStream } from '@leeward/test/support/events';
+import { ANSWERS, fillIntake, newcomer } from '@leeward/test/support/intake';
+import { book, bookedPractice, feb, OFFICE_HOURS, practice, slotsOn } from '@leeward/test/support/scheduling';
 import { expect, test } from 'vitest';
-
-import { outcomeOf } from '../../../../test/support/api';
-import { openClinic } from '../../../../test/support/clinic';
-import { openEventStream } from '../../../../test/support/events';
-import { ANSWERS, fillIntake, newcomer } from '../../../../test/support/intake';
-import { book, bookedPractice, feb, OFFICE_HOURS, practice, slotsOn } from '../../../../test/support/scheduling';
 
 const clinic = await openClinic();
 const { operator } = clinic;

@@ -1,6 +1,6 @@
 import { bookingBlockOf } from '@leeward/core/accounts/bookingBlock';
-import { type TIntakeStatus } from '@leeward/core/accounts/schemas';
 import { type IPage } from '@leeward/core/api/lists';
+import { isSubmitted, SUBMITTED_STATUSES } from '@leeward/core/intake/progress';
 import { type TClientEntry } from '@leeward/core/operator/schemas';
 import { toIso } from '@leeward/core/time/units';
 import { and, eq, inArray, isNull, sql, type SQL } from 'drizzle-orm';
@@ -15,13 +15,11 @@ import { toPage } from '@/platform/database/pages';
 import { type TCall } from '@/platform/http/call';
 import { Refusal } from '@/platform/refusal';
 
-const PAST_INTAKE: TIntakeStatus[] = ['submitted', 'complete'];
-
 const providers = alias(users, 'providers');
 const signedUpAt = sql`${users.createdAt}`.mapWith(users.createdAt);
 const waitingSince = sql`coalesce(${intakes.submittedAt}, ${users.createdAt})`.mapWith(users.createdAt);
 const needsProvider = and(
-    inArray(clientProfiles.intakeStatus, PAST_INTAKE),
+    inArray(clientProfiles.intakeStatus, SUBMITTED_STATUSES),
     isNull(clientProfiles.dischargedAt),
     sql`(${clientProfiles.state} = any(${providerProfiles.licensedStates})) is not true`,
 );
@@ -56,7 +54,7 @@ async function findClients(
         items: items.map(({ account, name, profile, provider, licensedStates, submittedAt }) => ({
             ...account,
             displayName: nameOf(context, name),
-            standing: PAST_INTAKE.includes(profile.intakeStatus)
+            standing: isSubmitted(profile.intakeStatus)
                 ? (bookingBlockOf({ ...profile, licensedStates }) ?? 'in_care')
                 : 'in_intake',
             state: profile.state,

@@ -1,10 +1,10 @@
 import { type TProviderEntry } from '@leeward/core/operator/schemas';
 
+import { refuseAddressInUse } from '@/accounts/addressInUse';
 import { createProvider } from '@/accounts/createAccount';
 import { queueClinicNews } from '@/operator/notices';
 import { type TCall } from '@/platform/http/call';
 
-import { refuseAddressInUse } from './addressInUse';
 import { readProvider } from './entries';
 
 export async function addProvider(call: TCall<'addProvider'>): Promise<TProviderEntry> {

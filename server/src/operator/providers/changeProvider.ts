@@ -2,6 +2,7 @@ import { stateName } from '@leeward/core/intake/states';
 import { type TProviderEntry } from '@leeward/core/operator/schemas';
 import { and, eq, inArray } from 'drizzle-orm';
 
+import { refuseAddressInUse } from '@/accounts/addressInUse';
 import { providerProfiles, users } from '@/accounts/tables';
 import { endSignIns } from '@/auth/signIns';
 import { signIns } from '@/auth/tables';
@@ -12,7 +13,6 @@ import { Refusal } from '@/platform/refusal';
 import { type ITransaction } from '@/platform/transaction';
 import { lockProvider } from '@/scheduling/time/locks';
 
-import { refuseAddressInUse } from './addressInUse';
 import { caseload, readProvider, readWorkingProvider } from './entries';
 
 /** Otherwise sessions that are already booked would go ahead without a licence. */

@@ -1,19 +1,20 @@
-import { type IPage } from '@leeward/core/api/lists';
-import { type TDeletionRequest, type TOpenDeletion } from '@leeward/core/privacy/schemas';
+import { type TDeletionRequest } from '@leeward/core/privacy/schemas';
 import { toIso } from '@leeward/core/time/units';
-import { and, desc, eq, lt, ne, type SQL } from 'drizzle-orm';
+import { and, eq, type SQL } from 'drizzle-orm';
 
-import { nameOf, storedName } from '@/accounts/names';
-import { users } from '@/accounts/tables';
 import { tellCoordinator } from '@/clinic/coordinator';
 import { type IContext } from '@/platform/context';
-import { sequenceBefore, toPage } from '@/platform/database/pages';
 import { type TCall, type TReplyTo } from '@/platform/http/call';
 import { toUser } from '@/platform/live/channels';
 import { Refusal } from '@/platform/refusal';
 import { deletionRequests } from '@/privacy/tables';
 
-const present = ({ id, userId, status, createdAt }: typeof deletionRequests.$inferSelect): TDeletionRequest => ({
+export const presentRequest = ({
+    id,
+    userId,
+    status,
+    createdAt,
+}: typeof deletionRequests.$inferSelect): TDeletionRequest => ({
     id,
     userId,
     status,
@@ -22,7 +23,7 @@ const present = ({ id, userId, status, createdAt }: typeof deletionRequests.$inf
 
 async function findRequest({ db }: IContext, which: SQL): Promise<TDeletionRequest | null> {
     const [request] = await db.select().from(deletionRequests).where(which);
-    return request ? present(request) : null;
+    return request ? presentRequest(request) : null;
 }
 
 export async function readRequest(context: IContext, id: string): Promise<TDeletionRequest> {
@@ -63,32 +64,4 @@ export function withdrawDeletion({ caller, params: { id }, transaction }: TCall<
         if (removed.length === 0) throw new Refusal('deletion_begun');
         tx.publish(toUser(caller.id), { topic: 'me' });
     });
-}
-
-export async function listDeletionRequests(call: TCall<'listDeletionRequests'>): Promise<IPage<TOpenDeletion>> {
-    const { db, query, audit } = call;
-    const rows = await db
-        .select({
-            request: deletionRequests,
-            role: users.role,
-            name: storedName(users),
-            email: users.email,
-            phone: users.phone,
-        })
-        .from(deletionRequests)
-        .innerJoin(users, eq(users.id, deletionRequests.userId))
-        .where(and(ne(deletionRequests.status, 'done'), lt(deletionRequests.sequence, sequenceBefore(query.cursor))))
-        .orderBy(desc(deletionRequests.sequence))
-        .limit(query.limit + 1);
-
-    const { items, nextCursor } = toPage(rows, query.limit, ({ request }) => [request.sequence]);
-    for (const { request, role } of items) if (role === 'client') audit.clientIds.add(request.userId);
-    return {
-        items: items.map(({ request, name, ...user }) => ({
-            ...present(request),
-            ...user,
-            displayName: nameOf(call, name),
-        })),
-        nextCursor,
-    };
 }

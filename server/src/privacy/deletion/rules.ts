@@ -31,7 +31,7 @@ import {
 import { uploads } from '@/uploads/tables';
 import { seats } from '@/video/tables';
 
-export interface IRule {
+interface IRule {
     /** The column that names the user. */
     owner: PgColumn;
     only?: SQL;

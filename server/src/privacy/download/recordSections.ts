@@ -4,13 +4,12 @@ import { stateName } from '@leeward/core/intake/states';
 import { toIso } from '@leeward/core/time/units';
 import { eq } from 'drizzle-orm';
 
-import { presentResult } from '@/assessments/results';
-import { assessmentResults } from '@/assessments/tables';
+import { findResults, presentResult } from '@/assessments/results';
 import { readIntake } from '@/intake/record';
 import { presentPayment } from '@/payments/ledger';
 import { ledger } from '@/payments/tables';
 import { clientCipher } from '@/platform/keys/clientKeys';
-import { safetyFlags } from '@/safety/tables';
+import { findFlags } from '@/safety/flags';
 import { readActivity } from '@/scheduling/appointments/getActivity';
 import { presentAppointment } from '@/scheduling/appointments/present';
 import { findAll } from '@/scheduling/appointments/records';
@@ -68,11 +67,7 @@ const payments: TSectionReader = async ({ db }, { user, say, when }) => {
 
 const questionnaires: TSectionReader = async (context, { user, say, when }) => {
     const cipher = await clientCipher(context, user.id, 'record');
-    const rows = await context.db
-        .select()
-        .from(assessmentResults)
-        .where(eq(assessmentResults.clientId, user.id))
-        .orderBy(assessmentResults.sequence);
+    const rows = (await findResults(context, user.id)).reverse();
     const data = rows.map((row) => presentResult(row, cipher));
     return {
         name: 'questionnaires',
@@ -90,12 +85,8 @@ const questionnaires: TSectionReader = async (context, { user, say, when }) => {
     };
 };
 
-const safetyAlerts: TSectionReader = async ({ db }, { user, when }) => {
-    const rows = await db
-        .select()
-        .from(safetyFlags)
-        .where(eq(safetyFlags.clientId, user.id))
-        .orderBy(safetyFlags.sequence);
+const safetyAlerts: TSectionReader = async (context, { user, when }) => {
+    const rows = (await findFlags(context, user.id)).reverse();
     const data = rows.map(({ cause, raisedAt, acknowledgedAt }) => ({
         cause,
         raisedAt: toIso(raisedAt),

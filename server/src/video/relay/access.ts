@@ -6,7 +6,7 @@ import { type IIceAccess } from '@leeward/core/video/signalling';
 import { systemClock } from '@/platform/clock';
 import { type IRelay, type TSettings } from '@/platform/settings';
 
-export interface IRelayLogin {
+interface IRelayLogin {
     username: string;
     credential: string;
 }
