@@ -1,4 +1,6 @@
 import { routes } from '@leeward/core/api/routes';
+import { HOUR } from '@leeward/core/time/units';
+import { broadcast } from '@leeward/server/platform/live/bus';
 import { sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 
@@ -6,11 +8,16 @@ import { allCases } from './allCases';
 import { fieldsOf, withValueAt } from './fields';
 import { attempt, setStage } from './stage';
 import { openClinic } from '../../support/clinic';
+import { ANSWERS } from '../../support/intake';
 import { holdsMarker, MARKER } from '../../support/marker';
-import { feb } from '../../support/scheduling';
+import { ask, threadIdOf } from '../../support/messages';
+import { feb, practice } from '../../support/scheduling';
 
 const clinic = await openClinic();
-const { db } = clinic.context;
+const { db, database } = clinic.context;
+/** Live events, which are also what a phone's notifications are made from. */
+const events = [];
+const LAST_EVENT = '["last"]';
 
 /** On any route, these take any text and are not confidential. */
 const LABELS_AND_TOKENS = /^(name|displayName|credentials|brand)$|token$/i;
@@ -39,16 +46,20 @@ async function recordEveryRow() {
     }
 }
 
-/** Every row, log line and outgoing message since the last look. */
+/** Every row, log line, event and outgoing message since the last look. */
 async function takeTraces() {
     await clinic.standIn.server.sweep();
+    // Events arrive in order, so all are here once this one is.
+    await broadcast(db, [LAST_EVENT]);
+    await expect.poll(() => events, { interval: 5, timeout: 60_000 }).toContain(LAST_EVENT);
     const { rows } = await db.execute(sql`delete from spy.written returning line`);
     const outboxes = Object.values(clinic.standIn.world).filter(Array.isArray);
     const sent = outboxes.flatMap((outbox) => outbox.splice(0)).map((message) => JSON.stringify(message));
-    return [...rows.map(({ line }) => line), ...clinic.logs, ...sent];
+    return [...rows.map(({ line }) => line), ...clinic.logs, ...events.splice(0), ...sent];
 }
 
 await recordEveryRow();
+await database.listen('leeward', { onPayload: (event) => events.push(event) });
 
 test.for(['utf8', 'hex', 'base64', 'base64url'])('the search finds the marker in %s', (encoding) => {
     for (const before of ['', 'a', 'ab'])
@@ -72,6 +83,33 @@ test.for(allCases)('what is typed into $name leaves no readable trace', async (r
     const { status, text } = await attempt(await cast(allowed[0]), route, { ...request, body });
     // A search for the marker finds no one, and must not be recorded either.
     expect(status, text).toBeOneOf([route.status ?? 200, 404]);
+    expect((await takeTraces()).filter(holdsMarker)).toEqual([]);
+});
+
+test('nor does a conversation, in either thread or in the notifications, alerts and mail that follow it', async () => {
+    const { provider, client } = await practice(clinic);
+    const body = { threadId: await threadIdOf(client), text: `I want to die. ${MARKER}` };
+    for (const sender of [client, provider]) await sender.sendMessage({ body });
+    for (const question of [body.text, `What is my copay? ${MARKER}`, MARKER]) await ask(client, question);
+    await clinic.advance(HOUR);
+
+    const traces = await takeTraces();
+    for (const sign of [
+        '"kind":"message"',
+        '"kind":"flag"',
+        'You have a new message',
+        'needs your attention',
+        'on-call clinician',
+    ])
+        expect(traces).toContainEqual(expect.stringContaining(sign));
+    expect(traces.filter(holdsMarker)).toEqual([]);
+});
+
+test('nor does a legal name that is also the name that the client goes by', async () => {
+    const client = await clinic.client();
+    await client.savePersonalDetails({ body: { ...ANSWERS.personal, legalName: MARKER } });
+
+    expect((await client.getMe()).displayName).toBe(MARKER);
     expect((await takeTraces()).filter(holdsMarker)).toEqual([]);
 });
 
