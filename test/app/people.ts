@@ -16,6 +16,7 @@ export function aProvider(changes: Partial<TUser> = {}): TUser {
         isLanguageChosen: true,
         notifications: { reminders: true, messages: true, questionnaires: true },
         createdAt: '2026-11-02T15:00:00.000Z',
+        isConsentOutdated: false,
         intakeStatus: null,
         provider: null,
         bookingBlock: null,

@@ -1,9 +1,11 @@
 import { ROLES } from '@leeward/core/accounts/schemas';
 import { id, instant, timeZone } from '@leeward/core/api/fields';
 import { refusalStatuses } from '@leeward/core/api/refusals';
+import { consentTextsSchema } from '@leeward/core/clinic/schemas';
 import { phone } from '@leeward/core/phone/phone';
 import { appointmentType } from '@leeward/core/scheduling/schemas';
 import { type IHeldClock } from '@leeward/dev/heldClock';
+import { publishConsent } from '@leeward/server/clinic/consent';
 import { assign } from '@leeward/server/operator/clients/assignment';
 import { Refusal } from '@leeward/server/platform/refusal';
 import { inTransaction } from '@leeward/server/platform/transaction';
@@ -67,6 +69,10 @@ export function controlRoutes({ server, world, clock, apiFaults, restart }: ICon
             control(z.object({ clientId: id, providerId: id }), ({ clientId, providerId }) =>
                 inTransaction(context, (tx) => assign(tx, clientId, providerId)),
             ),
+        )
+        .put(
+            '/consent',
+            control(consentTextsSchema, (texts) => inTransaction(context, (tx) => publishConsent(tx, texts))),
         )
         .post(
             '/appointments',

@@ -31,6 +31,8 @@ export const userSchema = personSchema
         isLanguageChosen: z.boolean(),
         notifications: notificationsSchema,
         createdAt: instant,
+        /** The clinic has changed its consent texts since this client agreed to them. */
+        isConsentOutdated: z.boolean(),
         /** This and the fields below are null for a provider. */
         intakeStatus: z.enum(INTAKE_STATUSES).nullable(),
         provider: providerSummarySchema.extend({ bio: z.string() }).nullable(),

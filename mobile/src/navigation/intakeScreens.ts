@@ -1,5 +1,10 @@
 import { AgreedTextsScreen } from '@/screens/intake/AgreedTextsScreen';
-import { EmergencyContactScreen, PaymentChoiceScreen, PersonalDetailsScreen } from '@/screens/intake/editScreens';
+import {
+    EmergencyContactScreen,
+    NewConsentScreen,
+    PaymentChoiceScreen,
+    PersonalDetailsScreen,
+} from '@/screens/intake/editScreens';
 
 import type { IScreenSet } from './screenSet';
 
@@ -9,4 +14,5 @@ export const intakeScreens: IScreenSet['stack'] = {
     EmergencyContact: { component: EmergencyContactScreen, path: 'profile/emergency', title: 'intake.emergency.name' },
     PaymentChoice: { component: PaymentChoiceScreen, path: 'profile/insurance', title: 'intake.payment.name' },
     AgreedTexts: { component: AgreedTextsScreen, path: 'profile/consent', title: 'intake.consent.title' },
+    NewConsent: { component: NewConsentScreen, path: 'profile/new-consent', title: 'intake.consent.name' },
 };

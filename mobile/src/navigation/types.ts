@@ -15,6 +15,7 @@ export interface IStackParams {
     PersonalDetails: undefined;
     EmergencyContact: undefined;
     AgreedTexts: undefined;
+    NewConsent: undefined;
     PaymentChoice: undefined;
     Appointment: { id: string };
     ProposeTime: { id: string };

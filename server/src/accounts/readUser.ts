@@ -1,9 +1,11 @@
 import { bookingBlockOf } from '@leeward/core/accounts/bookingBlock';
 import { type TUser } from '@leeward/core/accounts/schemas';
 import { toIso } from '@leeward/core/time/units';
-import { eq, sql } from 'drizzle-orm';
+import { eq, gt, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
+import { consentVersions } from '@/clinic/tables';
+import { intakes } from '@/intake/tables';
 import { type IContext } from '@/platform/context';
 import { only, prepared } from '@/platform/database/queries';
 
@@ -19,16 +21,20 @@ const userWithCare = prepared('user_with_care', (db) =>
             client: clientProfiles,
             provider: providerProfiles,
             providerName: providerUsers.displayName,
+            newerConsents: db.$count(consentVersions, gt(consentVersions.version, intakes.consentVersion)),
         })
         .from(users)
         .leftJoin(clientProfiles, eq(clientProfiles.userId, users.id))
+        .leftJoin(intakes, eq(intakes.clientId, users.id))
         .leftJoin(providerProfiles, eq(providerProfiles.userId, clientProfiles.assignedProviderId))
         .leftJoin(providerUsers, eq(providerUsers.id, providerProfiles.userId))
         .where(eq(users.id, sql.placeholder('id'))),
 );
 
 export async function readUser(context: IContext, id: string): Promise<TUser> {
-    const { user, client, provider, providerName } = only(await userWithCare(context.db).execute({ id }));
+    const { user, client, provider, providerName, newerConsents } = only(
+        await userWithCare(context.db).execute({ id }),
+    );
     return {
         id,
         role: user.role,
@@ -40,6 +46,7 @@ export async function readUser(context: IContext, id: string): Promise<TUser> {
         isLanguageChosen: user.isLanguageChosen,
         notifications: user.notifications,
         createdAt: toIso(user.createdAt),
+        isConsentOutdated: newerConsents > 0 && client?.dischargedAt === null,
         intakeStatus: client?.intakeStatus ?? null,
         provider: provider && {
             id: provider.userId,

@@ -6,6 +6,7 @@ import { toIso } from '@leeward/core/time/units';
 import { desc, eq } from 'drizzle-orm';
 
 import { type IContext } from '@/platform/context';
+import { TO_EVERYONE } from '@/platform/live/channels';
 import { Refusal } from '@/platform/refusal';
 import { type ITransaction } from '@/platform/transaction';
 
@@ -43,5 +44,6 @@ export async function publishConsent(tx: ITransaction, texts: TConsentTexts): Pr
     if (present && isDeepStrictEqual(present.texts, texts)) return present.version;
     const version = (present?.version ?? 0) + 1;
     await tx.db.insert(consentVersions).values({ version, texts, publishedAt: tx.clock.now() });
+    tx.publish(TO_EVERYONE, { topic: 'me' });
     return version;
 }

@@ -133,6 +133,28 @@ test('consent needs both boxes and the present texts, and keeps its version and 
     expect(await agree(shown + 1)).toMatchObject({ consentVersion: shown + 1, consentAt: toIso(START) });
 });
 
+test('changed texts are put to a client in care again, and each agreement stays on record', async () => {
+    const { provider, client } = await practice(clinic);
+    const discharged = await clinic.client(provider);
+    await clinic.operator.dischargeClient({ params: discharged, body: {} });
+    const agree = (version) => client.saveAgreement({ body: { telehealth: true, privacy: true, version } });
+    const isAsked = async (person) => (await person.getMe()).isConsentOutdated;
+    const setup = await clinic.operator.getClinicSetup();
+    await agree(setup.consentVersion);
+    await clinic.operator.saveClinicSetup({ body: setup });
+    expect(await isAsked(client)).toBe(false);
+
+    const consent = { en: { telehealth: 'Newer.', privacy: 'Newer too.' } };
+    const { consentVersion } = await clinic.operator.saveClinicSetup({ body: { ...setup, consent } });
+    expect(await Promise.all([client, discharged, provider].map(isAsked))).toEqual([true, false, false]);
+    expect(await outcomeOf(book(client, feb(8)))).toBe('ok');
+
+    await agree(consentVersion);
+    expect(await isAsked(client)).toBe(false);
+    const log = await clinic.operator.exportAuditLog({ query: { clientId: client.id } });
+    expect(log.match(/(?<=saveAgreement,)\d+/g).map(Number)).toEqual([setup.consentVersion, consentVersion]);
+});
+
 test('finishing needs both questionnaires, and mails the coordinator once, with nothing personal', async () => {
     const client = await newcomerAt('baseline');
     await client.submitAssessment({ body: { instrument: 'PHQ9', answers: Array(9).fill(0) } });

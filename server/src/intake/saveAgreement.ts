@@ -8,6 +8,8 @@ import { saveStep } from './saveStep';
 
 export function saveAgreement(call: TCall<'saveAgreement'>): Promise<TOwnIntake> {
     const { version } = call.body;
+    // The intake keeps the latest agreement, and the audit log every one.
+    call.audit.targetId = String(version);
 
     return saveStep(call, 'consent', async (tx, _care, { consentVersion }) => {
         if (version !== (await findConsentVersion(tx))?.version) throw new Refusal('consent_changed');

@@ -7,7 +7,9 @@ import { ProposalBanner } from '@/components/proposals/ProposalBanner';
 import { RatingRow } from '@/components/rating/RatingPrompt';
 import { RowGroup } from '@/components/ui';
 
-/** What the provider has proposed, then one card for everything that can wait. */
+import { ConsentBanner } from './ConsentBanner';
+
+/** What awaits an answer, then one card for everything that can wait. */
 export function ToDo({ appointments, now }: { appointments: TAppointment[]; now: number }): ReactElement {
     const questionnaires = useDueQuestionnaireRows();
     // Cancelled ones too: a sheet that is open has to say what happened.
@@ -20,6 +22,7 @@ export function ToDo({ appointments, now }: { appointments: TAppointment[]; now:
             {ahead.map((appointment) => (
                 <ProposalBanner key={appointment.id} appointment={appointment} />
             ))}
+            <ConsentBanner />
             {(questionnaires.length > 0 || rating) && (
                 <RowGroup>
                     {questionnaires}

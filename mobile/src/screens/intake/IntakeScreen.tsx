@@ -11,12 +11,10 @@ import { BaselineStep } from './BaselineStep';
 import { MatchingScreen } from './MatchingScreen';
 import { WithIntake } from './WithIntake';
 import { FORMS } from './forms';
-import { ConsentForm } from './forms/ConsentForm';
 
 function Wizard({ intake }: { intake: TOwnIntake }): ReactElement {
     const wizard = useWizard(intake.intakeStep);
     if (!wizard) return <AppScreen />;
-    if (wizard.step === 'consent') return <ConsentForm intake={intake} wizard={wizard} />;
     if (wizard.step === 'baseline') return <BaselineStep wizard={wizard} />;
 
     const Form = FORMS[wizard.step];

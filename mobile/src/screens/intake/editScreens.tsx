@@ -13,3 +13,4 @@ function EditScreen({ step }: { step: keyof typeof FORMS }): ReactElement {
 export const PersonalDetailsScreen = (): ReactElement => <EditScreen step="personal" />;
 export const EmergencyContactScreen = (): ReactElement => <EditScreen step="emergency" />;
 export const PaymentChoiceScreen = (): ReactElement => <EditScreen step="payment" />;
+export const NewConsentScreen = (): ReactElement => <EditScreen step="consent" />;

@@ -4,6 +4,7 @@ import FileCheck from 'lucide-react-native/icons/file-check';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AppScreen } from '@/components/app';
 import { QueryView } from '@/components/feedback';
 import { Hint, Note } from '@/components/ui';
 import { useConsent } from '@/hooks/intake/useIntake';
@@ -13,19 +14,17 @@ import { WizardFrame } from '@/screens/intake/frames/WizardFrame';
 
 import { ConsentText } from './ConsentText';
 
-type TConsentFormProps = Required<IFormProps>;
-
-function Agreement({ intake, wizard, consent }: TConsentFormProps & { consent: TConsent }): ReactElement {
+function Agreement({ intake, wizard, consent }: IFormProps & { consent: TConsent }): ReactElement {
     const { t } = useTranslation();
     const { version } = consent;
     const hasAgreed = intake.consentVersion === version;
     // A tick holds only for the words that it was put under.
-    const [isOutdated] = useState((wizard.drafts.consent?.version ?? intake.consentVersion ?? version) !== version);
+    const [isOutdated] = useState((wizard?.drafts.consent?.version ?? intake.consentVersion ?? version) !== version);
     const { control, ...form } = useIntakeForm({
         step: 'consent',
         schema: agreementSchema,
         saved: { telehealth: hasAgreed, privacy: hasAgreed, version },
-        wizard: isOutdated ? { ...wizard, drafts: {} } : wizard,
+        wizard: wizard && isOutdated ? { ...wizard, drafts: {} } : wizard,
     });
 
     return (
@@ -38,15 +37,15 @@ function Agreement({ intake, wizard, consent }: TConsentFormProps & { consent: T
     );
 }
 
-export function ConsentForm(props: TConsentFormProps): ReactElement {
+export function ConsentForm(props: IFormProps): ReactElement {
+    const { t } = useTranslation();
     const query = useConsent();
     const formFor = (consent: TConsent): ReactElement => (
         <Agreement key={consent.version} consent={consent} {...props} />
     );
     if (query.data) return formFor(query.data);
-    return (
-        <WizardFrame wizard={props.wizard}>
-            <QueryView query={query}>{formFor}</QueryView>
-        </WizardFrame>
-    );
+
+    const waiting = <QueryView query={query}>{formFor}</QueryView>;
+    if (props.wizard) return <WizardFrame wizard={props.wizard}>{waiting}</WizardFrame>;
+    return <AppScreen title={t('intake.consent.name')}>{waiting}</AppScreen>;
 }

@@ -1,3 +1,4 @@
+import { ConsentForm } from './ConsentForm';
 import { EmergencyForm } from './EmergencyForm';
 import { PaymentForm } from './PaymentForm';
 import { PersonalForm } from './PersonalForm';
@@ -9,4 +10,5 @@ export const FORMS = {
     emergency: EmergencyForm,
     reasons: ReasonsForm,
     payment: PaymentForm,
+    consent: ConsentForm,
 };
