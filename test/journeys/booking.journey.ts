@@ -2,11 +2,10 @@ import { text } from 'node:stream/consumers';
 
 import { capture, expect, test } from './support';
 import { expectText, providerWithHours, tap, toastGone } from './support/booking';
-import { button } from './support/locators';
+import { button, heading } from './support/locators';
 import { bookAndPay } from './support/practice';
 
 const times = (page) => button(page, /^\d+:\d\d [AP]M$/);
-const heading = (page, name) => page.getByRole('heading', { name });
 
 /** Counts the taps that the page itself receives during a step. */
 async function tapsFor(page, step) {

@@ -5,16 +5,14 @@ import {
     answerQuestionnaire,
     cardPhoto,
     chooseState,
-    field,
     fillEmergencyContact,
     fillPersonalDetails,
     goOnTo,
-    heading,
     pickFile,
     reachReasons,
     signUp,
 } from './support/intake';
-import { button, text } from './support/locators';
+import { button, field, heading, text } from './support/locators';
 
 test('Acceptance check 1: a new user signs in with a code, and the intake opens at step 1', async ({
     page,

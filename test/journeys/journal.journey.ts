@@ -1,8 +1,7 @@
 import { capture, expect, storedText, test } from './support';
-import { button, tab, text } from './support/locators';
+import { button, field, tab, text } from './support/locators';
 import { scriptSpeech } from './support/speech';
 
-const field = (page, name) => page.getByRole('textbox', { name });
 const card = (page, words) => page.getByRole('button').filter({ hasText: words, visible: true });
 const bodiesOf = async (clinic, client) =>
     (await clinic.callAs(client, 'listJournal', {})).items.map(({ body }) => body);

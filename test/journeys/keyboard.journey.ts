@@ -1,7 +1,6 @@
 import { expect, test } from './support';
 import { expectText, providerWithHours } from './support/booking';
-import { heading } from './support/intake';
-import { button, tab } from './support/locators';
+import { button, heading, tab } from './support/locators';
 
 const MOST_PRESSES = 15;
 

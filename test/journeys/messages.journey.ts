@@ -1,12 +1,8 @@
-import { fileURLToPath } from 'node:url';
-
 import { capture, expect, storedText, test } from './support';
-import { field, heading, pickFile } from './support/intake';
-import { button, tab, text } from './support/locators';
+import { cardPhoto, pickFile } from './support/intake';
+import { button, field, heading, tab, text } from './support/locators';
 import { addClientNamed, bookAndPay, jan, openPractice } from './support/practice';
 import { scriptSpeech } from './support/speech';
-
-const CARD_PHOTO = fileURLToPath(new URL('../../dev/sample/card-front.png', import.meta.url));
 
 const composer = (page) => field(page, 'Write a message').or(field(page, 'Ask a question'));
 const said = (page, words) => text(page.getByRole('log'), words);
@@ -170,7 +166,7 @@ test('the care assistant answers, opens screens, files a card, and puts a crisis
         await button(page, 'Add a photo').click();
         await expect(button(page, 'Take a photo')).toBeInViewport();
         await capture(page, 'assistant-photo-choice');
-        await pickFile(button(page, 'Choose from library'), CARD_PHOTO);
+        await pickFile(button(page, 'Choose from library'), cardPhoto('front'));
         await expect(page.getByRole('img', { name: 'Photo' })).toBeVisible();
         await button(page, 'Front of my card').click();
         await expect(said(page, 'Filed as the front of your card')).toBeVisible();

@@ -5,8 +5,8 @@ import { expect } from '@playwright/test';
 
 import { expectText, tap } from './support/booking';
 import { test } from './support/installation';
-import { answerQuestionnaire, cardPhoto, goOnTo, heading, pickFile, reachReasons } from './support/intake';
-import { button, tab } from './support/locators';
+import { answerQuestionnaire, cardPhoto, goOnTo, pickFile, reachReasons } from './support/intake';
+import { button, heading, tab } from './support/locators';
 import { runCommand } from '../support/command';
 
 const [MAYA, SAM] = ['maya@example.com', 'sam@example.com'];

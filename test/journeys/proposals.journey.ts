@@ -1,6 +1,6 @@
 import { capture, expect, test } from './support';
 import { button, tab, text } from './support/locators';
-import { addClientNamed, bookAndPay, jan, openPractice } from './support/practice';
+import { addClientNamed, bookAndPay, jan } from './support/practice';
 
 const BANNER = /^Maya proposed a new time/;
 
@@ -10,15 +10,13 @@ const propose = (clinic, provider, { id }, proposedStartAt) =>
 test('Acceptance check 6: an accepted proposal shows in both calendars as scheduled, at the new time', async ({
     page,
     clinic,
-    signIn,
-    openPhone,
+    practice: { maya, sam, signInBoth },
 }) => {
-    const { maya, sam } = await openPractice(clinic);
     await bookAndPay(clinic, sam, jan(14, '10:00'));
     await clinic.addAppointment(await addClientNamed(clinic, maya, 'Priya Nair'), jan(7, '08:00'), 'checkin25');
     await clinic.addAppointment(await addClientNamed(clinic, maya, 'Jordan Lee'), jan(7, '09:15'));
     await clinic.addAppointment(await addClientNamed(clinic, maya, 'Alex Moreno'), jan(7, '15:15'));
-    const [provider] = await Promise.all([openPhone(maya), signIn(sam)]);
+    const provider = await signInBoth();
 
     await expect(text(provider, 'Thu, Jan 7 · 3 sessions')).toBeVisible();
     await tab(provider, 'Calendar').click();
@@ -70,13 +68,11 @@ test('Acceptance check 6: an accepted proposal shows in both calendars as schedu
 test('A proposal that is declined, withdrawn or left to expire keeps the original time', async ({
     page,
     clinic,
-    signIn,
-    openPhone,
+    practice: { maya, sam, signInBoth },
 }) => {
-    const { maya, sam } = await openPractice(clinic);
     const appointment = await bookAndPay(clinic, sam, jan(8, '10:00'));
     await propose(clinic, maya, appointment, jan(8, '15:00'));
-    const [provider] = await Promise.all([openPhone(maya), signIn(sam)]);
+    const provider = await signInBoth();
     const sheet = page.getByRole('dialog');
 
     await test.step('declined with a note, from the appointment', async () => {

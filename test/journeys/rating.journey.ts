@@ -1,6 +1,6 @@
 import { capture, expect, test } from './support';
 import { button, tab, text } from './support/locators';
-import { holdSession, jan, openPractice } from './support/practice';
+import { holdSession, jan } from './support/practice';
 import { scriptSpeech } from './support/speech';
 
 const comment = (page) => page.getByRole('textbox', { name: 'Comment for Maya' });
@@ -8,12 +8,10 @@ const comment = (page) => page.getByRole('textbox', { name: 'Comment for Maya' }
 test('Acceptance check 8: a completed session is rated 4 stars once, and Rate disappears', async ({
     page,
     clinic,
-    signIn,
-    openPhone,
+    practice: { sam, signInBoth },
 }) => {
-    const { maya, sam } = await openPractice(clinic);
     const { id } = await clinic.addAppointment(sam, jan(7, '10:00'));
-    const [provider] = await Promise.all([openPhone(maya), signIn(sam)]);
+    const provider = await signInBoth();
     await button(provider, /^Sam Rivera/).click();
     await expect(button(page, /^Today, 10:00 AM/)).toBeVisible();
     await expect(button(page, 'Rate')).toBeHidden();
@@ -48,13 +46,11 @@ test('Acceptance check 8: a completed session is rated 4 stars once, and Rate di
 test('A dictated comment survives a failed send, and reaches the provider', async ({
     page,
     clinic,
-    signIn,
-    openPhone,
+    practice: { maya, sam, signInBoth },
 }) => {
-    const { maya, sam } = await openPractice(clinic);
     await holdSession(clinic, maya, sam);
     const speech = await scriptSpeech(page);
-    const [provider] = await Promise.all([openPhone(maya), signIn(sam)]);
+    const provider = await signInBoth();
 
     await expect(button(page, 'Rate')).toBeVisible();
     await capture(page, 'home-rate');

@@ -1,6 +1,6 @@
 import { capture, expect, storedText, test } from './support';
+import { button } from './support/locators';
 
-const button = (scope, name) => scope.getByRole('button', { name, exact: true });
 const offlineBanner = (page) => page.getByText('You’re offline').first();
 const answered = (page, path) => page.waitForResponse((reply) => reply.url().endsWith(path) && reply.ok());
 

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import { askForCode, capture, expect, mailedCode, signInFromWelcome, storedText, test } from './support';
+import { button } from './support/locators';
 
 const newAddress = () => `sam.${randomUUID().slice(0, 4)}@example.com`;
-const button = (scope, name) => scope.getByRole('button', { name, exact: true });
 
 test('A newcomer signs in with a mailed code, after a typo and a wrong code', async ({ page, clinic }) => {
     const email = newAddress();

@@ -1,6 +1,6 @@
 import { expect, storedText, test } from './support';
-import { button, text } from './support/locators';
-import { holdSession, openPractice } from './support/practice';
+import { button, field, tab, text } from './support/locators';
+import { holdSession } from './support/practice';
 import { holdsMarker, MARKER } from '../support/marker';
 
 /** Returns what reads all that a page has left behind: in storage, in its console and in the addresses it asked for. */
@@ -20,12 +20,10 @@ async function untilSaved(page, act) {
 test('What a client types leaves no readable trace on their phone, or on their provider’s', async ({
     page,
     clinic,
-    signIn,
-    openPhone,
+    practice: { maya, sam, signInBoth },
 }) => {
-    const { maya, sam } = await openPractice(clinic);
     await holdSession(clinic, maya, sam);
-    const [provider] = await Promise.all([openPhone(maya), signIn(sam)]);
+    const provider = await signInBoth();
     const [clientLeaks, providerLeaks] = [trace(page), trace(provider)];
 
     await test.step('a comment with a rating', async () => {
@@ -39,6 +37,26 @@ test('What a client types leaves no readable trace on their phone, or on their p
         await untilSaved(provider, async () => {
             await button(provider, /Sam Rivera.*Completed/).click();
             await expect(text(provider, MARKER)).toBeVisible();
+        });
+    });
+
+    await test.step('a message to the provider, and one to the assistant', async () => {
+        await tab(page, 'Messages').click();
+        for (const [thread, prompt] of [
+            [/^Maya Okafor/, 'Write a message'],
+            [/^Care assistant/, 'Ask a question'],
+        ]) {
+            await button(page, thread).click();
+            await untilSaved(page, () => field(page, prompt).fill(MARKER));
+            expect(await clientLeaks()).toEqual([]);
+            await button(page, 'Send').click();
+            await expect(text(page, /^Sent /)).toBeVisible();
+            await button(page, 'Back').click();
+        }
+        await button(provider, 'Back').click();
+        await untilSaved(provider, async () => {
+            await button(provider, /^1 unread message/).click();
+            await expect(text(provider.getByRole('log'), MARKER)).toBeVisible();
         });
     });
 

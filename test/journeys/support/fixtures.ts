@@ -1,12 +1,20 @@
 import { test as base, type BrowserContext, type BrowserContextOptions, expect, type Page } from '@playwright/test';
 
 import { chromiumTrusting } from './chromium';
-import { Clinic } from './clinic';
+import { Clinic, type IPerson } from './clinic';
+import { openPractice } from './practice';
 import { signInFromWelcome } from './signIn';
 import { type IStandInProcess, spawnStandIn } from './standInProcess';
 
 /** Every journey starts on this Thursday, at 9:00 AM in New York. */
 export const START_TIME = '2027-01-07T14:00:00.000Z';
+
+interface IPractice {
+    maya: IPerson;
+    sam: IPerson;
+    /** Signs Sam in on `page`, and resolves to Maya's phone. */
+    signInBoth: () => Promise<Page>;
+}
 
 interface IFixtures {
     clinic: Clinic;
@@ -14,6 +22,7 @@ interface IFixtures {
     signIn: (user: { email: string }) => Promise<void>;
     /** Signs the user in on another phone, which shares nothing with `page`. */
     openPhone: (user: { email: string }, options?: BrowserContextOptions) => Promise<Page>;
+    practice: IPractice;
     /** Uncaught errors and breaches of the content security policy. Any that are left fail the journey. */
     pageFaults: string[];
 }
@@ -70,5 +79,9 @@ export const test = base.extend<IFixtures, { standIn: IStandInProcess }>({
             return page;
         });
         await Promise.all(phones.map((phone) => phone.close()));
+    },
+    async practice({ clinic, signIn, openPhone }, use) {
+        const { maya, sam } = await openPractice(clinic);
+        await use({ maya, sam, signInBoth: async () => (await Promise.all([openPhone(maya), signIn(sam)]))[0] });
     },
 });

@@ -4,13 +4,9 @@ import { fileURLToPath } from 'node:url';
 import { expect, type FileChooser, type Locator, type Page } from '@playwright/test';
 
 import { type Clinic, type IPerson } from './clinic';
-import { button } from './locators';
+import { button, field, heading } from './locators';
 import { answerQuestions } from './questionnaire';
 import { signInFromWelcome } from './signIn';
-
-export const field = (page: Page, name: string): Locator => page.getByRole('textbox', { name, exact: true });
-
-export const heading = (page: Page, name: string | RegExp): Locator => page.getByRole('heading', { name });
 
 export async function signUp(page: Page, clinic: Clinic): Promise<IPerson> {
     const email = `newcomer-${randomUUID()}@example.com`;

@@ -5,6 +5,11 @@ type TScope = Page | Locator;
 export const button = (scope: TScope, name: string | RegExp): Locator =>
     scope.getByRole('button', { name, exact: true });
 
+export const field = (scope: TScope, name: string | RegExp): Locator =>
+    scope.getByRole('textbox', { name, exact: true });
+
+export const heading = (scope: TScope, name: string | RegExp): Locator => scope.getByRole('heading', { name });
+
 export const tab = (scope: TScope, name: string): Locator => scope.getByRole('tab', { name });
 
 /** Screens beneath the open one stay in the page, so only what can be seen counts. */
