@@ -118,8 +118,8 @@ test('whatever two devices do, and whatever is dropped or killed, no text is los
         conflicts += items.filter(({ isConflict }) => isConflict).length;
     });
 
-    await fc.assert(property, { seed: 20270107, numRuns: 25, endOnFailure: true });
-    expect(conflicts).toBeGreaterThan(0);
+    await fc.assert(property, { seed: 20270107, numRuns: 35, endOnFailure: true });
+    expect(conflicts).toBeGreaterThan(10);
 });
 
 test('a refused entry blocks nothing, is not sent again, and syncs once it is mended', async () => {
