@@ -19,6 +19,8 @@ const config: ExpoConfig = {
         supportsTablet: true,
         infoPlist: {
             RCTAsyncStorageExcludeFromBackup: true,
+            // Without it, iOS suspends a call as soon as the user looks at another app.
+            UIBackgroundModes: ['audio'],
         },
     },
     android: {

@@ -13,6 +13,7 @@ export interface INativeSettings {
     infoPlist: Record<string, unknown>;
     entitlements: Record<string, unknown>;
     manifest: TManifestElement;
+    gradleProperties: { type: string; key?: string; value?: string }[];
     /** Translations of Info.plist, by language. */
     locales: Record<string, { ios: Record<string, string> }>;
 }
@@ -21,7 +22,7 @@ interface IIntrospection extends Pick<INativeSettings, 'locales'> {
     _internal: {
         modResults: {
             ios: Pick<INativeSettings, 'infoPlist' | 'entitlements'>;
-            android: { manifest: Pick<INativeSettings, 'manifest'> };
+            android: { manifest: Pick<INativeSettings, 'manifest'> } & Pick<INativeSettings, 'gradleProperties'>;
         };
     };
 }
@@ -42,7 +43,13 @@ async function ask<TAnswer>(command: string, settings: Record<string, string> = 
 export async function introspect(settings?: Record<string, string>): Promise<INativeSettings> {
     const { locales, _internal } = await ask<IIntrospection>('expo config --type introspect', settings);
     const { ios, android } = _internal.modResults;
-    return { infoPlist: ios.infoPlist, entitlements: ios.entitlements, manifest: android.manifest.manifest, locales };
+    return {
+        infoPlist: ios.infoPlist,
+        entitlements: ios.entitlements,
+        manifest: android.manifest.manifest,
+        gradleProperties: android.gradleProperties,
+        locales,
+    };
 }
 
 /** The manifests of the npm packages that Gradle would merge into the app's. */

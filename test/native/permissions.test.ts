@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 
 import { introspect, libraryManifests } from './introspect';
 
-const [{ infoPlist, entitlements, manifest, locales }, libraries] = await Promise.all([
+const [{ infoPlist, entitlements, manifest, gradleProperties, locales }, libraries] = await Promise.all([
     introspect(),
     libraryManifests(),
 ]);
@@ -53,6 +53,15 @@ test('iOS can ask for exactly what is used, and says why in both languages', () 
 
 test('iOS gets no entitlement', () => {
     expect(entitlements).toEqual({});
+});
+
+test('in the background, iOS runs nothing but the sound of a call', () => {
+    expect(infoPlist.UIBackgroundModes).toEqual(['audio']);
+});
+
+test('Android gives the journal more than AsyncStorage’s usual 6 MB', () => {
+    const ceilings = gradleProperties.filter(({ key }) => key === 'AsyncStorage_db_size_in_MB');
+    expect(ceilings).toMatchObject([{ type: 'property', value: '2000' }]);
 });
 
 test('Android can see the speech service', () => {

@@ -9,6 +9,8 @@ export interface IRoomState {
     /** Rises whenever the room has to be drawn afresh. */
     attempt: number;
     page: 'none' | 'loading' | 'ready';
+    /** The app left view before Join, so the room was put away, and the camera and microphone with it. */
+    isPutAway: boolean;
     obstacle: TObstacle | null;
     /** As the room last reported them, so that a control never shows what is not so. */
     devices: TDevices;
@@ -23,11 +25,13 @@ export interface IRoomState {
     closure: TClosure | null;
 }
 
-export type TRoomAction = TVideoEvent | { type: 'permitted' | 'denied' | 'retry' } | { type: 'admitted'; pass: IPass };
+export type TRoomAction =
+    TVideoEvent | { type: 'permitted' | 'denied' | 'retry' | 'hidden' | 'shown' } | { type: 'admitted'; pass: IPass };
 
 export const FIRST_STATE: IRoomState = {
     attempt: 0,
     page: 'none',
+    isPutAway: false,
     obstacle: null,
     devices: { obstacle: null, isMuted: false, isAudioOnly: false, camera: 'on', canFlip: false },
     isCapturing: false,
@@ -61,6 +65,12 @@ export function advance(state: IRoomState, action: TRoomAction): IRoomState {
         case 'retry':
         case 'lost':
             return afresh(state);
+        case 'hidden':
+            return state.pass || !state.isCapturing
+                ? state
+                : { ...state, page: 'none', isPutAway: true, isCapturing: false };
+        case 'shown':
+            return state.isPutAway ? afresh(state) : state;
         case 'permitted':
             return { ...state, page: 'loading' };
         case 'denied':

@@ -3,7 +3,7 @@ import { STALLED_AFTER } from '@leeward/core/video/policy';
 import { useEffect, useEffectEvent, useReducer, useState } from 'react';
 
 import { askForCallPermissions, hasCallPermissions } from '@/native/callPermissions';
-import { onVisibilityChange } from '@/native/visibility';
+import { isAppVisible, onVisibilityChange } from '@/native/visibility';
 import type { IVideoRoom } from '@/ports/video';
 
 import { advance, choicesOf, FIRST_STATE, type IRoomState, type TRoomAction } from './roomState';
@@ -43,6 +43,8 @@ export function useRoom(): [IRoom, (port: IVideoRoom | null) => void] {
             () => dispatch({ type: 'denied' }),
         );
     }, [attempt]);
+
+    useEffect(() => onVisibilityChange(() => dispatch({ type: isAppVisible() ? 'shown' : 'hidden' })), []);
 
     useEffect(() => {
         if (obstacle !== 'denied') return undefined;

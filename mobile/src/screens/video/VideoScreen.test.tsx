@@ -65,6 +65,27 @@ test('Acceptance check 7: Join opens video, and the provider’s tile appears on
     expect(video).toMatchObject({ flips: 1, choices: { isMuted: true, isCameraOn: false } });
 });
 
+test('in another app the check before joining lets go of the microphone, and a call keeps it', async () => {
+    const become = (state) =>
+        act(async () => {
+            AppState.currentState = state;
+            AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state));
+        });
+    await openLobby();
+    await screen.findByText('Only you can see this');
+    press('Mute');
+    await become('background');
+    expect(video.isDrawn()).toBe(false);
+
+    await become('active');
+    await screen.findByText('Only you can see this');
+    await act(async () => press('Join now'));
+    await screen.findByText('Waiting for Maya to join');
+    await become('background');
+    expect([video.isDrawn(), video.pass, video.choices.isMuted]).toEqual([true, PASS, true]);
+    await become('active');
+});
+
 test('leaving asks first, and can be undone', async () => {
     await joinAndWait();
     press('Leave');
