@@ -1,4 +1,3 @@
-import { notifyManager } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { holdCredentials } from '@/services/session/credentials';
@@ -12,9 +11,6 @@ import { fakeApi, noReply, refusal } from '../../test/app/fakeApi';
 import { aClient, signInAs } from '../../test/app/people';
 
 jest.mock('expo/fetch', () => ({ fetch: () => Promise.reject(new Error('No stream.')) }));
-
-// Queries report from a timer, which can fire between two steps of a test.
-notifyManager.setNotifyFunction((notify) => act(notify));
 
 const waiting = aClient({ intakeStatus: 'submitted', provider: null });
 const press = async (name) => fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));

@@ -57,8 +57,14 @@ jest.mock('uniwind', () => ({
     useCSSVariable: (names) => (Array.isArray(names) ? names.map(() => '#808080') : '#808080'),
 }));
 
+const { notifyManager } = require('@tanstack/react-query');
+const { act, configure } = require('@testing-library/react-native');
+
 require('react-native-reanimated').setUpTests();
 require('@/i18n');
 
 // This only bounds a failure. The default second is too short on a busy machine.
-require('@testing-library/react-native').configure({ asyncUtilTimeout: 20_000 });
+configure({ asyncUtilTimeout: 20_000 });
+
+// Queries report from a timer, which can fire between two steps of a test.
+notifyManager.setNotifyFunction((notify) => act(notify));
