@@ -22,6 +22,8 @@ interface IScale {
 
 export const MAX_ANSWER = 3;
 export const RETAKE_INTERVAL = 28 * DAY;
+/** By the client's own clock. A questionnaire that falls due at night is mentioned the next morning. */
+export const WAKING_HOURS = { from: 9, until: 20 };
 
 /** PHQ-9 item 9, counted from 0. It asks about thoughts of death or self-harm. */
 export const SELF_HARM_ITEM = 8;

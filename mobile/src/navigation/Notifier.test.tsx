@@ -5,11 +5,14 @@ import { centre } from 'expo-notifications';
 import { App } from '@/App';
 import { endSession } from '@/services/session/session';
 import { useClockStore } from '@/stores/clockStore';
+import { useLockStore } from '@/stores/lockStore';
 
 import { push as localPush } from '../../../dev/app/push';
 import { anAppointment } from '../../../test/app/appointments';
 import { fakeApi } from '../../../test/app/fakeApi';
 import { aClient, aProvider, signInAs } from '../../../test/app/people';
+
+jest.mock('@/native/screenLock', () => ({ canAskForOwner: () => true, askForOwner: async () => 'refused' }));
 
 let mockStream;
 jest.mock('@/services/live/eventStream', () => ({
@@ -29,7 +32,7 @@ const press = async (role, name) => fireEvent.press(await screen.findByRole(role
 /** By the server's clock. */
 const dueTimes = () => centre.scheduled.map(({ date }) => date + useClockStore.getState().offset);
 
-async function start({ user = aClient(), appointments = [SESSION], granted = true } = {}) {
+async function start({ user = aClient(), appointments = [SESSION], results = [], granted = true } = {}) {
     const server = { user, appointments };
     const api = fakeApi({
         getMe: () => server.user,
@@ -37,6 +40,7 @@ async function start({ user = aClient(), appointments = [SESSION], granted = tru
             (server.user = { ...user, notifications: { ...user.notifications, ...body.notifications } }),
         listAppointments: () => ({ items: server.appointments, nextCursor: null }),
         getAppointment: () => SESSION,
+        listAssessments: () => ({ items: results, nextCursor: null }),
         savePushToken: () => '',
     });
     centre.granted = granted;
@@ -64,6 +68,27 @@ it('schedules neutral reminders, renews them after a move, and clears them at a 
 
     await act(() => endSession('expired'));
     await waitFor(() => expect(centre.scheduled).toEqual([]));
+});
+
+describe('a questionnaire that falls due', () => {
+    const dueAt = (...times) =>
+        times.map((time, n) => ({ instrument: ['PHQ9', 'GAD7'][n], dueAt: `2027-01-${time}-05:00` }));
+    const silenced = { reminders: true, messages: true, questionnaires: false };
+
+    it.each([
+        ['is mentioned then', {}, dueAt('10T15:00', '12T19:59'), ['10T15:00', '12T19:59']],
+        ['waits for the morning', {}, dueAt('10T20:00', '13T03:30'), ['11T09:00', '13T09:30']],
+        ['shares a reminder with one taken beside it', {}, dueAt('10T15:05', '10T15:00'), ['10T15:05']],
+        ['is not mentioned again', {}, dueAt('06T15:00'), []],
+        ['obeys its switch', { notifications: silenced }, dueAt('10T15:00'), []],
+        ['is not mentioned after discharge', { provider: null, bookingBlock: 'discharged' }, dueAt('10T15:00'), []],
+    ])('%s', async (_, changes, results, expected) => {
+        await start({ user: aClient(changes), results });
+        // Home asks for one that was never taken, which shows that the results have arrived.
+        if (results.length === 1) await screen.findByText('Anxiety questionnaire');
+        const questions = expected.map((time) => Date.parse(`2027-01-${time}-05:00`));
+        await waitFor(() => expect(dueTimes()).toEqual([...questions, START - 48 * HOUR, START - HOUR]));
+    });
 });
 
 it('keeps a busy provider’s soonest reminders, within what iOS holds', async () => {
@@ -107,6 +132,11 @@ it('shows news unless it is switched off, unknown or already on screen, and a ta
     await serverSays({ topic: 'news', kind: 'cancelled', id: 'other' });
     await waitFor(() => expect(centre.shown.at(-1).body).toBe('An appointment was cancelled.'));
     expect(centre.shown).toHaveLength(2);
+
+    act(() => useLockStore.setState({ isLocked: true }));
+    await serverSays({ topic: 'news', kind: 'waiting', id: SESSION.id });
+    await waitFor(() => expect(centre.shown.at(-1).body).toBe('Someone is waiting for you to join.'));
+    act(() => useLockStore.setState({ isLocked: false }));
 });
 
 it('opens the screen of the notification that started the app', async () => {

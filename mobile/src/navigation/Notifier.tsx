@@ -2,15 +2,16 @@ import type { ReactElement } from 'react';
 
 import { useAgenda } from '@/hooks/appointments/useAgenda';
 import { useAppointments } from '@/hooks/appointments/useAppointments';
+import { useResults } from '@/hooks/assessments/useResults';
 import { useNews } from '@/hooks/notifications/useNews';
 import { usePushPermission } from '@/hooks/notifications/usePushPermission';
 import { useReminders } from '@/hooks/notifications/useReminders';
 import { useUser } from '@/hooks/useUser';
 
-// Each reminds from the list that its first screen fetches anyway.
+// Each reminds from what its first screen fetches anyway.
 function ClientNotifier(): null {
     useNews();
-    useReminders(useAppointments());
+    useReminders(useAppointments(), useResults().data);
     return null;
 }
 

@@ -1,4 +1,4 @@
-import { RETAKE_INTERVAL } from '@leeward/core/assessments/instruments';
+import { RETAKE_INTERVAL, WAKING_HOURS } from '@leeward/core/assessments/instruments';
 import { DAY } from '@leeward/core/time/units';
 import { zoneNamed } from '@leeward/core/time/zone';
 
@@ -11,12 +11,10 @@ import { findLatestResults } from './results';
 import { type TResultRow } from './tables';
 import { assessmentText } from './text';
 
-const WAKING_MINUTES = { from: 9 * 60, until: 20 * 60 };
-
 function inWakingHours(instant: number, timeZone: string): number {
     const zone = zoneNamed(timeZone);
     const { day, minute } = zone.wallTimeAt(instant);
-    return Math.max(instant, zone.instantAt(minute < WAKING_MINUTES.until ? day : day + 1, WAKING_MINUTES.from));
+    return Math.max(instant, zone.instantAt(minute < WAKING_HOURS.until * 60 ? day : day + 1, WAKING_HOURS.from * 60));
 }
 
 export const sendDueReminderJob: IJob<{ clientId: string; resultId: string }> = {

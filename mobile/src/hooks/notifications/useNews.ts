@@ -3,6 +3,7 @@ import { use, useEffect } from 'react';
 
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { registerDevice, showNews } from '@/services/notifications/notificationService';
+import { useLockStore } from '@/stores/lockStore';
 import { push } from '@ports/push';
 
 /** Shows the server's news as notifications, and opens the screen of whichever notification is tapped. */
@@ -20,7 +21,8 @@ export function useNews(): void {
         () =>
             push.onMessage((message) => {
                 const onScreen: { id?: string } = navigation?.getCurrentRoute()?.params ?? {};
-                if (!message.id || message.id !== onScreen.id) void showNews(message);
+                const isInView = !!message.id && message.id === onScreen.id && !useLockStore.getState().isLocked;
+                if (!isInView) void showNews(message);
             }),
         [navigation],
     );

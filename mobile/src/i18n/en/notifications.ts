@@ -17,6 +17,7 @@ export const notifications = {
     channel: 'Reminders and updates',
     reminderTitle: 'Appointment reminder',
     reminder: 'When Leeward last checked, it was set for {{time}}. Tap for the latest.',
+    questionsDue: 'A few questions are ready for you, if you haven’t answered them yet.',
     news: {
         flag: 'Urgent: a client needs your attention.',
         booked: 'An appointment was booked.',

@@ -21,6 +21,7 @@ export const notifications: TTranslation<typeof english> = {
     channel: 'Recordatorios y novedades',
     reminderTitle: 'Recordatorio de cita',
     reminder: 'La última vez que Leeward revisó, era el {{time}}. Toque para ver lo más reciente.',
+    questionsDue: 'Tiene unas preguntas por responder, si aún no lo ha hecho.',
     news: {
         flag: 'Urgente: un cliente necesita su atención.',
         booked: 'Se reservó una cita.',
