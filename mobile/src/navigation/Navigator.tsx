@@ -5,9 +5,9 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useNavigationTheme } from '@/components/shell';
+import { focusScreen } from '@/native/focusScreen';
 
 import { Tabs } from './Tabs';
-import { focusScreen } from './focusScreen';
 import { linkingOf, stateAt } from './links';
 import { type IScreenSet, stackOf, tabsOf } from './screenSet';
 

@@ -1,5 +1,5 @@
 import { AWAY_LIMIT, IDLE_LIMIT } from '@leeward/core/auth/policy';
-import { SECOND } from '@leeward/core/time/units';
+import { MINUTE, SECOND } from '@leeward/core/time/units';
 
 import { i18n } from '@/i18n';
 import { lastActiveAt, markActive, onOtherInput } from '@/native/activity';
@@ -10,10 +10,12 @@ import { closeCrisisSheet } from '@/stores/crisisStore';
 import { useLockStore } from '@/stores/lockStore';
 import { usePreferenceStore } from '@/stores/preferenceStore';
 import { signedInUser } from '@/stores/sessionStore';
+import { toast } from '@/stores/toastStore';
 
 import { logOut } from './authService';
 
 const REVIEW_INTERVAL = 5 * SECOND;
+const WARNING_LEAD = MINUTE;
 
 /** Either way, so that setting the clock back keeps nothing open. */
 const timeSince = (instant: number): number => Math.abs(Date.now() - instant);
@@ -23,6 +25,7 @@ function lockIf(isDue: boolean): void {
     if (!isDue || isLocked || holds > 0) return;
     // Left open, it would lie beneath the lock, and Get help now would seem to do nothing.
     closeCrisisSheet();
+    toast.dismiss();
     useLockStore.setState({ isLocked: true });
 }
 
@@ -34,6 +37,12 @@ export function isIdle(): boolean {
 export function noteInput(): void {
     lockIf(isIdle());
     if (!useLockStore.getState().isLocked) markActive();
+}
+
+/** Each review shows it afresh, so it stays up until it is answered. */
+function warnIfNearlyIdle(): void {
+    const isNear = timeSince(lastActiveAt()) >= IDLE_LIMIT - WARNING_LEAD;
+    if (isNear && !useLockStore.getState().isLocked) toast.info(i18n.t('lock.soon'));
 }
 
 /** Locks the app when it is idle, and a client's also soon after they leave it. Returns the function that stops. */
@@ -50,6 +59,7 @@ export function armLock(): () => void {
         }
         lockIf(isIdle() || (leftAt !== null && timeSince(leftAt) >= awayLimit));
         leftAt = null;
+        warnIfNearlyIdle();
     };
 
     useLockStore.setState({ isArmed: true });

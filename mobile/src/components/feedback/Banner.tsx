@@ -32,7 +32,7 @@ export function Banner({
 
     return (
         <View
-            role={isSun ? 'status' : undefined}
+            role={isSun ? 'alert' : undefined}
             className={cn(isSun ? 'bg-sun' : 'bg-accent-soft', isFloating && 'rounded-note', className)}
         >
             <View className={cn(COLUMN, 'flex-row items-center gap-2.5 px-4')}>

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Card, cn, Icon, Text, type TIcon } from '@/components/ui';
+import { Card, cn, Icon, Text, type TIcon, useAnnouncement } from '@/components/ui';
 
 import { Porthole } from './Porthole';
 
@@ -12,10 +12,21 @@ interface IEmptyStateProps {
     action?: ReactNode;
     /** A card with the words beside the picture, for one part of a fuller screen. */
     isCompact?: boolean;
+    /** It reports what just happened, so a screen reader says it as it appears. */
+    isSpoken?: boolean;
     className?: string;
 }
 
-export function EmptyState({ icon, title, body, action, isCompact, className }: IEmptyStateProps): ReactElement {
+export function EmptyState({
+    icon,
+    title,
+    body,
+    action,
+    isCompact,
+    isSpoken,
+    className,
+}: IEmptyStateProps): ReactElement {
+    useAnnouncement(isSpoken ? title : undefined);
     const content = (
         <>
             <Porthole size={isCompact ? 96 : 120}>
@@ -27,7 +38,10 @@ export function EmptyState({ icon, title, body, action, isCompact, className }: 
                     className={isCompact ? 'mt-6' : 'mt-7.5'}
                 />
             </Porthole>
-            <View className={cn('gap-1', isCompact ? 'flex-1' : 'w-full max-w-xs')}>
+            <View
+                role={isSpoken ? 'alert' : undefined}
+                className={cn('gap-1', isCompact ? 'flex-1' : 'w-full max-w-xs')}
+            >
                 <Text variant="subheading" isHeading className={cn(!isCompact && 'text-center')}>
                     {title}
                 </Text>

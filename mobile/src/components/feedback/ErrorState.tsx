@@ -3,7 +3,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, useAnnouncement } from '@/components/ui';
+import { Button } from '@/components/ui';
 
 import { EmptyState } from './EmptyState';
 import { useOutage } from './useOutage';
@@ -23,13 +23,12 @@ export function ErrorState({ onRetry, title, message, isOffline, ...layout }: IE
     const usual = isOffline
         ? { ...outage, body: outage.advice ?? t('common.offlineBody') }
         : { icon: CloudAlert, title: t('common.errorTitle'), body: t('common.errorBody') };
-    const heading = title ?? usual.title;
-    useAnnouncement(heading);
 
     return (
         <EmptyState
             icon={usual.icon}
-            title={heading}
+            title={title ?? usual.title}
+            isSpoken
             body={message ?? usual.body}
             action={<Button label={t('common.retry')} icon={RotateCw} variant="soft" onPress={onRetry} />}
             {...layout}

@@ -1,10 +1,11 @@
 import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
-import { type ReactElement, type ReactNode, use } from 'react';
+import { type ReactElement, type ReactNode, use, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { OfflineBanner, OfflineContext } from '@/components/feedback';
 import { cn, COLUMN } from '@/components/ui';
+import { focusScreen } from '@/native/focusScreen';
 import { KeyboardAvoidingView } from '@/native/keyboard';
 
 import { ScreenScroll } from './ScreenScroll';
@@ -43,6 +44,8 @@ export function Screen({
     offlineMessage,
     className,
 }: IScreenProps): ReactElement {
+    // One screen can replace another with no navigation, as the steps of the intake do.
+    useEffect(focusScreen, []);
     const insets = useSafeAreaInsets();
     const isOffline = use(OfflineContext);
     const tabBarHeight = use(TabBarLayoutContext)?.height;

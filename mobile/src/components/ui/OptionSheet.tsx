@@ -4,7 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChoiceGroup, RadioRow } from './Choice';
-import { Hint } from './Hint';
+import { NoMatches } from './NoMatches';
 import { RowGroup } from './RowGroup';
 import { Sheet } from './Sheet';
 import { TextField } from './TextField';
@@ -53,11 +53,7 @@ function OptionList<TValue extends string | number>({
                     onChangeText={setSearch}
                 />
             )}
-            {matches.length === 0 && (
-                <Hint isCentered className="py-6">
-                    {t('common.noMatches')}
-                </Hint>
-            )}
+            {matches.length === 0 && <NoMatches className="py-6" />}
             <ChoiceGroup label={title}>
                 <RowGroup variant="plain" className="px-1">
                     {matches.map((option) => (

@@ -12,7 +12,7 @@ export const AboveOverlaysContext = createContext<ReactNode>(null);
 export const OverlaysWaitContext = createContext(false);
 
 /** What sheets and dialogs share. Their content stays in the React tree where it was written, and keeps its context. */
-export function Overlay({ label, onClose, children }: IOverlayProps): ReactElement | null {
+export function Overlay({ label, onClose, isLeaving, children }: IOverlayProps): ReactElement | null {
     useEffect(() => {
         if (Keyboard.isVisible()) Keyboard.dismiss();
     }, []);
@@ -23,10 +23,10 @@ export function Overlay({ label, onClose, children }: IOverlayProps): ReactEleme
     if (isWaiting) return null;
 
     return (
-        <TopLayer label={label} onClose={onClose}>
+        <TopLayer label={label} onClose={onClose} isLeaving={isLeaving}>
             <GestureHandlerRootView style={StyleSheet.absoluteFill} onAccessibilityEscape={onClose}>
                 {children}
-                {use(AboveOverlaysContext)}
+                {!isLeaving && use(AboveOverlaysContext)}
             </GestureHandlerRootView>
         </TopLayer>
     );

@@ -88,7 +88,7 @@ export function Sheet({
     if (!isPresent) return null;
 
     return (
-        <Overlay label={title} onClose={requestClose}>
+        <Overlay label={title} onClose={requestClose} isLeaving={!isOpen}>
             <Backdrop isShown={isOpen} onPress={requestClose} />
             {/* Without the clip, a browser scrolls the frame to reach a control that is still sliding in. */}
             <View className={cn(COLUMN, 'flex-1 web:*:overflow-clip!')} pointerEvents={isOpen ? 'box-none' : 'none'}>

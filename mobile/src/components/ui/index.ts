@@ -23,6 +23,7 @@ export { IconTile } from './IconTile';
 export { KitProvider } from './KitProvider';
 export { reachedByArrowsOnly } from './keys';
 export { ListRow } from './ListRow';
+export { NoMatches } from './NoMatches';
 export { Note } from './Note';
 export { type IOption, OptionSheet } from './OptionSheet';
 export { Overlay, OverlaysWaitContext } from './Overlay';

@@ -1,5 +1,6 @@
 import type BottomSheet from '@gorhom/bottom-sheet';
 import { type RefObject, useEffect, useRef, useState } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 
 export const SLIDE = { duration: 220 };
 
@@ -13,6 +14,7 @@ interface ISheetPresence {
 /** Makes gorhom's sheet, which is moved by commands, follow `isOpen`. */
 export function useSheetPresence(isOpen: boolean, requestClose: () => void): ISheetPresence {
     const sheetRef = useRef<BottomSheet>(null);
+    const slideTime = useReducedMotion() ? 0 : SLIDE.duration;
     const [isPresent, setIsPresent] = useState(isOpen);
     // A swipe only asks to close. Counting swipes brings the sheet back if its owner keeps it open.
     const [swipes, setSwipes] = useState(0);
@@ -26,9 +28,9 @@ export function useSheetPresence(isOpen: boolean, requestClose: () => void): ISh
         }
         sheetRef.current?.close();
         // The sheet reports no end to a slide that began before it was laid out, so the time decides.
-        const timer = setTimeout(() => setIsPresent(false), SLIDE.duration);
+        const timer = setTimeout(() => setIsPresent(false), slideTime);
         return () => clearTimeout(timer);
-    }, [isOpen, isPresent, swipes]);
+    }, [isOpen, isPresent, swipes, slideTime]);
 
     const onSlidAway = (): void => {
         if (!isOpen) return;

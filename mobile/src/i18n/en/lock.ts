@@ -4,6 +4,7 @@ export const lock = {
     needsPasscode: 'Set a passcode in your phone’s Settings first.',
     confirm: 'Confirm it’s you',
     prompt: 'Unlock Leeward',
+    soon: 'Leeward is about to lock. Touch the screen or press a key to keep it open.',
     locked: 'Leeward is locked',
     how: 'Open it the way you open your phone.',
     unlock: 'Unlock',

@@ -7,6 +7,7 @@ export const lock: TTranslation<typeof english> = {
     needsPasscode: 'Primero cree un código en la Configuración de su teléfono.',
     confirm: 'Confirme que es usted',
     prompt: 'Desbloquear Leeward',
+    soon: 'Leeward está por bloquearse. Toque la pantalla o presione una tecla para seguir.',
     locked: 'Leeward está bloqueado',
     how: 'Ábralo igual que abre su teléfono.',
     unlock: 'Desbloquear',

@@ -10,7 +10,7 @@ import { useWording } from '@/components/assessments';
 import { EmptyState, QueryView } from '@/components/feedback';
 import { OpenFlags } from '@/components/safety/OpenFlags';
 import { ScreenTitle } from '@/components/shell';
-import { Avatar, Hint, ListRow, RowGroup } from '@/components/ui';
+import { Avatar, Hint, ListRow, NoMatches, RowGroup } from '@/components/ui';
 import { useClients } from '@/hooks/clients/useClients';
 import { useOpenFlags } from '@/hooks/clients/useFlags';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
@@ -46,7 +46,7 @@ function SearchableClients({ clients }: { clients: TClientSummary[] }): ReactEle
     return (
         <>
             <ClientSearch value={search} onChange={setSearch} />
-            {rows.length > 0 ? <RowGroup>{rows}</RowGroup> : <Hint isCentered>{t('common.noMatches')}</Hint>}
+            {rows.length > 0 ? <RowGroup>{rows}</RowGroup> : <NoMatches />}
         </>
     );
 }

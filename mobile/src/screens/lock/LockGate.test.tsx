@@ -100,8 +100,10 @@ it('locks for a provider after 15 idle minutes, and gives back what they were wr
     await pass(14 * MINUTE);
     expect(isLocked()).toBe(false);
 
+    expect(screen.getByText(/about to lock/)).toBeOnTheScreen();
     await pass(MINUTE);
     expect(isLocked()).toBe(true);
+    expect(screen.queryByText(/about to lock/)).toBeNull();
     expect(screen.queryByLabelText('Draft')).toBeNull();
 
     authenticateAsync.mockResolvedValue({ success: true });

@@ -8,7 +8,7 @@ import { AppScreen } from '@/components/app';
 import { EmptyState, QueryView } from '@/components/feedback';
 import { OpenFlags } from '@/components/safety/OpenFlags';
 import { ScreenTitle } from '@/components/shell';
-import { Hint, RowGroup, SectionLabel } from '@/components/ui';
+import { NoMatches, RowGroup, SectionLabel } from '@/components/ui';
 import { useThreads } from '@/hooks/messages/useThreads';
 import { useNow } from '@/hooks/useNow';
 import { ClientSearch } from '@/screens/clients/ClientSearch';
@@ -44,7 +44,7 @@ function Inbox({ threads }: { threads: TThread[] }): ReactElement {
                         </RowGroup>
                     </Fragment>
                 ))}
-            {found.length === 0 && <Hint isCentered>{t('common.noMatches')}</Hint>}
+            {found.length === 0 && <NoMatches />}
         </>
     );
 }

@@ -52,7 +52,11 @@ export function ThreadRow({ thread, now }: { thread: TThread; now: number }): Re
                     >
                         {hasFailed ? t('messages.failed') : preview}
                     </Text>
-                    <Badge count={unreadCount} />
+                    {isUnread && (
+                        <View role="img" aria-label={t('messages.unread', { count: unreadCount })}>
+                            <Badge count={unreadCount} />
+                        </View>
+                    )}
                 </View>
             </View>
         </Touchable>

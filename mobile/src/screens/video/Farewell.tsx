@@ -60,9 +60,11 @@ export function Farewell({ appointment, closure, onRejoin }: IFarewellProps): Re
             <SessionHeader appointment={appointment} />
             <ScrollView alwaysBounceVertical={false} contentContainerClassName="grow items-center justify-center gap-2">
                 <IconTile icon={ICONS[closure]} tone="sun" size="lg" isRound className="mb-2" />
-                <Text variant="heading" tone="hero-foreground" className="text-center">
-                    {title}
-                </Text>
+                <View role="alert">
+                    <Text variant="heading" tone="hero-foreground" className="text-center">
+                        {title}
+                    </Text>
+                </View>
                 <Text tone="hero-muted" className="mb-2 max-w-xs text-center">
                     {t(`video.closed.${closure}.body`)}
                 </Text>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { FailureNote } from '@/components/feedback';
-import { Button, Chip, Hint } from '@/components/ui';
+import { Button, Chip, Hint, useAnnouncement } from '@/components/ui';
 import { useJoinWords } from '@/components/video/useJoinWords';
 import { useOtherPerson } from '@/components/video/useOtherPerson';
 import { useIsOffline } from '@/hooks/useIsOffline';
@@ -29,6 +29,7 @@ export function Lobby({ appointment, room }: ISceneProps): ReactElement {
     const isOffline = useIsOffline();
     const { devices, isCapturing, obstacle, level, enter } = room;
     const joining = useJoinSession(enter);
+    useAnnouncement(presence);
 
     return (
         <>
@@ -54,7 +55,9 @@ export function Lobby({ appointment, room }: ISceneProps): ReactElement {
                     {obstacle ? <ObstacleNote room={room} /> : <Controls room={room} />}
                     <FailureNote error={joining.error} />
                     {!!presence && (
-                        <Chip tone="success" icon={UserRoundCheck} label={presence} className="self-center" />
+                        <View role="alert">
+                            <Chip tone="success" icon={UserRoundCheck} label={presence} className="self-center" />
+                        </View>
                     )}
                     <Button
                         label={t('video.lobby.join')}

@@ -2,7 +2,7 @@ import { sessionAt } from '@leeward/core/scheduling/policy';
 import type { TAppointment } from '@leeward/core/scheduling/schemas';
 import { MINUTE } from '@leeward/core/time/units';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -11,6 +11,7 @@ import { IconButton, Text } from '@/components/ui';
 import { useAppointmentClock } from '@/hooks/appointments/useAppointmentClock';
 import { useFormat } from '@/hooks/useFormat';
 import { useUser } from '@/hooks/useUser';
+import { focusScreen } from '@/native/focusScreen';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import { SafetyButton } from './SafetyButton';
@@ -36,6 +37,8 @@ export function SessionHeader({ appointment, isInCall }: ISessionHeaderProps): R
     const { t } = useTranslation();
     const format = useFormat();
     const navigation = useAppNavigation();
+    // Each scene of a session has a header of its own, and replaces the control that led to it.
+    useEffect(focusScreen, []);
     const timeLeft = useTimeLeft(appointment);
 
     return (

@@ -1,7 +1,7 @@
 const isShown = (element: Element): boolean =>
     element.getClientRects().length > 0 && !element.closest('[aria-hidden=true]');
 
-/** The control that opened a screen is hidden with the old one, so a keyboard or a screen reader resumes at the title. */
+/** When the focused control has been hidden or removed, a keyboard or a screen reader resumes at the title. */
 export function focusScreen(): void {
     requestAnimationFrame(() => {
         const { activeElement, body } = document;
