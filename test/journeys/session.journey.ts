@@ -168,3 +168,28 @@ test('A traveller is offered the phone’s time zone, until they answer', async 
     await expect(inSeattle.getByText('In a different time zone?')).toBeHidden();
     await expect(inDenver.getByRole('dialog').getByText('Pacific Time (PST)')).toBeVisible();
 });
+
+test('A phone too old to know the profile’s zone shows no time until one is chosen', async ({
+    page,
+    clinic,
+    signIn,
+}) => {
+    await page.addInitScript(() => {
+        Intl.DateTimeFormat = new Proxy(Intl.DateTimeFormat, {
+            construct(Real, [locale, options]) {
+                if (options?.timeZone === 'America/Ciudad_Juarez') throw new RangeError('Invalid time zone');
+                return new Real(locale, options);
+            },
+        });
+    });
+    const client = await clinic.addClient(undefined, 'America/Ciudad_Juarez');
+    await clinic.addAppointment(client, '2027-01-19T19:00:00Z');
+    await signIn(client);
+    await expect(page.getByText('This device doesn’t know your time zone')).toBeVisible();
+    await expect(button(page, 'Get help now')).toBeVisible();
+    await capture(page, 'time-zone-unknown');
+
+    await button(page, /^Time zone/).click();
+    await page.getByRole('radio', { name: /Denver/ }).click();
+    await expect(page.getByText('Tue, Jan 19, 12:00 PM')).toBeVisible();
+});

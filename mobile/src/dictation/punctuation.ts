@@ -10,7 +10,7 @@ interface IMatch {
     length: number;
 }
 
-export interface IReading {
+interface IReading {
     /** How many words were read. */
     length: number;
     /** What they ask for; absent when they are meant as words. */

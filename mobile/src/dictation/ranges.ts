@@ -4,7 +4,7 @@ export interface IRange {
 }
 
 /** A range of the old text, and the length of what took its place. */
-export interface IEdit extends IRange {
+interface IEdit extends IRange {
     length: number;
 }
 

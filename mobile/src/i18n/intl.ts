@@ -1,5 +1,7 @@
 /** Making an Intl formatter is slow, so each is made once. Hermes has `format`, but no ranges or generic zone names. */
 
+import { timeZone as zoneSchema } from '@leeward/core/api/fields';
+
 /** An instant, as ISO text or milliseconds, or a calendar date such as '2027-01-19'. */
 export type TWhen = string | number;
 
@@ -23,12 +25,18 @@ const STYLES = {
 export type TDateStyle = keyof typeof STYLES;
 
 const dateFormats = new Map<string, Intl.DateTimeFormat>();
+const knownZones = new Map<string, boolean>();
 const moneyFormats = new Map<string, Intl.NumberFormat>();
 
 function cached<TFormat>(cache: Map<string, TFormat>, key: string, make: () => TFormat): TFormat {
     const format = cache.get(key) ?? make();
     cache.set(key, format);
     return format;
+}
+
+/** An old phone lacks the zones that were added or renamed since it was last updated. */
+export function knowsZone(zone: string): boolean {
+    return cached(knownZones, zone, () => zoneSchema.safeParse(zone).success);
 }
 
 export function isCalendarDate(when: TWhen): boolean {

@@ -1,4 +1,5 @@
 /* eslint-disable @typescript-eslint/no-unsafe-class-instance-assignment -- expo-crypto types its keys as a base class */
+import { toByteArray } from 'base64-js';
 import { aesDecryptAsync, aesEncryptAsync, AESEncryptionKey, AESSealedData } from 'expo-crypto';
 
 /** AES-256-GCM. A text opens only under the label that it was sealed with. */
@@ -8,14 +9,6 @@ export interface ICipher {
 }
 
 const utf8 = (text: string): Uint8Array => new TextEncoder().encode(text);
-
-// Android's `fromCombined` takes bytes only.
-function fromBase64(encoded: string): Uint8Array {
-    const binary = atob(encoded);
-    const bytes = new Uint8Array(binary.length);
-    for (let index = 0; index < binary.length; index++) bytes[index] = binary.charCodeAt(index);
-    return bytes;
-}
 
 export async function generateKey(): Promise<string> {
     return (await AESEncryptionKey.generate()).encoded('hex');
@@ -29,7 +22,8 @@ export async function cipherFor(hexKey: string): Promise<ICipher> {
             return sealed.combined('base64');
         },
         async open(sealed, label) {
-            const data = AESSealedData.fromCombined(fromBase64(sealed));
+            // On Android it takes bytes only.
+            const data = AESSealedData.fromCombined(toByteArray(sealed));
             return new TextDecoder().decode(await aesDecryptAsync(data, key, { additionalData: utf8(label) }));
         },
     };

@@ -7,7 +7,9 @@ import { useSafetyNet } from '@/hooks/assessments/safetyNet';
 import { useJournalSync } from '@/hooks/journal/useJournal';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useUser } from '@/hooks/useUser';
+import { knowsZone } from '@/i18n/intl';
 import { AccountButton } from '@/screens/account/AccountButton';
+import { UnknownZoneScreen } from '@/screens/account/UnknownZoneScreen';
 import { LockGate } from '@/screens/lock/LockGate';
 
 import { Navigator } from './Navigator';
@@ -26,10 +28,19 @@ function audienceOf({ role, intakeStatus }: TUser): keyof typeof SCREEN_SETS {
 }
 
 function UnlockedApp(): ReactElement {
-    const audience = audienceOf(useUser());
+    const user = useUser();
+    const audience = audienceOf(user);
     const isOffline = useIsOffline();
     useEffect(forgetHeldLink, []);
     usePhoneLanguageReport();
+
+    if (!knowsZone(user.timeZone)) {
+        return (
+            <ShellProvider isOffline={isOffline}>
+                <UnknownZoneScreen />
+            </ShellProvider>
+        );
+    }
 
     return (
         <ShellProvider isOffline={isOffline} accountButton={ACCOUNT_BUTTON} hasHelp={audience !== 'provider'}>

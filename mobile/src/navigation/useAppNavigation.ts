@@ -3,7 +3,7 @@ import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 
 import type { TStackParams } from './types';
 
-export type TAppNavigation = NativeStackNavigationProp<TStackParams>;
+type TAppNavigation = NativeStackNavigationProp<TStackParams>;
 
 export function useAppNavigation(): TAppNavigation {
     return useNavigation<TAppNavigation>();

@@ -2,7 +2,7 @@ import type { TRefusalCode } from '@leeward/core/api/refusals';
 
 import { i18n } from '@/i18n';
 
-export type TErrorCode = TRefusalCode | 'offline' | 'unexpected';
+type TErrorCode = TRefusalCode | 'offline' | 'unexpected';
 
 /** Every way in which a call fails. `message` is a sentence for the user, in their language. */
 export class ApiError extends Error {

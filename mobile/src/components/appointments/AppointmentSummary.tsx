@@ -15,12 +15,10 @@ import { useSessionWords } from './useSessionWords';
 
 /** "Today, Jan 7" or "Tuesday, Jan 19". A day of an earlier year names its year. */
 function dayTitle(format: IFormat, startAt: string, now: number): string {
-    const yearOf = (when: string | number): number => parseInt(format.dateOf(when), 10);
-    if (yearOf(startAt) < yearOf(now)) return format.fullDate(startAt);
+    if (format.yearOf(startAt) < format.yearOf(now)) return format.fullDate(startAt);
 
-    const relative = format.relativeDay(startAt, now);
-    const isNearby = relative !== capitalized(format.shortDay(startAt));
-    return `${isNearby ? relative : format.weekday(startAt)}, ${format.monthDay(startAt)}`;
+    const isNearby = Math.abs(format.daysFrom(now, startAt)) <= 1;
+    return `${isNearby ? format.relativeDay(startAt, now) : format.weekday(startAt)}, ${format.monthDay(startAt)}`;
 }
 
 interface IAppointmentSummaryProps {

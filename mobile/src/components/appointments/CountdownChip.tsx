@@ -1,5 +1,5 @@
 import type { TAppointment } from '@leeward/core/scheduling/schemas';
-import { DAY, dateToDay, HOUR } from '@leeward/core/time/units';
+import { DAY, HOUR } from '@leeward/core/time/units';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,8 +17,7 @@ export function CountdownChip({ appointment }: { appointment: TAppointment }): R
     const label = (): string => {
         if (wait <= 0) return t('appointments.underWay');
         if (wait <= HOUR) return t('appointments.startsIn', { wait: format.countdown(wait) });
-        // People count days on the calendar: Friday morning is two days from Wednesday night.
-        const days = dateToDay(format.dateOf(appointment.startAt)) - dateToDay(format.dateOf(now));
+        const days = format.daysFrom(now, appointment.startAt);
         return t('appointments.in', { wait: format.countdown(wait < DAY ? wait : Math.max(days, 1) * DAY) });
     };
 

@@ -9,7 +9,7 @@ const FIRST_POINT_INSET = 22;
 const DATE_WIDTH = 48;
 const WIDEST_STEP = 110;
 
-export interface ITrendLayout<TResult> {
+interface ITrendLayout<TResult> {
     bands: (IBandRange & { top: number; height: number })[];
     ticks: { score: number; y: number }[];
     points: { result: TResult; x: number; y: number; isLatest: boolean; hasDate: boolean }[];

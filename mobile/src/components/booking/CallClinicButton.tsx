@@ -3,13 +3,13 @@ import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useCrisisLines } from '@/components/shell/useCrisisLines';
+import { useDialler } from '@/components/shell/useDialler';
 import { Button } from '@/components/ui';
 import { useClinic } from '@/hooks/useClinic';
 
 export function CallClinicButton(): ReactElement | null {
     const { t } = useTranslation();
-    const { call } = useCrisisLines();
+    const { call } = useDialler();
     const phone = useClinic().data?.phone;
     if (!phone) return null;
     return (

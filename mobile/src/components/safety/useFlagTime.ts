@@ -5,5 +5,5 @@ import { useNow } from '@/hooks/useNow';
 export function useFlagTime(): (when: string) => string {
     const format = useFormat();
     const now = useNow();
-    return (when) => `${format.relativeDay(when, now)}, ${format.time(when)}`;
+    return (when) => format.relativeDayAndTime(when, now);
 }

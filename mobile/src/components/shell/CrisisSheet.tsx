@@ -9,14 +9,15 @@ import { View } from 'react-native';
 import { Button, Hint, IconTile, ListRow, Note, Panel, Sheet, Text, useAnnouncement } from '@/components/ui';
 import { closeCrisisSheet, useCrisisStore } from '@/stores/crisisStore';
 
-import { CRISIS_NUMBERS, useCrisisLines } from './useCrisisLines';
+import { useDialler } from './useDialler';
 
+const CRISIS_NUMBERS = { lifeline: '988', textLine: '741741', emergency: '911' };
 const { lifeline, textLine, emergency } = CRISIS_NUMBERS;
 
 export function CrisisSheet(): ReactElement {
     const { t } = useTranslation();
     const { isOpen, notice } = useCrisisStore();
-    const { call, text } = useCrisisLines();
+    const { call, text } = useDialler();
     useAnnouncement(isOpen ? notice : undefined);
 
     return (

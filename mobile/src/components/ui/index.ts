@@ -40,6 +40,7 @@ export { Spinner } from './Spinner';
 export { SwitchRow } from './SwitchRow';
 export { type ITextProps, Strong, Text } from './Text';
 export { type ITextFieldProps, TextField } from './TextField';
+export { toggled } from './toggled';
 export { Touchable } from './Touchable';
 export { useAnnouncement } from './useAnnouncement';
 export { useIsCramped } from './useIsCramped';

@@ -4,7 +4,7 @@ import { useSessionWords } from '@/components/appointments';
 import type { TTone } from '@/components/ui';
 import { useUser } from '@/hooks/useUser';
 
-export interface IOtherPerson {
+interface IOtherPerson {
     /** "Maya" */
     name: string;
     /** "Maya Okafor, LCSW" */

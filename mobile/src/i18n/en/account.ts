@@ -6,6 +6,10 @@ export const account = {
     logOut: 'Log out',
     logOutTitle: 'Log out of Leeward?',
     logOutBody: 'This removes your data from this device. To come back, you’ll need a new code.',
+    unknownZone: {
+        title: 'This device doesn’t know your time zone',
+        body: 'Your profile uses {{zone}}. So that no time is shown wrong, update this device, or choose a zone with the same time as yours.',
+    },
     zoneOffer: {
         title: 'In a different time zone?',
         body: 'This device is on {{phone}}. Leeward shows times in {{profile}}.',

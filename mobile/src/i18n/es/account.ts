@@ -9,6 +9,10 @@ export const account: TTranslation<typeof english> = {
     logOut: 'Cerrar sesión',
     logOutTitle: '¿Cerrar sesión en Leeward?',
     logOutBody: 'Sus datos se borrarán de este dispositivo. Para volver, necesitará un código nuevo.',
+    unknownZone: {
+        title: 'Este dispositivo no conoce su zona horaria',
+        body: 'Su perfil usa {{zone}}. Para no ver ninguna hora equivocada, actualice este dispositivo o elija una zona con su misma hora.',
+    },
     zoneOffer: {
         title: '¿Está en otra zona horaria?',
         body: 'Este dispositivo usa la {{phone}}. Leeward muestra la {{profile}}.',

@@ -6,6 +6,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useSessionWords } from '@/components/appointments';
 import { ListRow, RowGroup, Sheet } from '@/components/ui';
 import { useClinic } from '@/hooks/useClinic';
 import { useFormat } from '@/hooks/useFormat';
@@ -18,16 +19,13 @@ import { Identity } from './Identity';
 function Details(): ReactElement {
     const { t } = useTranslation();
     const { provider } = useUser();
+    const { providerName } = useSessionWords();
     const clinicName = useClinic().data?.name;
     const zoneName = useFormat().zoneName(useNow());
     return (
         <RowGroup variant="panel">
             {provider && (
-                <ListRow
-                    icon={HeartHandshake}
-                    title={t('account.provider')}
-                    subtitle={[provider.displayName, provider.credentials].filter(Boolean).join(', ')}
-                />
+                <ListRow icon={HeartHandshake} title={t('account.provider')} subtitle={providerName(provider)} />
             )}
             {!!clinicName && <ListRow icon={Hospital} title={t('account.clinic')} subtitle={clinicName} />}
             <ListRow icon={Globe} title={t('account.timeZone')} subtitle={zoneName} />

@@ -7,6 +7,7 @@ import { useIsOffline } from '@/hooks/useIsOffline';
 import { useNow } from '@/hooks/useNow';
 import { useUpdateProfile } from '@/hooks/useUpdateProfile';
 import { useUser } from '@/hooks/useUser';
+import { knowsZone } from '@/i18n/intl';
 import { phoneTimeZone } from '@/native/phoneTimeZone';
 import { toast } from '@/stores/toastStore';
 
@@ -40,7 +41,7 @@ export function TimeZoneRow(): ReactElement {
     const [unconfirmed, setUnconfirmed] = useState<string | null>(null);
 
     const zones = new Set([...US_ZONES, phoneTimeZone() ?? timeZone, timeZone]);
-    const options = [...zones].map((zone) => ({
+    const options = [...zones].filter(knowsZone).map((zone) => ({
         value: zone,
         label: format.zoneName(now, zone),
         description: placeOf(zone),
@@ -59,7 +60,9 @@ export function TimeZoneRow(): ReactElement {
                 title={t('account.timeZone')}
                 options={options}
                 value={timeZone}
-                shortLabel={`${placeOf(timeZone)} (${format.zoneAbbreviation(now)})`}
+                shortLabel={
+                    knowsZone(timeZone) ? `${placeOf(timeZone)} (${format.zoneAbbreviation(now)})` : t('common.choose')
+                }
                 isDisabled={isOffline}
                 onChange={choose}
             />

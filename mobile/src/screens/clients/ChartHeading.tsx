@@ -9,19 +9,21 @@ import { MessageButton } from '@/components/messages/MessageButton';
 import { Avatar, Text, useIsCramped } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
+import { knowsZone } from '@/i18n/intl';
 
 const LONGEST_LARGE_NAME = 16;
 
 export function ChartHeading({ chart: { client, intake } }: { chart: TChart }): ReactElement {
     const { t } = useTranslation();
-    const format = useFormat(client.timeZone);
+    // It shows an age and a month but no time, so the provider's own zone will do at a pinch.
+    const format = useFormat(knowsZone(client.timeZone) ? client.timeZone : undefined);
     const isCramped = useIsCramped();
     const today = format.dateOf(useNow());
-    const [year] = format.dateOf(client.createdAt).split('-');
+
     const facts = [
         intake.dateOfBirth && ageOn(intake.dateOfBirth, today),
         stateName(intake.state),
-        t('clients.since', { month: format.shortMonth(client.createdAt), year }),
+        t('clients.since', { month: format.shortMonth(client.createdAt), year: format.yearOf(client.createdAt) }),
     ];
 
     return (

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 
 import { useSessionWords } from '@/components/appointments';
 import { FailureNote } from '@/components/feedback';
-import { useCrisisLines } from '@/components/shell/useCrisisLines';
+import { useDialler } from '@/components/shell/useDialler';
 import { Button, Card, Dialog } from '@/components/ui';
 import { useAcknowledgeFlags } from '@/hooks/clients/useFlags';
 import { useIsOffline } from '@/hooks/useIsOffline';
@@ -23,7 +23,7 @@ interface IFlagCardProps {
 /** The client's open flags, with what to do about them. */
 export function FlagCard({ chart: { client, intake, flags, results }, onOpenResult }: IFlagCardProps): ReactElement {
     const { t } = useTranslation();
-    const { call } = useCrisisLines();
+    const { call } = useDialler();
     const isOffline = useIsOffline();
     const acknowledge = useAcknowledgeFlags();
     const name = useSessionWords().firstName(client);

@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useCrisisLines } from '@/components/shell/useCrisisLines';
+import { useDialler } from '@/components/shell/useDialler';
 import { Card, Chip, IconButton, ListRow, RowGroup, SectionLabel, Text, ValueRow } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
@@ -20,7 +20,7 @@ interface IContactProps {
 
 function Contact({ heading, name, phone, relationship }: IContactProps): ReactElement | null {
     const { t } = useTranslation();
-    const { call } = useCrisisLines();
+    const { call } = useDialler();
     if (!phone) return null;
 
     const button = (

@@ -28,7 +28,7 @@ export function NextAppointment({ appointment }: { appointment: TAppointment }):
         >
             <Touchable onPress={() => navigation.navigate('Appointment', { id })} className="-mr-16 -mb-2 gap-0.5">
                 <Text variant="title" tone="hero-foreground" isHeading={false} maxFontSizeMultiplier={1.6}>
-                    {`${format.relativeDay(startAt, now)}, ${format.time(startAt)}`}
+                    {format.relativeDayAndTime(startAt, now)}
                 </Text>
                 <View className="gap-0.5 pr-16">
                     <Text weight="semibold" tone="hero-foreground">

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Field, Hint, Pill } from '@/components/ui';
+import { Field, Hint, Pill, toggled } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { capitalized } from '@/i18n/format';
 
@@ -23,8 +23,6 @@ export function WeekdaySheet({ draft }: { draft: IDraft<IWeekdayDraft> }): React
     const { t } = useTranslation();
     const format = useFormat();
     const { weekday, blocks, copyTo } = draft.value;
-    const toggle = (day: number): void =>
-        draft.change({ copyTo: copyTo.includes(day) ? copyTo.filter((other) => other !== day) : [...copyTo, day] });
 
     return (
         <HoursSheet
@@ -43,7 +41,7 @@ export function WeekdaySheet({ draft }: { draft: IDraft<IWeekdayDraft> }): React
                             key={day}
                             label={capitalized(format.weekdayName(day, 'short'))}
                             isSelected={copyTo.includes(day)}
-                            onPress={() => toggle(day)}
+                            onPress={() => draft.change({ copyTo: toggled(copyTo, day) })}
                             className="grow px-1"
                         />
                     ))}

@@ -3,6 +3,7 @@ import { MINUTES_PER_DAY } from '@leeward/core/time/units';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '@/hooks/useFormat';
+import { joinTimes } from '@/i18n/format';
 
 interface IHoursText {
     /** "9:00 AM", "Midnight" */
@@ -22,9 +23,7 @@ export function useHoursText(): IHoursText {
         spellTime,
         spellBlock({ startMinute, endMinute }) {
             if (endMinute - startMinute === MINUTES_PER_DAY) return t('hours.aroundTheClock');
-            const end = brief(endMinute);
-            const period = end.replace(/^[\d:]+/, '');
-            return `${brief(startMinute).replace(period, '')} – ${end}`;
+            return joinTimes(brief(startMinute), brief(endMinute));
         },
     };
 }

@@ -53,7 +53,7 @@ export function MatchingScreen(): ReactElement {
                 <ListRow
                     leading={<IconTile icon={Check} tone="success" isRound />}
                     title={t('matching.sent')}
-                    subtitle={submittedAt && `${format.relativeDay(submittedAt, now)}, ${format.time(submittedAt)}`}
+                    subtitle={submittedAt && format.relativeDayAndTime(submittedAt, now)}
                 />
                 <ListRow
                     leading={<IconTile icon={Compass} tone="accent-solid" isRound />}

@@ -43,10 +43,9 @@ export const EntryCard = memo(function EntryCard({ entry, now }: { entry: IShown
                     <Text weight="semibold" numberOfLines={2}>
                         {title.trim() || t(`journal.moods.level${mood}`)}
                     </Text>
-                    <Text
-                        variant="secondary"
-                        tone="muted"
-                    >{`${format.relativeDay(createdAt, now)}, ${format.time(createdAt)}`}</Text>
+                    <Text variant="secondary" tone="muted">
+                        {format.relativeDayAndTime(createdAt, now)}
+                    </Text>
                 </View>
                 <SyncChip entry={entry} />
             </View>

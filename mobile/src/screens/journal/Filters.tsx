@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, Pill, SectionLabel, Sheet } from '@/components/ui';
+import { Button, Pill, SectionLabel, Sheet, toggled } from '@/components/ui';
 import { MOOD_EMOJI } from '@/constants/moods';
 import type { IShownEntry } from '@/hooks/journal/useJournal';
 import { type IJournalFiltering, useTagsIn } from '@/hooks/journal/useJournalFilter';
@@ -17,10 +17,6 @@ interface IFilterSheetProps {
     onClose: () => void;
     filter: IJournalFiltering;
     entries: IShownEntry[];
-}
-
-function toggled<TValue>(chosen: TValue[], value: TValue): TValue[] {
-    return chosen.includes(value) ? chosen.filter((each) => each !== value) : [...chosen, value];
 }
 
 export function FilterSheet({

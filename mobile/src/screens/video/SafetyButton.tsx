@@ -13,13 +13,13 @@ import { useSessionWords } from '@/components/appointments';
 import { CallClinicButton } from '@/components/booking/CallClinicButton';
 import { QueryView } from '@/components/feedback';
 import { HeaderPill } from '@/components/shell/HeaderPill';
-import { useCrisisLines } from '@/components/shell/useCrisisLines';
+import { useDialler } from '@/components/shell/useDialler';
 import { ListRow, Note, RowGroup, Sheet } from '@/components/ui';
 import { useChart } from '@/hooks/clients/useChart';
 
 function Contacts({ intake }: Pick<TChart, 'intake'>): ReactElement {
     const { t } = useTranslation();
-    const { call } = useCrisisLines();
+    const { call } = useDialler();
     const { legalName, phone, state, emergencyName, emergencyRelationship, emergencyPhone } = intake;
     const who = [emergencyName, emergencyRelationship].filter(Boolean).join(', ');
 

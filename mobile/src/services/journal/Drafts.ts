@@ -14,7 +14,7 @@ export interface IDraft {
     content: Omit<TJournalContent, 'mood'> & { mood?: TMood };
 }
 
-export interface IDraftsState {
+interface IDraftsState {
     /** Undefined until the disk has been read. */
     drafts?: IDraft[];
     isDiskFull: boolean;

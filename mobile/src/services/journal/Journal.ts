@@ -27,7 +27,7 @@ export interface IJournalServer {
     changesAfter: (version: number) => Promise<TJournalChanges>;
 }
 
-export interface IJournalParts {
+interface IJournalParts {
     server: IJournalServer;
     /** For copies of what the server has. */
     cache: TStorage;
@@ -37,7 +37,7 @@ export interface IJournalParts {
     now: () => number;
 }
 
-export interface IJournalState extends IShelfState {
+interface IJournalState extends IShelfState {
     isOpen: boolean;
     isDiskFull: boolean;
     changes: IChange[];

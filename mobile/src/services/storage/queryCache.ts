@@ -13,7 +13,7 @@ const MAX_SAVED_CHARACTERS = 900_000;
 const SAVE_INTERVAL = 250;
 const SERVER_ERROR_RETRIES = 2;
 
-export type TPersistence = Omit<PersistQueryClientOptions, 'queryClient'>;
+type TPersistence = Omit<PersistQueryClientOptions, 'queryClient'>;
 
 export function createQueryClient(): QueryClient {
     return new QueryClient({

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useValidationMessage } from '@/components/ui';
 import { DateField } from '@/components/ui/DateField';
+import { newYearsDayBefore } from '@/i18n/calendarDates';
 import { BIRTH_DATE_AUTOFILL } from '@/native/autofill';
 
 /** Starts the picker within a short scroll of most people's year. */
@@ -21,7 +22,6 @@ interface IBirthDateFieldProps {
 export function BirthDateField({ control, today, fault }: IBirthDateFieldProps): ReactElement {
     const { t } = useTranslation();
     const messageOf = useValidationMessage();
-    const yearsAgo = (years: number): string => `${Number(today.slice(0, 4)) - years}-01-01`;
 
     return (
         <Controller
@@ -32,9 +32,9 @@ export function BirthDateField({ control, today, fault }: IBirthDateFieldProps):
                     {...{ value, onChange, onBlur, ref }}
                     label={t('intake.personal.dateOfBirth')}
                     autoComplete={BIRTH_DATE_AUTOFILL}
-                    minDate={yearsAgo(MAXIMUM_AGE)}
+                    minDate={newYearsDayBefore(today, MAXIMUM_AGE)}
                     maxDate={today}
-                    startDate={yearsAgo(TYPICAL_AGE)}
+                    startDate={newYearsDayBefore(today, TYPICAL_AGE)}
                     error={fault ? t(`validation.${fault}`) : messageOf(fieldState.error)}
                     hint={fault === 'underAge' ? t('intake.personal.underAgeHelp') : undefined}
                 />

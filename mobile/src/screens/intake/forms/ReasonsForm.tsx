@@ -1,10 +1,10 @@
-import { MAX_REASON_NOTE_LENGTH, REASONS, reasonsSchema, type TReason } from '@leeward/core/intake/schemas';
+import { MAX_REASON_NOTE_LENGTH, REASONS, reasonsSchema } from '@leeward/core/intake/schemas';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { DictationField } from '@/components/dictation';
-import { ChoiceGroup, Field, Pill, useValidationMessage } from '@/components/ui';
+import { ChoiceGroup, Field, Pill, toggled, useValidationMessage } from '@/components/ui';
 import { useIntakeForm } from '@/hooks/intake/useIntakeForm';
 import { FormFrame, type IFormProps } from '@/screens/intake/frames/FormFrame';
 
@@ -20,10 +20,6 @@ export function ReasonsForm({ intake, wizard }: IFormProps): ReactElement {
     const reasons = useController({ control, name: 'reasons' });
     const note = useController({ control, name: 'reasonNote' });
     const chosen = reasons.field.value;
-    const toggle = (reason: TReason): void =>
-        reasons.field.onChange(
-            chosen.includes(reason) ? chosen.filter((other) => other !== reason) : [...chosen, reason],
-        );
 
     return (
         <FormFrame form={form} wizard={wizard}>
@@ -34,7 +30,7 @@ export function ReasonsForm({ intake, wizard }: IFormProps): ReactElement {
                             key={reason}
                             label={t(`intake.reasonNames.${reason}`)}
                             isSelected={chosen.includes(reason)}
-                            onPress={() => toggle(reason)}
+                            onPress={() => reasons.field.onChange(toggled(chosen, reason))}
                         />
                     ))}
                 </ChoiceGroup>

@@ -8,7 +8,7 @@ import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSessionWords } from '@/components/appointments';
-import { useCrisisLines } from '@/components/shell/useCrisisLines';
+import { useDialler } from '@/components/shell/useDialler';
 import type { TIcon } from '@/components/ui';
 import type { IOutbox, TSaying } from '@/hooks/messages/useOutbox';
 import { useThreads } from '@/hooks/messages/useThreads';
@@ -42,7 +42,7 @@ export function useActions({ send }: IOutbox): (action: TAction) => IActionButto
     const navigation = useAppNavigation();
     const offerPhoto = use(OfferPhotoContext);
     const { firstName } = useSessionWords();
-    const { call } = useCrisisLines();
+    const { call } = useDialler();
     const { provider } = useUser();
     const phone = useClinic().data?.phone;
     const providerThread = useThreads().data?.find(({ kind }) => kind === 'provider');

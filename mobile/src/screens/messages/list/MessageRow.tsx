@@ -44,10 +44,10 @@ function Receipt({ message, hasReadMarks }: { message: TMessage; hasReadMarks: b
 
 function DaySeparator({ sentAt, now }: { sentAt: string; now: number }): ReactElement {
     const format = useFormat();
-    const [year, thisYear] = [sentAt, now].map((when) => parseInt(format.dateOf(when), 10));
+    const isThisYear = format.yearOf(sentAt) === format.yearOf(now);
     return (
         <Text isHeading variant="caption" weight="medium" tone="muted" className="pt-4 pb-2 text-center">
-            {year === thisYear ? format.relativeDay(sentAt, now, 'long') : format.fullDate(sentAt)}
+            {isThisYear ? format.relativeDay(sentAt, now, 'long') : format.fullDate(sentAt)}
         </Text>
     );
 }

@@ -3,17 +3,15 @@ import { Linking, Platform } from 'react-native';
 
 import { toast } from '@/stores/toastStore';
 
-export const CRISIS_NUMBERS = { lifeline: '988', textLine: '741741', emergency: '911' };
-
 const BODY_PARAMETER = Platform.select({ ios: '&body=', default: '?body=' });
 
-interface ICrisisLines {
+interface IDialler {
     call: (number: string) => void;
     text: (number: string, keyword: string) => void;
 }
 
 /** Hands over to the phone's own dialler or messages. A device with neither is told the number. */
-export function useCrisisLines(): ICrisisLines {
+export function useDialler(): IDialler {
     const { t } = useTranslation();
     const open = (url: string, number: string): void => {
         Linking.openURL(url).catch(() => toast.error(t('crisis.cannotOpen', { number })));
