@@ -10,7 +10,7 @@ import { closeCrisisSheet } from '@/stores/crisisStore';
 
 import { Questionnaire } from './Questionnaire';
 import { Trends } from './Trends';
-import { fakeApi, renderSignedIn } from '../../../../test/app/renderSignedIn';
+import { aClient, fakeApi, renderSignedIn } from '../../../../test/app/renderSignedIn';
 
 function Mood() {
     useSafetyNet();
@@ -63,6 +63,11 @@ test('answers from over a week ago are not resumed', async () => {
     resumeAtItemNine(8 * DAY);
     await renderSignedIn(Mood);
     expect(await screen.findByText('Question 1 of 9')).toBeOnTheScreen();
+});
+
+test('the questions are in the language on screen, whatever another phone has reported', async () => {
+    await renderSignedIn(Mood, { user: aClient({ language: 'es', isLanguageChosen: false }) });
+    expect(await screen.findByRole('radio', { name: 'Several days' })).toBeOnTheScreen();
 });
 
 test('a screen reader hears every point of a trend', async () => {

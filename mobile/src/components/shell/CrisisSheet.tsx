@@ -12,12 +12,12 @@ import { closeCrisisSheet, useCrisisStore } from '@/stores/crisisStore';
 import { useDialler } from './useDialler';
 
 const CRISIS_NUMBERS = { lifeline: '988', textLine: '741741', emergency: '911' };
-const { lifeline, textLine, emergency } = CRISIS_NUMBERS;
 
 export function CrisisSheet(): ReactElement {
     const { t } = useTranslation();
     const { isOpen, notice } = useCrisisStore();
     const { call, text } = useDialler();
+    const { lifeline, textLine, emergency } = CRISIS_NUMBERS;
     useAnnouncement(isOpen ? notice : undefined);
 
     return (

@@ -4,7 +4,7 @@ import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-q
 
 import { type IPhotoUpload, usePhotoUpload } from '@/hooks/photos/usePhotoUpload';
 import { type IApiMutation, useApiMutation } from '@/hooks/useApiMutation';
-import { useUser } from '@/hooks/useUser';
+import { useShownLanguage } from '@/hooks/useShownLanguage';
 import { fetchConsent, fetchIntake, saveCardSide, submitIntake } from '@/services/intakeService';
 
 const INTAKE_KEY = ['me', 'intake'];
@@ -15,7 +15,7 @@ export function useIntake(): UseQueryResult<TOwnIntake> {
 
 /** The present texts, unless a version is named. */
 export function useConsent(version?: number): UseQueryResult<TConsent> {
-    const { language } = useUser();
+    const language = useShownLanguage();
     return useQuery({
         queryKey: ['clinic', 'consent', language, version],
         queryFn: ({ signal }) => fetchConsent({ language, version }, { signal }),

@@ -1,5 +1,4 @@
 import type { TChart } from '@leeward/core/charts/schemas';
-import { stateName } from '@leeward/core/intake/states';
 import { spellPhone } from '@leeward/core/phone/phone';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
@@ -8,6 +7,7 @@ import { View } from 'react-native';
 
 import { useDialler } from '@/components/shell/useDialler';
 import { Card, Chip, IconButton, ListRow, RowGroup, SectionLabel, Text, ValueRow } from '@/components/ui';
+import { useStateName } from '@/hooks/intake/useStateName';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
 
@@ -44,6 +44,7 @@ export function IntakeSection({ chart: { client, intake } }: { chart: TChart }):
     const { t } = useTranslation();
     const format = useFormat();
     const now = useNow();
+    const stateName = useStateName();
     const details = [
         ['dateOfBirth', intake.dateOfBirth && format.fullDate(intake.dateOfBirth)],
         ['state', stateName(intake.state)],

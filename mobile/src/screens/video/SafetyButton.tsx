@@ -1,5 +1,4 @@
 import type { TChart } from '@leeward/core/charts/schemas';
-import { stateName } from '@leeward/core/intake/states';
 import { spellPhone } from '@leeward/core/phone/phone';
 import type { TAppointment } from '@leeward/core/scheduling/schemas';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -16,10 +15,12 @@ import { HeaderPill } from '@/components/shell/HeaderPill';
 import { useDialler } from '@/components/shell/useDialler';
 import { ListRow, Note, RowGroup, Sheet } from '@/components/ui';
 import { useChart } from '@/hooks/clients/useChart';
+import { useStateName } from '@/hooks/intake/useStateName';
 
 function Contacts({ intake }: Pick<TChart, 'intake'>): ReactElement {
     const { t } = useTranslation();
     const { call } = useDialler();
+    const stateName = useStateName();
     const { legalName, phone, state, emergencyName, emergencyRelationship, emergencyPhone } = intake;
     const who = [emergencyName, emergencyRelationship].filter(Boolean).join(', ');
 
