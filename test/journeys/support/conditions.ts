@@ -82,7 +82,7 @@ export async function noteScrolling(page: Page): Promise<TUndo> {
 /** How much taller the window must be for the screen in front to show without scrolling. */
 export function hiddenHeightOf(page: Page): Promise<number> {
     return page.evaluate(() => {
-        const front = [...document.querySelectorAll('[role=dialog]')].at(-1) ?? document.body;
+        const front = [...document.querySelectorAll('dialog:modal')].at(-1) ?? document.body;
         const hidden = [...front.querySelectorAll('div')]
             .filter((element) => element.checkVisibility() && getComputedStyle(element).overflowY === 'auto')
             .map(({ scrollHeight, clientHeight }) => scrollHeight - clientHeight);

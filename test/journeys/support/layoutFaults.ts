@@ -3,7 +3,7 @@ export function findLayoutFaults(): string[] {
     const SMALLEST_TARGET = 44;
     const SLACK = 1.5;
     const CONTROLS = 'button, a, input, select, [role=radio], [role=checkbox], [role=switch], [role=tab]';
-    const front = [...document.querySelectorAll('[role=dialog]')].at(-1) ?? document.body;
+    const front = [...document.querySelectorAll('dialog:modal')].at(-1) ?? document.body;
     const faults = new Set<string>();
 
     const isShown = (element: Element): boolean =>
