@@ -18,7 +18,7 @@ let mockStream;
 jest.mock('@/services/live/eventStream', () => ({
     readEventStream(listener, signal) {
         mockStream = listener;
-        listener.onOpen();
+        listener.onOpen?.();
         return new Promise((ended) => signal.addEventListener('abort', ended));
     },
 }));
