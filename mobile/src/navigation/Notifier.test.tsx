@@ -50,6 +50,9 @@ async function start({ user = aClient(), appointments = [SESSION], results = [],
     return { server, api };
 }
 
+// The tabs set timers of their own, which then run only while a test waits.
+jest.useFakeTimers();
+
 beforeEach(() => centre.reset());
 
 it('schedules neutral reminders, renews them after a move, and clears them at a forced sign-out', async () => {
@@ -71,8 +74,14 @@ it('schedules neutral reminders, renews them after a move, and clears them at a 
 });
 
 describe('a questionnaire that falls due', () => {
+    const SCORED = { score: 5, band: 'mild', takenAt: '2026-12-10T14:00:00Z' };
     const dueAt = (...times) =>
-        times.map((time, n) => ({ instrument: ['PHQ9', 'GAD7'][n], dueAt: `2027-01-${time}-05:00` }));
+        times.map((time, n) => ({
+            ...SCORED,
+            id: time,
+            instrument: ['PHQ9', 'GAD7'][n],
+            dueAt: `2027-01-${time}-05:00`,
+        }));
     const silenced = { reminders: true, messages: true, questionnaires: false };
 
     it.each([
@@ -84,8 +93,7 @@ describe('a questionnaire that falls due', () => {
         ['is not mentioned after discharge', { provider: null, bookingBlock: 'discharged' }, dueAt('10T15:00'), []],
     ])('%s', async (_, changes, results, expected) => {
         await start({ user: aClient(changes), results });
-        // Home asks for one that was never taken, which shows that the results have arrived.
-        if (results.length === 1) await screen.findByText('Anxiety questionnaire');
+        await screen.findByText('Your trends', { includeHiddenElements: true });
         const questions = expected.map((time) => Date.parse(`2027-01-${time}-05:00`));
         await waitFor(() => expect(dueTimes()).toEqual([...questions, START - 48 * HOUR, START - HOUR]));
     });
