@@ -238,6 +238,19 @@ describe('a call that runs on after the clock completed its appointment', () => 
         expect(await outcomeOf(client.joinSession({ params }))).toBe('409 appointment_closed');
     });
 
+    test('holds off a discharge and a deletion, until the provider ends it', async () => {
+        const { client, provider, params } = await overrun();
+        const request = await client.requestDeletion();
+        const endCare = async () => [
+            await outcomeOf(clinic.operator.dischargeClient({ params: client, body: {} })),
+            await outcomeOf(clinic.operator.carryOutDeletion({ params: request })),
+        ];
+        expect(await endCare()).toEqual(['409 session_under_way', '409 session_under_way']);
+
+        await provider.endSession({ params });
+        expect(await endCare()).toEqual(['ok', 'ok']);
+    });
+
     test('is over once both have left', async () => {
         const { sam, maya, client, params, passFor } = await overrun();
         const spare = await passFor(client);

@@ -7,6 +7,7 @@ import { findComing } from '@/scheduling/appointments/records';
 import { lockAndCatchUp } from '@/scheduling/lifecycle/catchUp';
 import { closeAsCancelled } from '@/scheduling/lifecycle/close';
 import { timeClaims } from '@/scheduling/tables';
+import { isInCall } from '@/video/isInCall';
 
 /** Every appointment was still to come at this instant. */
 const LONG_AGO = 0;
@@ -16,6 +17,7 @@ export async function cancelComing(tx: ITransaction, clientId: string, shownIds?
     // A booking that is being paid for is no appointment yet, and would become one with the former provider.
     const beingPaidFor = and(eq(timeClaims.clientId, clientId), eq(timeClaims.kind, 'payment'));
     if ((await tx.db.$count(timeClaims, beingPaidFor)) > 0) throw new Refusal('charge_unsettled');
+    if (await isInCall(tx, clientId)) throw new Refusal('session_under_way');
 
     for (const stored of await findComing(tx, { id: clientId, role: 'client' }, LONG_AGO)) {
         const appointment = await lockAndCatchUp(tx, stored);
