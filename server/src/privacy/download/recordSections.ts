@@ -5,11 +5,13 @@ import { toIso } from '@leeward/core/time/units';
 import { eq } from 'drizzle-orm';
 
 import { findResults, presentResult } from '@/assessments/results';
+import { readConsent } from '@/clinic/consent';
 import { readIntake } from '@/intake/record';
 import { presentPayment } from '@/payments/ledger';
 import { ledger } from '@/payments/tables';
 import { clientCipher } from '@/platform/keys/clientKeys';
 import { findFlags } from '@/safety/flags';
+import { openItem } from '@/safety/present';
 import { readActivity } from '@/scheduling/appointments/getActivity';
 import { presentAppointment } from '@/scheduling/appointments/present';
 import { findAll } from '@/scheduling/appointments/records';
@@ -31,6 +33,17 @@ const intake: TSectionReader = async (context, { user, say, when }) => {
         [say('reasons'), data.reasons.map((reason) => reasonNames[user.language][reason]).join(', ')],
     ];
     return { name: 'intake', data, blocks: [{ facts, text: data.reasonNote }] };
+};
+
+const consentTexts: TSectionReader = async (context, { user, say }) => {
+    const { consentVersion } = await readIntake(context, user.id);
+    const data = consentVersion === null ? null : await readConsent(context, user.language, consentVersion);
+    const names = ['telehealth', 'privacy'] as const;
+    return {
+        name: 'consentTexts',
+        data,
+        blocks: data ? names.map((name) => ({ heading: say(name), text: data[name] })) : [],
+    };
 };
 
 const appointments: TSectionReader = async (context, { user, say, when }) => {
@@ -86,13 +99,15 @@ const questionnaires: TSectionReader = async (context, { user, say, when }) => {
 };
 
 const safetyAlerts: TSectionReader = async (context, { user, when }) => {
-    const rows = (await findFlags(context, user.id)).reverse();
-    const data = rows.map(({ cause, raisedAt, acknowledgedAt }) => ({
-        cause,
-        raisedAt: toIso(raisedAt),
-        acknowledgedAt: toIso(acknowledgedAt),
+    const cipher = await clientCipher(context, user.id, 'record');
+    const data = (await findFlags(context, user.id)).reverse().map((flag) => ({
+        cause: flag.cause,
+        // If they left the questionnaire unfinished, no result holds it.
+        answer: openItem(flag, cipher)?.answer ?? null,
+        raisedAt: toIso(flag.raisedAt),
+        acknowledgedAt: toIso(flag.acknowledgedAt),
     }));
     return { name: 'safetyAlerts', data, blocks: data.map(({ raisedAt }) => ({ text: when(raisedAt) })) };
 };
 
-export const RECORD_SECTIONS = [intake, appointments, payments, questionnaires, safetyAlerts];
+export const RECORD_SECTIONS = [intake, consentTexts, appointments, payments, questionnaires, safetyAlerts];
