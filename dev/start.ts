@@ -3,7 +3,7 @@
 import { join } from 'node:path';
 import { parseArgs, styleText } from 'node:util';
 
-import { trustAdvice } from '@leeward/server/cli/trustAdvice';
+import { trustAdvice } from '@leeward/server/cli/upkeep/trustAdvice';
 import { readSettings } from '@leeward/server/platform/settings';
 import { SetupError } from '@leeward/server/platform/setupError';
 import { startServer } from '@leeward/server/server';

@@ -1,4 +1,4 @@
-import { stopSignal } from '@leeward/server/cli/lifetime';
+import { stopSignal } from '@leeward/server/cli/upkeep/stopSignal';
 
 const LOOK_EVERY_MS = 100;
 

@@ -14,7 +14,7 @@ function librariesLoadedBy(file) {
 
 test('the command starts without the server’s libraries', () => {
     expect(new Set(librariesLoadedBy('leeward.js'))).toEqual(
-        new Set(['commander', 'libphonenumber-js', 'lru-cache', 'zod']),
+        new Set(['commander', 'exit-hook', 'libphonenumber-js', 'lru-cache', 'string-width', 'text-table', 'zod']),
     );
 });
 

@@ -7,7 +7,7 @@ import { type IManifest, type TArchiveEntry } from './archive';
 import { listForeignKeys, listTables } from './catalog';
 import { applyMigrations, splitMigrations } from './migrations';
 
-export interface ICheckedBackup {
+interface ICheckedBackup {
     manifest: IManifest;
     migrations: ReturnType<typeof splitMigrations>;
 }

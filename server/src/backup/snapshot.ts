@@ -21,7 +21,7 @@ interface ICursor {
     batchSize: number;
 }
 
-export interface ISnapshot {
+interface ISnapshot {
     entries: AsyncIterable<TArchiveEntry>;
     release: () => Promise<void>;
 }

@@ -1,5 +1,3 @@
-import { accessSync, constants } from 'node:fs';
-
 import { Command, Option } from 'commander';
 
 import { assignCommand, dischargeCommand, reassignCommand } from './coordinator/assignment';
@@ -10,14 +8,15 @@ import { flagsCommand } from './coordinator/flags';
 import { clinicCommand, initCommand } from './coordinator/init';
 import { copayCommand, pricesCommand, refundCommand } from './coordinator/money';
 import { providersCommand } from './coordinator/providers';
-import { doctorCommand } from './doctor';
+import { doctorCommand } from './doctor/doctor';
 import { version } from './installation';
-import { relayCommand } from './relay';
-import { serveCommand } from './serve';
+import { loadSettingsFile } from './settingsFile';
 import { printableLines } from './terminal/output';
 import { backupCommand } from './upkeep/backup';
+import { relayCommand } from './upkeep/relay';
 import { restoreCommand } from './upkeep/restore';
 import { rotateKeyCommand } from './upkeep/rotateKey';
+import { serveCommand } from './upkeep/serve';
 
 const COMMANDS = {
     'The clinic:': [initCommand, clinicCommand, providersCommand],
@@ -42,10 +41,7 @@ export const program: Command = new Command('leeward')
     .exitOverride()
     .hook('preAction', (command) => {
         const { settings } = command.opts<{ settings?: string }>();
-        if (!settings) return;
-        // Node would call a file that it may not read missing.
-        accessSync(settings, constants.R_OK);
-        process.loadEnvFile(settings);
+        if (settings) loadSettingsFile(settings);
     });
 
 function passSettingsDown(parent: Command): void {

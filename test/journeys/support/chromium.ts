@@ -1,10 +1,8 @@
 import { createHash, type X509Certificate } from 'node:crypto';
-import { existsSync } from 'node:fs';
-import { delimiter, join } from 'node:path';
 
 import { type BrowserContextOptions, type LaunchOptions } from '@playwright/test';
 
-const PROGRAMS = ['chromium', 'chromium-browser', 'google-chrome'];
+import { findChromium } from '../../../scripts/chromium';
 
 export const PHONE = {
     viewport: { width: 390, height: 844 },
@@ -14,14 +12,6 @@ export const PHONE = {
     locale: 'en-US',
     timezoneId: 'America/New_York',
 } satisfies BrowserContextOptions;
-
-function findChromium(): string {
-    const { CHROMIUM_PATH, PATH = '' } = process.env;
-    const onPath = PROGRAMS.flatMap((program) => PATH.split(delimiter).map((folder) => join(folder, program)));
-    const found = (CHROMIUM_PATH ? [CHROMIUM_PATH] : onPath).find((file) => existsSync(file));
-    if (found) return found;
-    throw new Error('No browser found. Install Chromium (apt install chromium), or set CHROMIUM_PATH to a Chrome.');
-}
 
 /** A Chromium that trusts the given certificate's key besides its usual authorities, and has three fake cameras. */
 export function chromiumTrusting(certificate: X509Certificate): LaunchOptions {

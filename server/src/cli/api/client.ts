@@ -6,7 +6,7 @@ import { type TRole } from '@leeward/core/accounts/schemas';
 import { type IPage, MAX_PAGE_SIZE, type TPageQuery } from '@leeward/core/api/lists';
 import { type TReply, type TRequest } from '@leeward/core/api/route';
 import type { TRouteName, TRoutes } from '@leeward/core/api/routes';
-import { type TSavedSetup } from '@leeward/core/operator/schemas';
+import { type TClientFile, type TSavedSetup } from '@leeward/core/operator/schemas';
 
 import { Failure } from '@/cli/failure';
 
@@ -44,6 +44,10 @@ export const HOW_TO_NAME = 'their id, e-mail address or phone';
 
 export function lookUp(role: TRole, who: string): Promise<TReply<TRoutes['lookUpPerson']>> {
     return call('lookUpPerson', { body: { role, who } });
+}
+
+export async function readClientFile(who: string): Promise<TClientFile> {
+    return call('getClientFile', { params: await lookUp('client', who) });
 }
 
 export async function readSetup(): Promise<TSavedSetup> {

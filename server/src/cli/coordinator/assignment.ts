@@ -1,25 +1,20 @@
 import { type TClientFile } from '@leeward/core/operator/schemas';
 import { Command } from 'commander';
 
-import { call, HOW_TO_NAME, lookUp } from '@/cli/api/client';
-import { remark, report } from '@/cli/terminal/output';
-import { confirm } from '@/cli/terminal/questions';
+import { call, HOW_TO_NAME, lookUp, readClientFile } from '@/cli/api/client';
+import { report } from '@/cli/terminal/output';
+import { agreeOn, yesOption } from '@/cli/terminal/questions';
 
 import { appointmentLines, nameOf } from './clientLines';
 
-interface IOptions {
-    yes?: true;
-}
-
-/** Says what is about to happen, and resolves to the appointments that the operator agreed to cancel. */
-async function agreeOn(plan: string, client: TClientFile, { yes }: IOptions): Promise<string[]> {
+/** Resolves to the appointments that the operator was shown. */
+async function agreeToCancel(command: Command, client: TClientFile, plan: string): Promise<string[]> {
     const coming = appointmentLines(client);
     const fate =
         coming.length > 0
             ? 'These appointments will be cancelled, and refunded in full:'
             : 'They have no coming appointments.';
-    remark([plan, fate, ...coming]);
-    if (!yes) await confirm('Go ahead?');
+    await agreeOn(command, [plan, fate, ...coming]);
     return client.comingAppointments.map(({ id }) => id);
 }
 
@@ -43,17 +38,17 @@ export const reassignCommand = new Command('reassign')
     .description('Move a client to another provider, cancelling coming appointments')
     .argument('<client>', HOW_TO_NAME)
     .argument('<provider>', `the new one: ${HOW_TO_NAME}`)
-    .option('-y, --yes', 'Go ahead without asking')
-    .action(async (who: string, toWhom: string, options: IOptions, command: Command) => {
-        const client = await call('getClientFile', { params: await lookUp('client', who) });
+    .addOption(yesOption)
+    .action(async (who: string, toWhom: string, _options, command: Command) => {
+        const client = await readClientFile(who);
         const next = await lookUp('provider', toWhom);
         const { provider: present } = client;
         const shownAppointmentIds =
             present && present.id !== next.id
-                ? await agreeOn(
-                      `${nameOf(client)} will move from ${present.displayName} to ${next.displayName}.`,
+                ? await agreeToCancel(
+                      command,
                       client,
-                      options,
+                      `${nameOf(client)} will move from ${present.displayName} to ${next.displayName}.`,
                   )
                 : [];
         const body = { providerId: next.id, shownAppointmentIds };
@@ -63,10 +58,10 @@ export const reassignCommand = new Command('reassign')
 export const dischargeCommand = new Command('discharge')
     .description('End a client’s care, cancelling coming appointments')
     .argument('<client>', HOW_TO_NAME)
-    .option('-y, --yes', 'Go ahead without asking')
-    .action(async (who: string, options: IOptions, command: Command) => {
-        const client = await call('getClientFile', { params: await lookUp('client', who) });
+    .addOption(yesOption)
+    .action(async (who: string, _options, command: Command) => {
+        const client = await readClientFile(who);
         const plan = `${nameOf(client)} will have no provider, and cannot book. Their journal and past results stay open to them.`;
-        const body = { shownAppointmentIds: await agreeOn(plan, client, options) };
+        const body = { shownAppointmentIds: await agreeToCancel(command, client, plan) };
         report(command, await call('dischargeClient', { params: client, body }), [`${nameOf(client)} is discharged.`]);
     });

@@ -4,8 +4,8 @@ import { type TPrices } from '@leeward/core/payments/schemas';
 import { spellPhone } from '@leeward/core/phone/phone';
 import { APPOINTMENT_TYPES } from '@leeward/core/scheduling/policy';
 
-import { inColumns } from '@/cli/terminal/output';
 import { spellAddresses, spellDollars, spellSession, spellTime } from '@/cli/terminal/spelling';
+import { inColumns } from '@/cli/terminal/tables';
 
 export const STANDING_NAMES: Record<TStanding, string> = {
     in_intake: 'in intake',

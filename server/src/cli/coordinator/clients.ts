@@ -1,25 +1,24 @@
 import { type TClientEntry } from '@leeward/core/operator/schemas';
 import { Command } from 'commander';
 
-import { allOf, call, HOW_TO_NAME, lookUp } from '@/cli/api/client';
-import { report, table } from '@/cli/terminal/output';
+import { allOf, call, HOW_TO_NAME, lookUp, readClientFile } from '@/cli/api/client';
+import { report } from '@/cli/terminal/output';
 import { spellAddresses, spellTime } from '@/cli/terminal/spelling';
+import { table, type TColumns } from '@/cli/terminal/tables';
 
 import { fileLines, LANGUAGE_NAMES, PAYMENT_NAMES, STANDING_NAMES } from './clientLines';
 import { cardCommand } from './insuranceCard';
 
-type TColumns = Record<string, (client: TClientEntry) => string>;
-
-const COLUMNS: TColumns = {
+const COLUMNS: TColumns<TClientEntry> = {
     Name: (client) => client.displayName,
     Address: spellAddresses,
     State: (client) => client.state ?? '',
     Standing: (client) => STANDING_NAMES[client.standing],
 };
 
-const LIST_COLUMNS: TColumns = { ...COLUMNS, Provider: (client) => client.provider?.displayName ?? '' };
+const LIST_COLUMNS: TColumns<TClientEntry> = { ...COLUMNS, Provider: (client) => client.provider?.displayName ?? '' };
 
-const WAITING_COLUMNS: TColumns = {
+const WAITING_COLUMNS: TColumns<TClientEntry> = {
     ...COLUMNS,
     Language: (client) => LANGUAGE_NAMES[client.language],
     Pays: (client) => PAYMENT_NAMES[client.paymentMode],
@@ -51,7 +50,7 @@ clientsCommand
     .description('Show a client’s details, prices and coming appointments')
     .argument('<client>', HOW_TO_NAME)
     .action(async (who: string, _options, command: Command) => {
-        const client = await call('getClientFile', { params: await lookUp('client', who) });
+        const client = await readClientFile(who);
         report(command, client, fileLines(client));
     });
 

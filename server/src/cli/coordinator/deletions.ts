@@ -5,9 +5,10 @@ import { Command } from 'commander';
 
 import { allOf, call, HOW_TO_NAME } from '@/cli/api/client';
 import { Failure } from '@/cli/failure';
-import { inColumns, remark, report } from '@/cli/terminal/output';
-import { confirm } from '@/cli/terminal/questions';
+import { report } from '@/cli/terminal/output';
+import { agreeOn, yesOption } from '@/cli/terminal/questions';
 import { spellAddresses, spellTime } from '@/cli/terminal/spelling';
+import { table, type TColumns } from '@/cli/terminal/tables';
 
 const CONSEQUENCES: Record<TRole, string[]> = {
     client: [
@@ -19,13 +20,13 @@ const CONSEQUENCES: Record<TRole, string[]> = {
 
 const openRequests = (): Promise<TOpenDeletion[]> => allOf((query) => call('listDeletionRequests', { query }));
 
-const rowOf = (request: TOpenDeletion): string[] => [
-    spellTime(request.createdAt),
-    request.role,
-    request.displayName,
-    spellAddresses(request),
-    request.status,
-];
+const COLUMNS: TColumns<TOpenDeletion> = {
+    Asked: ({ createdAt }) => spellTime(createdAt),
+    Role: ({ role }) => role,
+    Name: ({ displayName }) => displayName,
+    Address: spellAddresses,
+    Status: ({ status }) => status,
+};
 
 export const deletionsCommand = new Command('deletions').description(
     'List requests to delete an account, or carry one out',
@@ -36,26 +37,21 @@ deletionsCommand
     .description('List the open requests')
     .action(async (_options, command: Command) => {
         const requests = await openRequests();
-        report(
-            command,
-            requests,
-            requests.length > 0 ? inColumns(requests.map(rowOf)) : ['No one is waiting for a deletion.'],
-        );
+        report(command, requests, table(requests, COLUMNS, 'No one is waiting for a deletion.'));
     });
 
 deletionsCommand
     .command('carry-out')
     .description('Delete the account of someone who asked for it')
     .argument('<person>', HOW_TO_NAME)
-    .option('-y, --yes', 'Go ahead without asking')
-    .action(async (who: string, { yes }: { yes?: true }, command: Command) => {
+    .addOption(yesOption)
+    .action(async (who: string, _options, command: Command) => {
         const name = phone.safeParse(who).data ?? who.trim().toLowerCase();
         const request = (await openRequests()).find((each) => [each.userId, each.email, each.phone].includes(name));
         if (!request)
             throw new Failure('failed', `${who} has no open deletion request. "leeward deletions" lists them.`);
 
-        remark([...inColumns([rowOf(request)]), ...CONSEQUENCES[request.role]]);
-        if (!yes) await confirm('This cannot be undone. Go ahead?');
+        await agreeOn(command, [...table([request], COLUMNS), ...CONSEQUENCES[request.role], 'This cannot be undone.']);
         report(command, await call('carryOutDeletion', { params: request }), [
             'Deleted. Each of their devices signs out and wipes itself.',
         ]);

@@ -5,8 +5,9 @@ import { type TEscalationReason, type TFlagCause, type TOnCallFlag } from '@leew
 import { Command } from 'commander';
 
 import { allOf, call } from '@/cli/api/client';
-import { inColumns, report } from '@/cli/terminal/output';
+import { report } from '@/cli/terminal/output';
 import { spellAddresses, spellTime } from '@/cli/terminal/spelling';
+import { inColumns } from '@/cli/terminal/tables';
 import { readerOf } from '@/cli/values';
 
 const CAUSES: Record<TFlagCause, string> = {

@@ -6,9 +6,10 @@ import { Command } from 'commander';
 
 import { allOf, call, HOW_TO_NAME, lookUp } from '@/cli/api/client';
 import { Failure } from '@/cli/failure';
-import { remark, report, table } from '@/cli/terminal/output';
-import { ask, confirm } from '@/cli/terminal/questions';
+import { report } from '@/cli/terminal/output';
+import { agreeOn, ask, yesOption } from '@/cli/terminal/questions';
 import { spellAddresses } from '@/cli/terminal/spelling';
+import { table, type TColumns } from '@/cli/terminal/tables';
 import { readerOf, readStates, type TReader } from '@/cli/values';
 
 interface IDetail<TValue> {
@@ -61,6 +62,14 @@ function summaryOf(provider: TProviderEntry): string[] {
     ];
 }
 
+const COLUMNS: TColumns<TProviderEntry> = {
+    Name: ({ displayName, credentials }) => `${displayName}, ${credentials}`,
+    Address: spellAddresses,
+    Clients: ({ clientCount }) => String(clientCount),
+    Hours: ({ hasWeeklyHours }) => (hasWeeklyHours ? 'set' : 'not set'),
+    States: ({ licensedStates }) => licensedStates.join(' '),
+};
+
 export const providersCommand = new Command('providers').description('List, add, change and retire providers');
 
 providersCommand
@@ -70,14 +79,7 @@ providersCommand
     .action(async ({ retired = false }: { retired?: boolean }, command: Command) => {
         const all = await allOf((query) => call('listProviders', { query }));
         const providers = all.filter(({ retiredAt }) => (retiredAt !== null) === retired);
-        const columns: Record<string, (provider: TProviderEntry) => string> = {
-            Name: ({ displayName, credentials }) => `${displayName}, ${credentials}`,
-            Address: spellAddresses,
-            Clients: ({ clientCount }) => String(clientCount),
-            Hours: ({ hasWeeklyHours }) => (hasWeeklyHours ? 'set' : 'not set'),
-            States: ({ licensedStates }) => licensedStates.join(' '),
-        };
-        report(command, providers, table(providers, columns, 'There are none.'));
+        report(command, providers, table(providers, COLUMNS));
     });
 
 withDetails(providersCommand.command('add'))
@@ -117,10 +119,11 @@ providersCommand
     .command('retire')
     .description('End the access of a provider who has no clients left')
     .argument('<provider>', HOW_TO_NAME)
-    .option('-y, --yes', 'Go ahead without asking')
-    .action(async (who: string, { yes }: { yes?: true }, command: Command) => {
+    .addOption(yesOption)
+    .action(async (who: string, _options, command: Command) => {
         const params = await lookUp('provider', who);
-        remark([`${params.displayName} will be signed out for good. Their name stays on past appointments.`]);
-        if (!yes) await confirm('Go ahead?');
+        await agreeOn(command, [
+            `${params.displayName} will be signed out for good. Their name stays on past appointments.`,
+        ]);
         report(command, await call('retireProvider', { params }), [`${params.displayName} is retired.`]);
     });

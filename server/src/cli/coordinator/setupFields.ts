@@ -9,11 +9,11 @@ import { type TAppointmentType } from '@leeward/core/scheduling/policy';
 import { type TLanguage } from '@leeward/core/text/languages';
 import { type Command, InvalidArgumentError, Option } from 'commander';
 
-import { inColumns } from '@/cli/terminal/output';
 import { spellAddresses, spellDollars, spellSession } from '@/cli/terminal/spelling';
+import { inColumns } from '@/cli/terminal/tables';
 import { readDollars, readerOf, readTextFile, type TReader } from '@/cli/values';
 
-export type TEdit = (setup: TClinicSetup) => unknown;
+type TEdit = (setup: TClinicSetup) => unknown;
 
 export interface ISetupField {
     flag: string;

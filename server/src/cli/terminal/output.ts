@@ -5,8 +5,6 @@ import { type Command } from 'commander';
 /** What could move the cursor, start a line or reorder the text around it. */
 const CONTROLS = /[\p{Cc}\p{Bidi_Control}\p{Zl}\p{Zp}]/gu;
 
-export type TRow = string[];
-
 /** Spells each control code out. The spelling is JSON's, so JSON keeps its meaning. */
 export function printable(line: string): string {
     return line.replace(CONTROLS, (control) => `\\u${control.charCodeAt(0).toString(16).padStart(4, '0')}`);
@@ -24,27 +22,4 @@ export function remark(lines: string[]): void {
 export function report(command: Command, data: unknown, lines: string[]): void {
     const { json } = command.optsWithGlobals<{ json?: true }>();
     console.log(json ? printableLines(JSON.stringify(data, null, 2)) : lines.map(printable).join('\n'));
-}
-
-export function inColumns(rows: TRow[]): string[] {
-    const cells = rows.map((row) => row.map(printable));
-    const widths: number[] = [];
-    for (const row of cells) {
-        for (const [column, cell] of row.entries()) widths[column] = Math.max(widths[column] ?? 0, cell.length);
-    }
-    return cells.map((row) =>
-        row
-            .map((cell, column) => cell.padEnd(widths[column] ?? 0))
-            .join('  ')
-            .trimEnd(),
-    );
-}
-
-export function table<TItem>(
-    items: TItem[],
-    columns: Record<string, (item: TItem) => string>,
-    ifEmpty: string,
-): string[] {
-    if (items.length === 0) return [ifEmpty];
-    return inColumns([Object.keys(columns), ...items.map((item) => Object.values(columns).map((cell) => cell(item)))]);
 }

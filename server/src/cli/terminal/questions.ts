@@ -1,6 +1,6 @@
 import { createInterface, type Interface } from 'node:readline';
 
-import { InvalidArgumentError } from 'commander';
+import { type Command, InvalidArgumentError, Option } from 'commander';
 
 import { Failure } from '@/cli/failure';
 
@@ -38,7 +38,15 @@ export async function ask<TValue>(question: string, flag: string, read: (answer:
 }
 
 /** Stops the command unless the answer is yes. */
-export async function confirm(question: string, flag = '--yes'): Promise<void> {
+export async function confirm(question: string, flag: string): Promise<void> {
     const isAgreed = await ask(`${question} [y/N]`, flag, (answer) => /^y(es)?$/i.test(answer.trim()));
     if (!isAgreed) throw new Failure('failed', 'Nothing was done.', 'declined');
+}
+
+export const yesOption = new Option('-y, --yes', 'Go ahead without asking');
+
+/** Says what is about to happen, and stops the command unless the operator agrees, now or with `yesOption`. */
+export async function agreeOn(command: Command, plan: string[]): Promise<void> {
+    remark(plan);
+    if (!command.getOptionValue('yes')) await confirm('Go ahead?', '--yes');
 }

@@ -1,7 +1,7 @@
 import { Command } from 'commander';
 
-import { remark, report } from '@/cli/terminal/output';
-import { confirm } from '@/cli/terminal/questions';
+import { report } from '@/cli/terminal/output';
+import { agreeOn, yesOption } from '@/cli/terminal/questions';
 import { systemClock } from '@/platform/clock';
 import { readKeyFile } from '@/platform/keys/keyFile';
 import { readLocations } from '@/platform/settings';
@@ -11,14 +11,15 @@ import { keyAdvice } from './keyAdvice';
 
 export const rotateKeyCommand = new Command('rotate-key')
     .description('Replace the master key, while every server is stopped')
-    .option('-y, --yes', 'Go ahead without asking')
-    .action(async ({ yes }: { yes?: true }, command: Command) => {
+    .addOption(yesOption)
+    .action(async (_options, command: Command) => {
         const locations = readLocations(process.env);
         const { masterKeyFile } = locations;
         // Under the wrong settings, this stops before a new database is made.
         readKeyFile(masterKeyFile);
-        remark([`${masterKeyFile} will hold a new key. The copy that you keep will no longer open the database.`]);
-        if (!yes) await confirm('Go ahead?');
+        await agreeOn(command, [
+            `${masterKeyFile} will hold a new key. The copy that you keep will no longer open the database.`,
+        ]);
 
         const { rotateMasterKey } = await import('@/platform/keys/rotation');
         const formerKeyFile = await withDatabase(locations, (database) =>

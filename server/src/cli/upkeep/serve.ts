@@ -2,10 +2,10 @@ import { setTimeout } from 'node:timers/promises';
 
 import { Command } from 'commander';
 
+import { assets } from '@/cli/installation';
 import { readSettings } from '@/platform/settings';
 
-import { assets } from './installation';
-import { stopSignal } from './lifetime';
+import { stopSignal } from './stopSignal';
 import { trustAdvice } from './trustAdvice';
 
 const WARM_UP_PAUSE_MS = 20;

@@ -1,13 +1,11 @@
-import { writeFileSync } from 'node:fs';
 import { isIPv4 } from 'node:net';
 
 import { Command, InvalidArgumentError } from 'commander';
 
+import { saveFile } from '@/cli/saveFile';
+import { report } from '@/cli/terminal/output';
 import { readRelay } from '@/platform/settings';
-import { SetupError } from '@/platform/setupError';
 import { type IRelayMachine, MEDIA_PORTS, relayConfiguration } from '@/video/relay/configuration';
-
-import { report } from './terminal/output';
 
 function address(given: string): string {
     if (isIPv4(given) && given !== '0.0.0.0') return given;
@@ -26,13 +24,9 @@ export const relayCommand = new Command('relay')
     .option('--public-ip <address>', 'where the internet reaches it, if that is another address', address)
     .requiredOption('--cert <path>', 'its certificate chain', fileOnRelay)
     .requiredOption('--key <path>', 'its private key', fileOnRelay)
-    .action((file: string, machine: IRelayMachine, command: Command) => {
+    .action(async (file: string, machine: IRelayMachine, command: Command) => {
         const relay = readRelay(process.env);
-        try {
-            writeFileSync(file, relayConfiguration(relay, machine), { mode: 0o600, flag: 'wx' });
-        } catch (cause) {
-            throw new SetupError(`${file} must be a new file, in a folder that you can write to.`, { cause });
-        }
+        await saveFile(file, [Buffer.from(relayConfiguration(relay, machine))]);
         const { first, last } = MEDIA_PORTS;
         report(command, { file }, [
             `Wrote ${file}. On the relay, open TCP and UDP port ${relay.port}, and UDP ${first} to ${last}.`,
