@@ -1,10 +1,10 @@
-import { renameSync, writeFileSync } from 'node:fs';
+import { chownSync, renameSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { routes } from '@leeward/core/api/routes';
 import { AROUND_THE_CLOCK } from '@leeward/core/scheduling/hours';
 import { DAY, toIso } from '@leeward/core/time/units';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 
 import { runCommand } from '../support/command';
 import { openDeployment, signUp } from '../support/deployment';
@@ -66,4 +66,18 @@ test('a missing or wrong master key stops the start, and no new key is made over
     writeFileSync(keyFile, Buffer.alloc(32, 1).toString('base64'), { flag: 'wx' });
     await expect(deployment.serve()).rejects.toThrow('is not the one that encrypts this database');
     renameSync(`${keyFile}.kept`, keyFile);
+});
+
+test.runIf(process.getuid?.() === 0).for([
+    ['serve', 'database'],
+    ['rotate-key --yes', 'master.key'],
+    ['rotate-key --yes', '.'],
+])('root may not %s when %s is another user’s', async ([line, name]) => {
+    await deployment.inside(() => Promise.resolve());
+    const path = join(deployment.world.dataDir, name);
+    chownSync(path, 1, 1);
+    onTestFinished(() => chownSync(path, 0, 0));
+
+    const exit = await runCommand(line.split(' '), deployment.environment);
+    expect(exit).toMatchObject({ code: 1, stderr: expect.stringContaining(`${path} belongs to another user`) });
 });

@@ -31,7 +31,7 @@ export const program: Command = new Command('leeward')
     .option('--json', 'Print the result, or the error, as JSON')
     .version(version, '-V, --version', 'Show the version')
     .helpOption('-h, --help', 'Show help')
-    .helpCommand(false)
+    .helpCommand('help [command]', 'Show help')
     .configureHelp({ showGlobalOptions: true })
     .configureOutput({
         outputError(text, write) {

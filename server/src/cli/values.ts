@@ -1,8 +1,6 @@
 /** Readers for what the operator types, after a flag or at a question. Each refuses with a sentence. */
 
-import { readFileSync, statSync } from 'node:fs';
-
-import { cents } from '@leeward/core/api/fields';
+import { cents, timeZone } from '@leeward/core/api/fields';
 import { STATE_CODES, type TStateCode, US_STATES } from '@leeward/core/intake/states';
 import { isValidationKey, validationText } from '@leeward/core/text/validation';
 import { InvalidArgumentError } from 'commander';
@@ -63,28 +61,11 @@ export function readStates(typed: string): TStateCode[] {
     });
 }
 
-const MAX_TEXT_FILE_BYTES = 1024 * 1024;
-
-function decode(bytes: Buffer): string | undefined {
-    // Notepad's "Unicode" is UTF-16, and starts with this byte.
-    const encoding = bytes[0] === 0xff ? 'utf-16le' : 'utf-8';
-    try {
-        return new TextDecoder(encoding, { fatal: true }).decode(bytes);
-    } catch {
-        return undefined;
-    }
-}
-
-export function readTextFile(typed: string): string {
-    // A file that is dragged onto a terminal comes in quotes.
-    const path = typed.trim().replace(/^(['"])(.*)\1$/, '$2');
-    const file = statSync(path, { throwIfNoEntry: false });
-    if (!file?.isFile()) throw new InvalidArgumentError('There is no such file.');
-    if (file.size > MAX_TEXT_FILE_BYTES) throw new InvalidArgumentError(validationText.en.tooLong);
-
-    const text = decode(readFileSync(path));
-    if (text === undefined || /^(%PDF|\{\\rtf|<!doctype|<html)|\0/i.test(text)) {
-        throw new InvalidArgumentError('Save that file as plain text, in UTF-8.');
-    }
-    return text;
+/** A name like EST is a zone too, but one that never changes its clocks, so summer sessions would be an hour out. */
+export function readTimeZone(typed: string): string {
+    const zone = typed.trim().replaceAll(' ', '_');
+    if (/^(?!etc\/gmt).+\/|^utc$/i.test(zone) && timeZone.safeParse(zone).success) return zone;
+    throw new InvalidArgumentError(
+        'Name the zone by its city, like America/New_York, America/Chicago, America/Denver or America/Los_Angeles.',
+    );
 }

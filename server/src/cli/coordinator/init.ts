@@ -3,7 +3,7 @@ import { Command, Option } from 'commander';
 
 import { call, readSetup } from '@/cli/api/client';
 import { remark, report } from '@/cli/terminal/output';
-import { ask, confirm } from '@/cli/terminal/questions';
+import { ask, askWhether } from '@/cli/terminal/questions';
 import { keyAdvice } from '@/cli/upkeep/keyAdvice';
 import { readLocations } from '@/platform/settings';
 
@@ -28,16 +28,22 @@ const BLANK: TClinicSetup = {
     consent: { en: { telehealth: '', privacy: '' } },
 };
 
-async function askFor({ label, flag, read }: ISetupField, setup: TClinicSetup): Promise<void> {
-    await ask(`${label}:`, flag, (answer) => read(answer)(setup));
+async function askFor({ question, flag, read }: ISetupField, setup: TClinicSetup): Promise<void> {
+    await ask(`${question}:`, flag, (answer) => read(answer)(setup));
 }
 
 async function review(setup: TClinicSetup): Promise<void> {
     remark(['Press Enter to keep what is in brackets.']);
-    for (const { label, read, show } of ALL_FIELDS) {
-        const question = `${label} [${show(setup)}]:`;
-        await ask(question, 'a flag for each thing to change', (answer) => answer.trim() && read(answer)(setup));
+    for (const { question, read, show } of ALL_FIELDS) {
+        const prompt = `${question} [${show(setup)}]:`;
+        await ask(prompt, 'a flag for each thing to change', (answer) => answer.trim() && read(answer)(setup));
     }
+}
+
+async function waitForKeyCopy(): Promise<void> {
+    remark(['', ...keyAdvice(readLocations(process.env).masterKeyFile)]);
+    while (!(await askWhether('Is a copy of the master key kept elsewhere?', '--key-is-saved')))
+        remark(['Make that copy now, from another terminal. Your answers wait here.']);
 }
 
 export const clinicCommand = new Command('clinic')
@@ -68,10 +74,7 @@ export const initCommand = withFlagsFor(ALL_FIELDS, new Command('init'))
             if (setup.consent.es?.[kind] === '') await askFor(SPANISH_FIELDS[kind], setup);
         }
 
-        if (!present && !keyIsSaved) {
-            remark(['', ...keyAdvice(readLocations(process.env).masterKeyFile)]);
-            await confirm('Is a copy of the master key kept elsewhere?', '--key-is-saved');
-        }
+        if (!present && !keyIsSaved) await waitForKeyCopy();
 
         const saved = await call('saveClinicSetup', { body: setup });
         report(command, saved, [

@@ -1,4 +1,4 @@
-import { email, timeZone } from '@leeward/core/api/fields';
+import { email } from '@leeward/core/api/fields';
 import { stateName } from '@leeward/core/intake/states';
 import { providerDetailsSchema, type TProviderEntry } from '@leeward/core/operator/schemas';
 import { phone } from '@leeward/core/phone/phone';
@@ -10,7 +10,7 @@ import { report } from '@/cli/terminal/output';
 import { agreeOn, ask, yesOption } from '@/cli/terminal/questions';
 import { spellAddresses } from '@/cli/terminal/spelling';
 import { table, type TColumns } from '@/cli/terminal/tables';
-import { readerOf, readStates, type TReader } from '@/cli/values';
+import { readerOf, readStates, readTimeZone, type TReader } from '@/cli/values';
 
 interface IDetail<TValue> {
     flag: string;
@@ -42,7 +42,7 @@ const DETAILS = {
     },
 };
 
-const ZONE = { flag: '--time-zone <zone>', label: 'Time zone, like America/New_York', read: readerOf(timeZone) };
+const ZONE = { flag: '--time-zone <zone>', label: 'Time zone, like America/New_York', read: readTimeZone };
 
 type TGiven = { [TName in keyof typeof DETAILS]?: ReturnType<(typeof DETAILS)[TName]['read']> };
 
@@ -68,6 +68,7 @@ const COLUMNS: TColumns<TProviderEntry> = {
     Clients: ({ clientCount }) => String(clientCount),
     Hours: ({ hasWeeklyHours }) => (hasWeeklyHours ? 'set' : 'not set'),
     States: ({ licensedStates }) => licensedStates.join(' '),
+    'Time zone': ({ timeZone }) => timeZone,
 };
 
 export const providersCommand = new Command('providers').description('List, add, change and retire providers');

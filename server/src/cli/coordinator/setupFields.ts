@@ -11,29 +11,34 @@ import { type Command, InvalidArgumentError, Option } from 'commander';
 
 import { spellAddresses, spellDollars, spellSession } from '@/cli/terminal/spelling';
 import { inColumns } from '@/cli/terminal/tables';
-import { readDollars, readerOf, readTextFile, type TReader } from '@/cli/values';
+import { readDollars, readerOf, type TReader } from '@/cli/values';
+
+import { readTextFile } from './textFile';
 
 type TEdit = (setup: TClinicSetup) => unknown;
 
 export interface ISetupField {
     flag: string;
     label: string;
+    /** The label, with how to answer. */
+    question: string;
     read: TReader<TEdit>;
     show: (setup: TClinicSetup) => string;
 }
 
 interface IFieldRules<TValue> {
+    hint?: string;
     read: TReader<TValue>;
     set: (setup: TClinicSetup, value: TValue) => unknown;
     show: ISetupField['show'];
 }
 
-function field<TValue>(flag: string, label: string, { read, set, show }: IFieldRules<TValue>): ISetupField {
+function field<TValue>(flag: string, label: string, { hint, read, set, show }: IFieldRules<TValue>): ISetupField {
     const readEdit: TReader<TEdit> = (typed) => {
         const value = read(typed);
         return (setup) => set(setup, value);
     };
-    return { flag, label, read: readEdit, show };
+    return { flag, label, question: hint ? `${label} (${hint})` : label, read: readEdit, show };
 }
 
 function price(flag: string, mode: TPaymentMode, type: TAppointmentType): ISetupField {
@@ -45,7 +50,8 @@ function price(flag: string, mode: TPaymentMode, type: TAppointmentType): ISetup
 }
 
 function document(flag: string, label: string, language: TLanguage, kind: 'telehealth' | 'privacy'): ISetupField {
-    return field(`${flag} <file>`, `${label} (a text file)`, {
+    return field(`${flag} <file>`, label, {
+        hint: 'a text file',
         read: (typed) => readerOf(consentText)(readTextFile(typed)),
         set: ({ consent }, text) => ((consent[language] ??= { telehealth: '', privacy: '' })[kind] = text),
         show({ consent }) {
@@ -86,7 +92,8 @@ export const REQUIRED_FIELDS = [
         set: (setup, address) => (setup.coordinatorEmail = address),
         show: (setup) => setup.coordinatorEmail,
     }),
-    field('--on-call <address>', 'On-call e-mail, phone, or both with a comma', {
+    field('--on-call <address>', 'On-call address', {
+        hint: 'e-mail, phone, or both with a comma',
         read: readOnCall,
         set: (setup, addresses) => Object.assign(setup, addresses),
         show: (setup) => spellAddresses({ email: setup.onCallEmail, phone: setup.onCallPhone }),
@@ -102,7 +109,7 @@ export const SPANISH_FIELDS = {
 };
 
 export function withFlagsFor(fields: ISetupField[], command: Command): Command {
-    for (const { flag, label, read } of fields) command.option(flag, label, read);
+    for (const { flag, question, read } of fields) command.option(flag, question, read);
     return command;
 }
 

@@ -37,10 +37,8 @@ export async function ask<TValue>(question: string, flag: string, read: (answer:
     }
 }
 
-/** Stops the command unless the answer is yes. */
-export async function confirm(question: string, flag: string): Promise<void> {
-    const isAgreed = await ask(`${question} [y/N]`, flag, (answer) => /^y(es)?$/i.test(answer.trim()));
-    if (!isAgreed) throw new Failure('failed', 'Nothing was done.', 'declined');
+export function askWhether(question: string, flag: string): Promise<boolean> {
+    return ask(`${question} [y/N]`, flag, (answer) => /^y(es)?$/i.test(answer.trim()));
 }
 
 export const yesOption = new Option('-y, --yes', 'Go ahead without asking');
@@ -48,5 +46,6 @@ export const yesOption = new Option('-y, --yes', 'Go ahead without asking');
 /** Says what is about to happen, and stops the command unless the operator agrees, now or with `yesOption`. */
 export async function agreeOn(command: Command, plan: string[]): Promise<void> {
     remark(plan);
-    if (!command.getOptionValue('yes')) await confirm('Go ahead?', '--yes');
+    if (command.getOptionValue('yes') || (await askWhether('Go ahead?', '--yes'))) return;
+    throw new Failure('failed', 'Nothing was done.', 'declined');
 }

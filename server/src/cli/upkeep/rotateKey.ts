@@ -8,6 +8,7 @@ import { readLocations } from '@/platform/settings';
 
 import { withDatabase } from './database';
 import { keyAdvice } from './keyAdvice';
+import { keepRootOutOf } from './ownership';
 
 export const rotateKeyCommand = new Command('rotate-key')
     .description('Replace the master key, while every server is stopped')
@@ -17,6 +18,7 @@ export const rotateKeyCommand = new Command('rotate-key')
         const { masterKeyFile } = locations;
         // Under the wrong settings, this stops before a new database is made.
         readKeyFile(masterKeyFile);
+        keepRootOutOf(masterKeyFile);
         await agreeOn(command, [
             `${masterKeyFile} will hold a new key. The copy that you keep will no longer open the database.`,
         ]);

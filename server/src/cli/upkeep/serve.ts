@@ -1,3 +1,4 @@
+import { join } from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 
 import { Command } from 'commander';
@@ -5,6 +6,7 @@ import { Command } from 'commander';
 import { assets } from '@/cli/installation';
 import { readSettings } from '@/platform/settings';
 
+import { keepRootOutOf } from './ownership';
 import { stopSignal } from './stopSignal';
 import { trustAdvice } from './trustAdvice';
 
@@ -14,6 +16,7 @@ export const serveCommand = new Command('serve')
     .description('Serve the API and the web app over HTTPS')
     .action(async () => {
         const settings = readSettings(process.env);
+        keepRootOutOf(join(settings.dataDir, 'database'));
         // Loaded here, so that the other commands start without the server's libraries.
         const { startServer } = await import('@/server');
         const { logFatalErrors } = await import('@/platform/log');
