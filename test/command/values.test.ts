@@ -1,7 +1,7 @@
 import { US_STATES } from '@leeward/core/intake/states';
 import { printable } from '@leeward/server/cli/terminal/output';
 import { spellDollars } from '@leeward/server/cli/terminal/spelling';
-import { readDollars, readStates } from '@leeward/server/cli/values';
+import { readDollars, readStates, readTimeZone } from '@leeward/server/cli/values';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
@@ -52,6 +52,16 @@ test('every state is known by its name, and a misspelt one is pointed out', () =
     expect(readStates(Object.values(US_STATES).join(', '))).toEqual(Object.keys(US_STATES));
     expect(() => readStates('NY, Nevado')).toThrow('“nevado” is no state');
     expect(() => readStates(' ')).toThrow('is no state');
+});
+
+test('a time zone is named by a place, never by an offset that ignores summer time', () => {
+    expect([' America/New York', 'US/Pacific', 'UTC'].map(readTimeZone)).toEqual([
+        'America/New_York',
+        'US/Pacific',
+        'UTC',
+    ]);
+    for (const typed of ['EST', 'mst', 'Etc/GMT+5', '-05:00', 'America/Boston', ''])
+        expect(() => readTimeZone(typed)).toThrow('Name the zone by its city');
 });
 
 test('printed JSON holds no control code, and still means the same', () => {
