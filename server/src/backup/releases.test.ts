@@ -22,6 +22,8 @@ import { openEmptyDatabase } from '../../../test/support/emptyDatabase';
 
 async function serve(database, masterKey, now) {
     const world = await startWorld();
+    // A clinic's gateway remembers the earlier charges, and this new one would refuse to refund them.
+    world.beforeGateway.post('/refunds', (_request, response) => response.json({ status: 'succeeded' }));
     const settings = readSettings({ ...world.environment, PORT: '0' });
     writeFileSync(settings.masterKeyFile, masterKey);
     const clock = createHeldClock();
