@@ -12,6 +12,6 @@ function librariesLoadedBy(file) {
 
 test('the command starts without the server’s libraries', () => {
     expect(new Set(librariesLoadedBy('leeward.js'))).toEqual(
-        new Set(['commander', 'exit-hook', 'libphonenumber-js', 'lru-cache', 'string-width', 'text-table', 'zod']),
+        new Set(['commander', 'libphonenumber-js', 'lru-cache', 'signal-exit', 'string-width', 'text-table', 'zod']),
     );
 });

@@ -2,7 +2,7 @@ import { accessSync, constants, createWriteStream, existsSync, renameSync, rmSyn
 import { dirname } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 
-import exitHook from 'exit-hook';
+import onExit from 'signal-exit';
 
 import { Failure } from './failure';
 import { withProgress } from './terminal/progress';
@@ -16,7 +16,7 @@ export async function saveFile(
     accessSync(dirname(file), constants.W_OK);
 
     const unfinished = `${file}.${process.pid}.unfinished`;
-    exitHook(() => rmSync(unfinished, { force: true }));
+    onExit(() => rmSync(unfinished, { force: true }));
     let bytes = 0;
     await withProgress(`Saving ${file}`, undefined, (onProgress) =>
         pipeline(
