@@ -92,8 +92,9 @@ describe('a questionnaire that falls due', () => {
         ['obeys its switch', { notifications: silenced }, dueAt('10T15:00'), []],
         ['is not mentioned after discharge', { provider: null, bookingBlock: 'discharged' }, dueAt('10T15:00'), []],
     ])('%s', async (_, changes, results, expected) => {
-        await start({ user: aClient(changes), results });
-        await screen.findByText('Your trends', { includeHiddenElements: true });
+        const { api } = await start({ user: aClient(changes), results });
+        await waitFor(() => expect(api.calls('listAssessments')).not.toEqual([]));
+        await act(() => jest.advanceTimersByTimeAsync(1000));
         const questions = expected.map((time) => Date.parse(`2027-01-${time}-05:00`));
         await waitFor(() => expect(dueTimes()).toEqual([...questions, START - 48 * HOUR, START - HOUR]));
     });

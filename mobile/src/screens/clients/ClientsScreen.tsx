@@ -36,7 +36,6 @@ function ClientRow({ client: { id, displayName, scores } }: { client: TClientSum
 }
 
 function SearchableClients({ clients }: { clients: TClientSummary[] }): ReactElement {
-    const { t } = useTranslation();
     const [search, setSearch] = useState('');
     const rows = clients
         .filter(({ displayName }) => matchesSearch(displayName, search))
