@@ -94,6 +94,8 @@ test('no word is lost or doubled, through failures and restarts', async ({ page,
             await page.mouse.wheel(0, -1500);
             await expect(said(page, 'Note 1.')).toBeInViewport({ timeout: 500 });
         }).toPass({ timeout: 60_000 });
+        const asScreenReadersMeetThem = Array.from({ length: 55 }, (_, index) => `Note ${index + 1}.`);
+        await expect(said(page, /^Note/)).toHaveText(asScreenReadersMeetThem);
     });
 
     await test.step('a refused message and a draft outlast a restart, encrypted', async () => {

@@ -1,7 +1,7 @@
 import type { TMessage, TThread } from '@leeward/core/messaging/schemas';
 import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button, useAnnouncement } from '@/components/ui';
 import type { IOutbox } from '@/hooks/messages/useOutbox';
@@ -10,9 +10,11 @@ import { useNow } from '@/hooks/useNow';
 import { useUser } from '@/hooks/useUser';
 import { Links, Suggestions } from '@/screens/messages/assistant/Actions';
 
+import { BottomUpList } from './BottomUpList';
 import { MessageRow } from './MessageRow';
 import { Opening } from './Opening';
 import { OutgoingRow } from './OutgoingRow';
+import type { IBottomUpList } from './bottomUpListProps';
 
 interface IMessageListProps {
     thread: TThread;
@@ -22,12 +24,11 @@ interface IMessageListProps {
     outbox: IOutbox;
 }
 
-/** The list is inverted, so that it opens on the newest message: its header is at the bottom. */
 export function MessageList({ thread, messages, paging, outbox }: IMessageListProps): ReactElement {
     const { t } = useTranslation();
     const { role } = useUser();
     const now = useNow();
-    const list = useRef<FlatList<TMessage>>(null);
+    const list = useRef<IBottomUpList>(null);
     const [latest] = messages;
     const isAssistant = thread.kind === 'assistant';
     const isSending = outbox.photo.isBusy || outbox.outgoing.some((message) => message.isSending);
@@ -35,7 +36,7 @@ export function MessageList({ thread, messages, paging, outbox }: IMessageListPr
     useReadMarks(thread.id, messages);
     useAnnouncement(useIsInView() && latest?.author !== role ? (latest?.text ?? undefined) : undefined);
     useEffect(() => {
-        if (isSending) list.current?.scrollToOffset({ offset: 0, animated: false });
+        if (isSending) list.current?.scrollToBottom();
     }, [isSending]);
 
     // It would cancel a refresh that is under way, and with it a new message.
@@ -45,18 +46,11 @@ export function MessageList({ thread, messages, paging, outbox }: IMessageListPr
 
     return (
         <View role="log" aria-label={t('messages.title')} className="flex-1">
-            <FlatList
+            <BottomUpList
                 ref={list}
-                inverted
-                tabIndex={0}
-                data={messages}
-                keyExtractor={({ id }) => id}
-                initialNumToRender={15}
-                windowSize={7}
-                keyboardShouldPersistTaps="handled"
-                onEndReached={showEarlier}
-                contentContainerClassName="grow justify-end px-4"
-                ListFooterComponent={
+                items={messages}
+                onTopReached={showEarlier}
+                top={
                     paging.hasNextPage ? (
                         <Button
                             variant="link"
@@ -68,7 +62,7 @@ export function MessageList({ thread, messages, paging, outbox }: IMessageListPr
                         <Opening thread={thread} />
                     )
                 }
-                ListHeaderComponent={
+                bottom={
                     <View className="pb-3">
                         {outbox.outgoing.map((message) => (
                             <OutgoingRow key={message.body.id} message={message} outbox={outbox} />
@@ -76,7 +70,7 @@ export function MessageList({ thread, messages, paging, outbox }: IMessageListPr
                         {isAssistant && <Suggestions actions={latest?.actions ?? []} outbox={outbox} />}
                     </View>
                 }
-                renderItem={({ item, index }) => (
+                renderItem={(item, index) => (
                     <MessageRow
                         message={item}
                         previous={messages[index + 1]}
