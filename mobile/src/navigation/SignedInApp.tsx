@@ -9,6 +9,7 @@ import { useIsOffline } from '@/hooks/useIsOffline';
 import { useUser } from '@/hooks/useUser';
 import { knowsZone } from '@/i18n/intl';
 import { AccountButton } from '@/screens/account/AccountButton';
+import { AccountMenu } from '@/screens/account/AccountMenu';
 import { UnknownZoneScreen } from '@/screens/account/UnknownZoneScreen';
 import { LockGate } from '@/screens/lock/LockGate';
 
@@ -46,6 +47,7 @@ function UnlockedApp(): ReactElement {
         <ShellProvider isOffline={isOffline} accountButton={ACCOUNT_BUTTON} hasHelp={audience !== 'provider'}>
             <Navigator key={audience} screens={withAccountScreens(SCREEN_SETS[audience])} initialPath={heldPath()}>
                 <Notifier />
+                <AccountMenu />
             </Navigator>
         </ShellProvider>
     );
