@@ -66,9 +66,9 @@ test('A new client signs in, books in 4 taps, moves in 4, cancels in 2 and logs 
     await expect(page.getByRole('listitem')).toHaveText([
         /^Refund of \$25/,
         /^Cancelled by you/,
-        /^Rescheduled by you.*Thu, Jan 21 at 10:00 AM/,
+        /^Rescheduled by you.*Thu, Jan 21 at 10:00\sAM/,
         /^Charge of \$25/,
-        /^Booked by you.*Today, 9:00 AM.*Tue, Jan 19 at 2:00 PM/,
+        /^Booked by you.*Today, 9:00\sAM.*Tue, Jan 19 at 2:00\sPM/,
     ]);
     await toastGone(page);
     await capture(page, 'appointment-cancelled');

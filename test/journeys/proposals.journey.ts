@@ -47,7 +47,9 @@ test('Acceptance check 6: an accepted proposal shows in both calendars as schedu
     await expect(button(page, BANNER)).toContainText('Move Thu, Jan 14 to Fri, Jan 15?');
     await capture(page, 'home-proposal');
     await button(page, BANNER).click();
-    await expect(page.getByRole('dialog')).toContainText(/Thu, Jan 14.*10:00 – 10:50 AM.*Fri, Jan 15.*6:00 – 6:50 PM/);
+    await expect(page.getByRole('dialog')).toContainText(
+        /Thu, Jan 14.*10:00 – 10:50\sAM.*Fri, Jan 15.*6:00 – 6:50\sPM/,
+    );
     await page.getByRole('textbox', { name: 'Note to Maya' }).fill('Friday works well for me.');
     await capture(page, 'proposal');
     await button(page, 'Accept').click();

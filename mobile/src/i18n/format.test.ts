@@ -8,12 +8,12 @@ const format = formatIn('en', 'America/New_York');
 const TWO_PM = '2027-01-19T19:00:00Z';
 
 it.each([
-    ['time', [TWO_PM], '2:00 PM'],
-    ['timeRange', [TWO_PM, 50], '2:00 – 2:50 PM'],
-    ['timeRange', ['2027-01-19T16:30:00Z', 50], '11:30 AM – 12:20 PM'],
-    ['timeRange', ['2027-03-14T06:30:00Z', 50], '1:30 – 3:20 AM'],
+    ['time', [TWO_PM], '2:00\u00a0PM'],
+    ['timeRange', [TWO_PM, 50], '2:00 – 2:50\u00a0PM'],
+    ['timeRange', ['2027-01-19T16:30:00Z', 50], '11:30\u00a0AM – 12:20\u00a0PM'],
+    ['timeRange', ['2027-03-14T06:30:00Z', 50], '1:30 – 3:20\u00a0AM'],
     ['clockTime', [1440], '12:00 AM'],
-    ['dayAndTime', [TWO_PM], 'Tue, Jan 19 at 2:00 PM'],
+    ['dayAndTime', [TWO_PM], 'Tue, Jan 19 at 2:00\u00a0PM'],
     ['longDay', ['2027-01-19'], 'Tuesday, January 19'],
     ['dateOf', ['2027-01-01T04:59:59Z'], '2026-12-31'],
     ['hourOf', ['2027-01-19T05:10:00Z'], 0],
@@ -29,11 +29,11 @@ it.each([
     ['zoneName', [TWO_PM, 'America/Not_Yet'], 'America/Not_Yet'],
     ['yearOf', ['2027-01-01T04:59:59Z'], 2026],
     ['daysFrom', ['2027-03-14T04:59:00Z', '2027-03-15T04:00:00Z'], 2],
-    ['relativeDayAndTime', [TWO_PM, TWO_PM], 'Today, 2:00 PM'],
+    ['relativeDayAndTime', [TWO_PM, TWO_PM], 'Today, 2:00\u00a0PM'],
     ['money', [2500], '$25'],
     ['money', [2550], '$25.50'],
     ['exactMoney', [2500], '$25.00'],
-    ['countdown', [1], '1 min'],
+    ['countdown', [1], '1\u00a0min'],
     ['countdown', [125 * 60_000], '2 h 5 min'],
     ['countdown', [72 * 3_600_000], '3 days'],
     ['timer', [23_100], '0:24'],
@@ -43,7 +43,7 @@ it.each([
 
 it('speaks Spanish', () => {
     const spanish = formatIn('es', 'America/New_York');
-    expect(spanish.dayAndTime('2027-01-19T18:00:00Z')).toMatch(/19 .*ene.* a la 1:00/);
+    expect(spanish.dayAndTime('2027-01-19T18:00:00Z')).toMatch(/^martes, 19 de enero a la 1:00/);
     expect(spanish.dayAndTime(TWO_PM)).toMatch(/ a las 2:00/);
     expect(spanish.monthTitle(TWO_PM)).toBe('Enero de 2027');
     expect(spanish.zoneName(TWO_PM)).toBe('hora oriental (EST)');

@@ -26,6 +26,8 @@ export interface IFormat {
     monthDay: TDateFormat;
     /** "January 19, 2027" */
     fullDate: TDateFormat;
+    /** "Tue, Jan 19", but "martes, 19 de enero" */
+    dayInSentence: TDateFormat;
     /** "Tue, Jan 19 at 2:00 PM" */
     dayAndTime: TDateFormat;
     /** "Today", "Tomorrow", "Yesterday", or else the day. */
@@ -59,6 +61,8 @@ export interface IFormat {
 
 const A_SUNDAY = '2023-01-01';
 const NEARBY_DAYS = ['common.yesterday', 'common.today', 'common.tomorrow'] as const;
+/** Shortened in a Spanish sentence, Tuesday reads as the sea: "el mar". */
+const DAY_IN_SENTENCE = { en: 'shortDay', es: 'longDay' } as const;
 const SEASON = / (Standard|Daylight|Summer|estándar|de verano)/;
 
 /** For a date that opens a heading: Spanish writes its days and months in lower case. */
@@ -76,7 +80,9 @@ export function createFormat(language: TLanguage, timeZone: string, t: TFunction
         (style: TDateStyle): TDateFormat =>
         (when) =>
             formatDate(when, style, locale, timeZone);
-    const time = styled('time');
+    // A line never breaks inside a time.
+    const time: TDateFormat = (when) => styled('time')(when).replaceAll(' ', '\u00a0');
+    const dayInSentence = styled(DAY_IN_SENTENCE[language]);
     const weekday: IFormat['weekday'] = (when, length = 'long') => styled(`${length}Weekday`)(when);
 
     const dateOf: TDateFormat = (when) =>
@@ -100,8 +106,9 @@ export function createFormat(language: TLanguage, timeZone: string, t: TFunction
         longDay: styled('longDay'),
         monthDay: styled('monthDay'),
         fullDate: styled('fullDate'),
+        dayInSentence,
         dayAndTime(when) {
-            const parts = { day: styled('shortDay')(when), time: time(when) };
+            const parts = { day: dayInSentence(when), time: time(when) };
             return t(parts.time.startsWith('1:') ? 'app.dayAtOne' : 'app.dayAtTime', parts);
         },
         relativeDay,

@@ -59,7 +59,7 @@ it('schedules neutral reminders, renews them after a move, and clears them at a 
     const { server } = await start();
     await waitFor(() => expect(dueTimes()).toEqual([START - 48 * HOUR, START - HOUR]));
     expect(centre.scheduled[1].body).toBe(
-        'When Leeward last checked, it was set for Tue, Jan 19 at 2:00 PM EST. Tap for the latest.',
+        'When Leeward last checked, it was set for Tue, Jan 19 at 2:00\u00a0PM EST. Tap for the latest.',
     );
 
     server.appointments = [

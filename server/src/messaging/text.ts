@@ -12,7 +12,7 @@ export const refusals: TTranslations<keyof typeof messagingRefusals> = {
     es: {
         thread_closed:
             'Por ahora no tiene profesional, así que nadie leería esto. Llame a la clínica. En una crisis, llame o escriba al 988.',
-        photo_not_accepted: 'Solo se pueden enviar fotos al asistente de atención.',
+        photo_not_accepted: 'Solo se pueden enviar fotos al asistente virtual.',
     },
 };
 

@@ -7,6 +7,7 @@ import { useSessionWords } from '@/components/appointments';
 import { IconTile, ListRow, RowGroup } from '@/components/ui';
 import { usePendingProposal } from '@/hooks/appointments/usePendingProposal';
 import { useFormat } from '@/hooks/useFormat';
+import { capitalized } from '@/i18n/format';
 
 import { type IOffer, ProposalSheet } from './ProposalSheet';
 
@@ -23,8 +24,12 @@ export function ProposalBanner({ appointment }: { appointment: TAppointment }): 
 
     const question = (to: string): string =>
         format.dateOf(to) === format.dateOf(startAt)
-            ? t('proposals.moveTime', { day: format.shortDay(to), from: format.time(startAt), to: format.time(to) })
-            : t('proposals.moveDay', { from: format.shortDay(startAt), to: format.shortDay(to) });
+            ? t('proposals.moveTime', {
+                  day: capitalized(format.shortDay(to)),
+                  from: format.time(startAt),
+                  to: format.time(to),
+              })
+            : t('proposals.moveDay', { from: format.dayInSentence(startAt), to: format.dayInSentence(to) });
 
     return (
         <>

@@ -14,7 +14,7 @@ export const app = {
     },
     dayAtTime: '{{day}} at {{time}}',
     dayAtOne: '{{day}} at {{time}}',
-    minutes: '{{minutes}} min',
+    minutes: '{{minutes}}\u00a0min',
     hours: '{{hours}} h',
     hoursAndMinutes: '{{hours}} h {{minutes}} min',
     days_one: '{{count}} day',

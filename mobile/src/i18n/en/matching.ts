@@ -1,6 +1,6 @@
 export const matching = {
     name: 'Finding your provider',
-    title: 'We’re matching you\nwith a provider',
+    title: 'We’re matching you with a provider',
     thanks: 'Thank you, {{name}}. That was a big first step. We’ll let you know as soon as you can book.',
     sent: 'Intake sent',
     finding: 'Licensed in {{state}}',

@@ -18,7 +18,7 @@ export const app: TTranslation<typeof english> = {
     },
     dayAtTime: '{{day}} a las {{time}}',
     dayAtOne: '{{day}} a la {{time}}',
-    minutes: '{{minutes}} min',
+    minutes: '{{minutes}}\u00a0min',
     hours: '{{hours}} h',
     hoursAndMinutes: '{{hours}} h {{minutes}} min',
     days_one: '{{count}} día',

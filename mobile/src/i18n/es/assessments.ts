@@ -42,7 +42,7 @@ export const assessments: TTranslation<typeof english> = {
         reliable: 'Más que los altibajos habituales',
         slight: 'Dentro de los altibajos habituales',
     },
-    meaning: 'Un número más bajo indica menos síntomas. Es un puntaje de detección, no un diagnóstico.',
+    meaning: 'Un número más bajo indica menos síntomas. Es un resultado orientativo, no un diagnóstico.',
     talkItThrough: 'Puede revisarlo con {{name}}.',
     trend: 'Su evolución',
     trends: 'Su evolución',

@@ -2,7 +2,7 @@ import type { assistant as english } from '@/i18n/en/assistant';
 import type { TTranslation } from '@/i18n/types';
 
 export const assistant: TTranslation<typeof english> = {
-    name: 'Asistente de atención',
+    name: 'Asistente virtual',
     section: 'Ayuda automática',
     private: 'Su equipo de atención no puede leer esta conversación.',
     hello: 'Hola, {{name}}. Soy un asistente automático y puedo ayudarle con pagos, citas y su seguro.',

@@ -22,7 +22,7 @@ export const auth: TTranslation<typeof english> = {
     changeNumber: 'Cambiar número',
     ended: {
         idle: 'Leeward no estaba en uso, así que cerramos su sesión por privacidad.',
-        expired: 'Su sesión terminó. Iníciela de nuevo para continuar.',
+        expired: 'Se cerró su sesión en Leeward. Vuelva a entrar para continuar.',
         deleted: 'Su cuenta se eliminó y sus datos se borraron de este dispositivo.',
     },
 };

@@ -50,10 +50,10 @@ export const booking: TTranslation<typeof english> = {
     },
     move: {
         title: 'Cambiar horario',
-        moving: 'Cambiando la del {{when}}',
+        moving: 'Cita actual: {{when}}',
         sameTime: 'Ese es su horario actual.',
         question: '¿Cambiar su sesión?',
-        carriesOver: 'Su {{price}} de {{amount}} sigue valiendo',
+        carriesOver: 'Su {{price}} de {{amount}} se aplica al nuevo horario',
         nothingMore: 'No hay nada más que pagar',
         lateTitle: 'Faltan menos de {{hours}} horas para su sesión',
         lateBody: 'Su {{price}} de {{amount}} no se reembolsa, y el nuevo horario cuesta otros {{amount}}.',
@@ -95,8 +95,8 @@ export const booking: TTranslation<typeof english> = {
         nearestBody: 'La misma hora no está libre. Estas son las más cercanas.',
     },
     earlier: {
-        ask: 'Avisarme si se libera un horario antes',
-        opened: 'Se liberó un horario antes',
+        ask: 'Avisarme si hay un horario más cercano',
+        opened: 'Se liberó un horario más cercano',
         question: 'El {{to}}, en vez de su sesión del {{from}}',
     },
 };

@@ -3,7 +3,7 @@ import type { TTranslation } from '@/i18n/types';
 
 export const devices: TTranslation<typeof english> = {
     title: 'Dispositivos',
-    purpose: 'Tiene la sesión abierta en estos. Desconecte los que no reconozca o ya no tenga.',
+    purpose: 'Tiene la sesión abierta en estos dispositivos. Desconecte los que no reconozca o ya no tenga.',
     thisOne: 'Este dispositivo',
     unnamed: 'Dispositivo sin nombre',
     lastUsed: 'Último uso: {{day}}, {{time}}',

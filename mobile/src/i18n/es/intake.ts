@@ -31,7 +31,7 @@ export const intake: TTranslation<typeof english> = {
             'Llame al 211 o visite findtreatment.gov para encontrarla. Para hablar con alguien ahora, llame al 988 y oprima 2.',
         outsideLicenseTitle: 'Su profesional no tiene licencia en {{state}}',
         outsideLicense:
-            'Mientras viva allí, no podrá reservar con esta persona. Al guardar una mudanza avisamos a coordinación, que puede ayudarle con las sesiones reservadas y los próximos pasos.',
+            'Mientras viva allí, no podrá reservar con esta persona. Si guarda el cambio, avisaremos a la coordinación de la clínica, que puede ayudarle con las sesiones reservadas y los próximos pasos.',
     },
     emergency: {
         name: 'Contacto de emergencia',
@@ -107,7 +107,7 @@ export const intake: TTranslation<typeof english> = {
         start: 'Empezar',
         done: 'Listo',
         screening:
-            'Son preguntas de detección, no un diagnóstico. Las verá de nuevo cada cuatro semanas, para saber qué cambia.',
+            'Son preguntas orientativas, no un diagnóstico. Las verá de nuevo cada cuatro semanas, para saber qué cambia.',
         ready: 'Eso es todo. Al tocar Terminar, sus respuestas se envían a la clínica.',
     },
 };

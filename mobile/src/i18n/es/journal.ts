@@ -7,7 +7,7 @@ export const journal: TTranslation<typeof english> = {
     newEntry: 'Nueva entrada',
     entry: 'Entrada',
     offline: 'Las entradas nuevas se sincronizarán después.',
-    privacy: 'Su equipo no puede ver esto',
+    privacy: 'Su equipo de atención no lo ve',
     emptyTitle: 'Una página solo suya',
     emptyBody: 'Ningún profesional ni coordinador puede abrir su diario, y se guarda cifrado.',
     moods: { level1: 'Muy mal', level2: 'Mal', level3: 'Regular', level4: 'Bien', level5: 'Muy bien' },

@@ -3,7 +3,7 @@ import type { TTranslation } from '@/i18n/types';
 
 export const matching: TTranslation<typeof english> = {
     name: 'Buscando a su profesional',
-    title: 'Le estamos buscando\nun profesional',
+    title: 'Le estamos buscando un profesional',
     thanks: 'Gracias, {{name}}. Fue un gran primer paso. Le avisaremos en cuanto pueda reservar.',
     sent: 'Admisión enviada',
     finding: 'Con licencia en {{state}}',

@@ -20,7 +20,7 @@ export const notifications: TTranslation<typeof english> = {
     decline: 'No, gracias',
     channel: 'Recordatorios y novedades',
     reminderTitle: 'Recordatorio de cita',
-    reminder: 'La última vez que Leeward revisó, era el {{time}}. Toque para ver lo más reciente.',
+    reminder: 'Según la última actualización, es el {{time}}. Toque para ver si hubo cambios.',
     questionsDue: 'Tiene unas preguntas por responder, si aún no lo ha hecho.',
     news: {
         flag: 'Urgente: un cliente necesita su atención.',
@@ -29,7 +29,7 @@ export const notifications: TTranslation<typeof english> = {
         cancelled: 'Se canceló una cita.',
         proposed: 'Un nuevo horario espera su respuesta.',
         kept: 'Una cita conserva su horario.',
-        earlier: 'Se liberó un horario antes.',
+        earlier: 'Se liberó un horario más cercano.',
         waiting: 'Alguien espera a que usted entre.',
         message: 'Tiene un mensaje nuevo.',
     },

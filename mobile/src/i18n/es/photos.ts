@@ -6,10 +6,10 @@ export const photos: TTranslation<typeof english> = {
     uploading: 'Enviando su foto…',
     notSent: 'Su foto no se envió',
     discard: 'Descartar foto',
-    unreadable: 'No pudimos leerlo como foto. Pruebe con un JPEG o PNG, o tome una nueva.',
+    unreadable: 'Ese archivo no parece una foto. Pruebe con un JPEG o PNG, o tome una nueva.',
     cannotOpen: {
         camera: 'La cámara no se abrió. Puede elegir una foto de su galería.',
-        library: 'No pudimos abrirlo como foto. Elija otra.',
+        library: 'No pudimos abrir esa foto. Elija otra.',
     },
     deniedTitle: 'Leeward no puede usar su cámara',
     deniedBody: 'Permita la cámara en Configuración o use una foto que ya tenga.',

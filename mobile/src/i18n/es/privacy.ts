@@ -17,7 +17,7 @@ export const privacy: TTranslation<typeof english> = {
         keep: 'Conservar mi cuenta',
         send: 'Enviar solicitud',
         withdraw: 'Retirar mi solicitud',
-        next: 'Cuando termine, le avisaremos, y se cerrará la sesión y se borrarán los datos en todos sus dispositivos.',
+        next: 'Le avisaremos cuando termine. Entonces se cerrará su sesión y se borrarán sus datos en todos sus dispositivos.',
     },
     status: { received: 'Solicitud recibida', processing: 'La clínica la está tramitando', done: 'Eliminada' },
     erased: {

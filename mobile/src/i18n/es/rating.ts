@@ -4,8 +4,8 @@ import type { TTranslation } from '@/i18n/types';
 export const rating: TTranslation<typeof english> = {
     title: 'Califique su sesión',
     section: 'Calificación',
-    question: '¿Cómo fue su sesión?',
-    session: '{{day}} con {{name}}',
+    question: '¿Qué tal su sesión?',
+    session: '{{day}}, con {{name}}',
     rate: 'Calificar',
     choose: 'Toque una estrella',
     stars_one: '1 estrella',

@@ -52,7 +52,7 @@ export const video: TTranslation<typeof english> = {
         late: 'Sentimos la espera. Si su profesional no llega, usted no pagará esta sesión.',
     },
     blocked: {
-        title: 'Entrada bloqueada',
+        title: 'Faltan permisos para entrar',
         inSettings: 'La sesión necesita su cámara y su micrófono. Permita ambos en Configuración y vuelva aquí.',
         inBrowser:
             'La sesión necesita su cámara y su micrófono. Permita ambos en el icono junto a la barra de direcciones.',
@@ -103,6 +103,6 @@ export const video: TTranslation<typeof english> = {
         notYours: '{{name}} ya no está a su cargo. La clínica tiene sus datos.',
         askTitle: 'Pregunte dónde está {{name}} ahora',
         askBody:
-            'El 911 desde su teléfono atiende su propia zona. Necesitarán la dirección para transferir la llamada.',
+            'Si llama al 911, le atenderán en la zona donde está usted. Necesitarán la dirección para transferir la llamada.',
     },
 };
