@@ -88,12 +88,14 @@
 @theme {
     /* Not in rem: larger text takes the room, and the gaps around it stay as they are. */
     --spacing: 4px;
+    --radius: 8px;
     --radius-tile: 14px;
     --radius-note: 16px;
     --radius-panel: 20px;
     --radius-card: 24px;
     --radius-sheet: 32px;
     --container-column: 560px;
+    --container-spread: 1000px;
 
     /* For browsers only, and never downloaded. A phone uses its own typeface. */
     --font-sans: Inter, system-ui, sans-serif;

@@ -190,6 +190,7 @@ test('A client changes their emergency contact, how they pay and where they live
     await button(page, /^Emergency contact/).click();
     await field(page, 'Their name').fill('Dana Cole');
     await button(page, 'Back').click();
+    await capture(page, 'unsaved-changes');
     await button(page, 'Keep editing').click();
     await button(page, 'Save').click();
     await expect(button(page, /^Emergency contact/)).toContainText('Dana Cole');

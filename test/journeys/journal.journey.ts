@@ -85,6 +85,7 @@ test('A draft survives a reload; entries are found by word, mood and tag, and de
     await page.getByRole('radio', { name: 'Good' }).click();
     await button(page, 'Add tag').click();
     await field(page, 'Tag').fill('#Outdoors, breathing');
+    await capture(page, 'journal-tag');
     await field(page, 'Tag').press('Enter');
     await button(page, 'Dictate').click();
     await button(page, 'Start dictating').click();

@@ -27,6 +27,7 @@ test('A client downloads their data and asks for deletion; the coordinator carri
     expect(strFromU8(unzipSync(readFileSync(await download.path()))['index.html'])).toContain('A hard night');
 
     await button(page, 'Request data deletion').click();
+    await capture(page, 'deletion-confirm');
     await button(page, 'Send request').click();
     await expect(button(page, 'Take back my request')).toBeVisible();
     await capture(page, 'deletion-received');

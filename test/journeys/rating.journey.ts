@@ -57,6 +57,7 @@ test('A dictated comment survives a failed send, and reaches the provider', asyn
     await button(page, 'Rate').click();
     await page.getByRole('radio', { name: '5 stars' }).check();
     await button(page, 'Dictate').click();
+    await capture(page, 'dictation-first-use');
     await button(page, 'Start dictating').click();
     await speech.say('that really helped period thank you');
     await capture(page, 'rate-dictating');

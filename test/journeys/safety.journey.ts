@@ -56,7 +56,7 @@ test('Item 9 reaches the provider on the tap, once, and opens the chart', async 
         await tab(office, 'Clients, 1 new').click();
         await expect(text(office, 'PHQ-9: 11 · GAD-7: 9')).toBeVisible();
         await capture(office, 'clients');
-        await office.getByLabel('Search by name').fill(' o’neil RENEE');
+        await office.getByRole('searchbox').fill(' o’neil RENEE');
         await expect(button(office, /No scores yet/)).toHaveText([/Renée/]);
         await button(office, /^Safety flag/).click();
         await expect(text(office, /Chose “Several days”.* Has not finished/)).toBeVisible();

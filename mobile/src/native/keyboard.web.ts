@@ -3,6 +3,6 @@
 export { Fragment as KeyboardProvider } from 'react';
 export { KeyboardAvoidingView, ScrollView as KeyboardAwareScrollView, View as KeyboardStickyView } from 'react-native';
 
-export function useKeyboardState<TValue>(select: (state: { isVisible: boolean }) => TValue): TValue {
-    return select({ isVisible: false });
+export function useKeyboardState<TValue>(select: (state: { isVisible: boolean; height: number }) => TValue): TValue {
+    return select({ isVisible: false, height: 0 });
 }

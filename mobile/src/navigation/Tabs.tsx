@@ -3,6 +3,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TabBar, tabIcon } from '@/components/shell';
+import { useRoom } from '@/components/ui';
 
 import { TabPreparer } from './TabPreparer';
 import { type IScreenSet, tabsOf } from './screenSet';
@@ -23,6 +24,7 @@ function BadgeCounter({ tab: { navigation }, useBadge }: IBadgeCounterProps): nu
 
 export function Tabs({ screens }: { screens: IScreenSet }): ReactElement {
     const { t } = useTranslation();
+    const tabBarPosition = useRoom().isWide ? 'left' : 'bottom';
     const tabs = new Map(tabsOf(screens));
     const [prepared, setPrepared] = useState(0);
 
@@ -38,7 +40,7 @@ export function Tabs({ screens }: { screens: IScreenSet }): ReactElement {
     );
 
     return (
-        <Tab.Navigator tabBar={renderBar} screenOptions={{ headerShown: false }}>
+        <Tab.Navigator tabBar={renderBar} screenOptions={{ headerShown: false, tabBarPosition }}>
             {[...tabs].map(([name, { component, title, icon }], index) => (
                 <Tab.Screen
                     key={name}

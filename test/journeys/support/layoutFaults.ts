@@ -40,7 +40,8 @@ export function findLayoutFaults(): string[] {
         for (const { 0: word, index } of text.matchAll(/[\p{L}\p{N}]+/gu)) {
             const fault = faultOf(rangeOf(node, index, word.length), owner);
             if (!fault) continue;
-            faults.add(`${fault} at “${word}”: ${text.slice(0, 60)}`);
+            const isMeant = getComputedStyle(owner).textOverflow === 'ellipsis';
+            faults.add(`${isMeant ? 'ends in an ellipsis' : fault} at “${word}”: ${text.slice(0, 60)}`);
             break;
         }
     }

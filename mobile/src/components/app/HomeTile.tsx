@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Card, IconTile, Text, type TIcon } from '@/components/ui';
+import { Card, cn, Icon, Text, type TIcon, useRoom } from '@/components/ui';
 
 interface IHomeTileProps {
     icon: TIcon;
@@ -12,18 +12,20 @@ interface IHomeTileProps {
     onPress: () => void;
 }
 
-/** A shortcut that shares a row of Home with another. */
+/** A shortcut that shares a row of Home with another, unless it is cramped. */
 export function HomeTile({ icon, title, subtitle, accessory, onPress }: IHomeTileProps): ReactElement {
     return (
-        <Card onPress={onPress} className="flex-1">
-            <IconTile icon={icon} />
-            <Text weight="semibold" className="mt-2">
-                {title}
-            </Text>
+        <Card onPress={onPress} className={cn('gap-0.5 py-3', !useRoom().isCramped && 'flex-1')}>
+            <View className="flex-row items-center gap-2">
+                <Icon icon={icon} color="accent" />
+                <Text weight="semibold" className="flex-1">
+                    {title}
+                </Text>
+                {accessory}
+            </View>
             <Text variant="secondary" tone="muted">
                 {subtitle}
             </Text>
-            <View className="absolute top-4 right-4">{accessory}</View>
         </Card>
     );
 }

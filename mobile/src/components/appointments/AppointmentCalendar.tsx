@@ -7,7 +7,8 @@ import { useTranslation } from 'react-i18next';
 import useLatestCallback from 'use-latest-callback';
 
 import { QueryView, SkeletonList } from '@/components/feedback';
-import { Card, Hint, type IDayDescription, SectionLabel } from '@/components/ui';
+import { Pane, Panes } from '@/components/shell';
+import { Card, cn, Hint, type IDayDescription, SectionLabel, useRoom } from '@/components/ui';
 import { MonthCalendar } from '@/components/ui/MonthCalendar';
 import { comingOf } from '@/hooks/appointments/coming';
 import { useFormat } from '@/hooks/useFormat';
@@ -44,6 +45,7 @@ export function AppointmentCalendar({ query, nearby, onMonthChange, header }: IA
     const { t } = useTranslation();
     const format = useFormat();
     const words = useSessionWords();
+    const { isCramped } = useRoom();
     const now = useNow();
     const today = format.dateOf(now);
     const [selected = today, setSelected] = useState<string>();
@@ -82,19 +84,26 @@ export function AppointmentCalendar({ query, nearby, onMonthChange, header }: IA
     return (
         <>
             {header?.(selected)}
-            <Card>
-                <MonthCalendar
-                    today={today}
-                    selected={selected}
-                    onSelect={select}
-                    onMonthChange={turnTo}
-                    describeDay={describeDay}
-                />
-            </Card>
-            <SectionLabel>{format.longDay(selected)}</SectionLabel>
-            <QueryView query={query} isCompact skeleton={<SkeletonList rows={2} />}>
-                {() => (listed ? <AppointmentList appointments={listed} /> : emptyDay)}
-            </QueryView>
+            <Panes>
+                <Pane>
+                    {/* Only from edge to edge do seven days of a small phone each fit a thumb. */}
+                    <Card className={cn(isCramped && '-mx-4 rounded-none')}>
+                        <MonthCalendar
+                            today={today}
+                            selected={selected}
+                            onSelect={select}
+                            onMonthChange={turnTo}
+                            describeDay={describeDay}
+                        />
+                    </Card>
+                </Pane>
+                <Pane>
+                    <SectionLabel>{format.longDay(selected)}</SectionLabel>
+                    <QueryView query={query} isCompact skeleton={<SkeletonList rows={2} />}>
+                        {() => (listed ? <AppointmentList appointments={listed} /> : emptyDay)}
+                    </QueryView>
+                </Pane>
+            </Panes>
         </>
     );
 }

@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ListRow, RowGroup, Text } from '@/components/ui';
+import { ListRow, RowGroup, Text, useRoom } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { useUser } from '@/hooks/useUser';
 import { capitalized } from '@/i18n/format';
@@ -13,10 +13,12 @@ import { DateTile } from './DateTile';
 import { StatusChip } from './StatusChip';
 import { useSessionWords } from './useSessionWords';
 
+const CLOCK_WIDTH = 48;
+
 function StartTime({ startAt }: { startAt: string }): ReactElement {
-    const [clock, ...period] = useFormat().time(startAt).split(' ');
+    const [clock, ...period] = useFormat().time(startAt).split(/\s/);
     return (
-        <View className="min-w-13">
+        <View style={{ minWidth: CLOCK_WIDTH * useRoom().fontScale }}>
             <Text weight="semibold">{clock}</Text>
             <Text variant="secondary" tone="muted">
                 {period.join(' ')}
@@ -36,6 +38,7 @@ const AppointmentRow = memo(function AppointmentRow({ appointment, hasDate }: IA
     const format = useFormat();
     const words = useSessionWords();
     const navigation = useAppNavigation();
+    const { isCramped } = useRoom();
     const { id, type, startAt, status, client, provider } = appointment;
     const open = (): void => navigation.navigate('Appointment', { id });
 
@@ -50,7 +53,7 @@ const AppointmentRow = memo(function AppointmentRow({ appointment, hasDate }: IA
     if (hasDate) {
         return (
             <ListRow
-                leading={<DateTile when={startAt} isSoft />}
+                stamp={<DateTile when={startAt} isSoft />}
                 title={`${capitalized(format.weekday(startAt))}, ${format.time(startAt)}`}
                 subtitle={`${subject} · ${detail}`}
                 onPress={open}
@@ -67,7 +70,12 @@ const AppointmentRow = memo(function AppointmentRow({ appointment, hasDate }: IA
         </>
     );
     return (
-        <ListRow leading={<StartTime startAt={startAt} />} title={title} onPress={open} className="py-3">
+        <ListRow
+            stamp={<StartTime startAt={startAt} />}
+            {...(isCramped ? { title: subject, subtitle: detail } : { title })}
+            onPress={open}
+            className="py-3"
+        >
             <StatusChip status={status} />
         </ListRow>
     );

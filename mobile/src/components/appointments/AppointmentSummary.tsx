@@ -42,7 +42,7 @@ export function AppointmentSummary({ appointment, accessory, children }: IAppoin
         <Card className="gap-3 pt-5">
             <View className="gap-0.5">
                 <StatusChip status={status} />
-                <Text variant="title" maxFontSizeMultiplier={1.6} className="mt-1.5">
+                <Text variant="title" className="mt-1.5">
                     {capitalized(dayTitle(format, startAt, now))}
                 </Text>
                 <Text tone="muted">

@@ -14,10 +14,10 @@ export function DateTile({ when, isSoft }: { when: string; isSoft?: boolean }): 
                 isSoft ? 'bg-accent-soft' : 'bg-accent',
             )}
         >
-            <Text variant="label" tone={tone}>
+            <Text variant="label" tone={tone} maxFontSizeMultiplier={1.4}>
                 {format.shortMonth(when)}
             </Text>
-            <Text variant="heading" tone={tone} isHeading={false}>
+            <Text variant="heading" tone={tone} maxFontSizeMultiplier={1.4} isHeading={false}>
                 {format.dayOfMonth(when)}
             </Text>
         </View>

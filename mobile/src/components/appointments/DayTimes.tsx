@@ -6,7 +6,7 @@ import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { cn, Hint, Note, Pill, SectionLabel, useIsCramped } from '@/components/ui';
+import { cn, Hint, Note, Pill, SectionLabel, useRoom } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 
 import { partOfDay } from './partOfDay';
@@ -27,7 +27,7 @@ interface IDayTimesProps {
 export function DayTimes({ starts, selected, isDisabled, onPick }: IDayTimesProps): ReactElement {
     const { t } = useTranslation();
     const format = useFormat();
-    const isCramped = useIsCramped();
+    const { isCramped } = useRoom();
     const [first, last] = [starts[0], starts.at(-1)];
     if (!first || !last) return <Note>{t('appointments.picker.dayFull')}</Note>;
 

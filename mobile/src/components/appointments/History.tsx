@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card, cn, Panel, SectionLabel, Text } from '@/components/ui';
+import { Card, cn, FirstLine, Panel, SectionLabel, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
 import { useUser } from '@/hooks/useUser';
@@ -26,9 +26,11 @@ function Entry({ entry, who, today, isNewest, isOldest }: IEntryProps): ReactEle
 
     return (
         <View role="listitem" className="flex-row gap-3">
-            <View className="w-5 items-center pt-1.5">
-                <View className={cn('size-2 rounded-full', isNewest ? 'bg-accent' : 'bg-field-border')} />
-                {!isOldest && <View className="mt-1.5 w-0.5 flex-1 rounded-full bg-separator" />}
+            <View className="w-5 items-center">
+                <FirstLine>
+                    <View className={cn('size-2 rounded-full', isNewest ? 'bg-accent' : 'bg-field-border')} />
+                </FirstLine>
+                {!isOldest && <View className="w-0.5 flex-1 rounded-full bg-separator" />}
             </View>
             <View className={cn('flex-1', !isOldest && 'pb-3')}>
                 <View className="flex-row flex-wrap justify-between gap-x-3">

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { cn, Icon, Panel, Text, useIsCramped } from '@/components/ui';
+import { cn, Icon, Panel, Text, useRoom } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { capitalized } from '@/i18n/format';
 
@@ -24,13 +24,13 @@ interface ITimeChangeProps {
 export function TimeChange({ from, to, durationMin, variant }: ITimeChangeProps): ReactElement {
     const { t } = useTranslation();
     const format = useFormat();
-    const isStacked = useIsCramped();
+    const isStacked = useRoom().isCramped;
 
     const card = (kind: keyof typeof LOOKS, startAt: string): ReactElement => {
         const { frame, label, text } = LOOKS[kind];
         return (
-            <Panel accessible className={cn('border px-3.5 py-3.5', frame, !isStacked && 'flex-1')}>
-                <Text variant="label" tone={label} className="mb-1.5">
+            <Panel accessible className={cn('border px-3.5', frame, isStacked ? 'py-2' : 'flex-1 py-3.5')}>
+                <Text variant="label" tone={label} className={cn(!isStacked && 'mb-1.5')}>
                     {t(`appointments.time.${kind}`)}
                 </Text>
                 <Text variant="subheading" tone={text}>
@@ -44,7 +44,7 @@ export function TimeChange({ from, to, durationMin, variant }: ITimeChangeProps)
     };
 
     return (
-        <View className={cn('gap-1.5', !isStacked && 'flex-row')}>
+        <View className={cn(!isStacked && 'flex-row gap-1.5')}>
             {card('current', from)}
             <Icon icon={isStacked ? ArrowDown : ArrowRight} color="muted" className="self-center" />
             {card(variant, to)}

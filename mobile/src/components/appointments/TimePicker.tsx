@@ -87,7 +87,7 @@ function FreeTimes({
                         setDate(day);
                         setIsMonthOpen(false);
                     }}
-                    className="min-h-88 px-2 pt-2"
+                    className="min-h-88 pt-2"
                 />
             </Sheet>
         </>

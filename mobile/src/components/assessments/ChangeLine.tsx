@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon, Strong, Text } from '@/components/ui';
+import { FirstLine, Icon, Strong, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 
 const DIRECTIONS = {
@@ -36,7 +36,9 @@ export function ChangeLine({ history }: { history: readonly TAssessmentResult[] 
 
     return (
         <View className="flex-row gap-2">
-            <Icon icon={icon} color={tone} />
+            <FirstLine>
+                <Icon icon={icon} color={tone} />
+            </FirstLine>
             <Text variant="secondary" tone="muted" className="flex-1">
                 <Strong tone={tone}>{t(`assessments.change.${direction}`, { count: Math.abs(points), day })}</Strong>
                 {points !== 0 && `\n${t(isReliable ? 'assessments.change.reliable' : 'assessments.change.slight')}`}

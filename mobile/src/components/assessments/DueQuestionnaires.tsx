@@ -6,7 +6,7 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, IconTile, ListRow, RowGroup, useIsCramped } from '@/components/ui';
+import { Button, IconTile, ListRow, RowGroup } from '@/components/ui';
 import { useResults } from '@/hooks/assessments/useResults';
 import { useSavedSitting } from '@/hooks/assessments/useSitting';
 import { useFormat } from '@/hooks/useFormat';
@@ -23,7 +23,6 @@ export function QuestionnaireRow({ instrument, results }: IQuestionnaireRowProps
     const { t } = useTranslation();
     const format = useFormat();
     const navigation = useAppNavigation();
-    const isCramped = useIsCramped();
     const now = useNow();
     const sitting = useSavedSitting(instrument);
     const nextDueAt = sitting || isDue(results, instrument, now) ? undefined : latestOf(results, instrument)?.dueAt;
@@ -47,11 +46,8 @@ export function QuestionnaireRow({ instrument, results }: IQuestionnaireRowProps
             title={name}
             subtitle={progress ? t('assessments.begun', progress) : status}
             leading={<IconTile icon={nextDueAt ? CalendarCheck : ClipboardList} />}
-            trailing={!isCramped && button}
-            className="py-3"
-        >
-            {isCramped && button}
-        </ListRow>
+            aside={button}
+        />
     );
 }
 

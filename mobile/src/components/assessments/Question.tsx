@@ -7,7 +7,7 @@ import { View } from 'react-native';
 
 import { useSessionWords } from '@/components/appointments';
 import { DeliveryNote } from '@/components/safety/DeliveryNote';
-import { ChoiceCard, ChoiceGroup, Hint, StepProgress, Text, useAnnouncement } from '@/components/ui';
+import { ChoiceCard, ChoiceGroup, cn, Hint, StepProgress, Text, useAnnouncement, useRoom } from '@/components/ui';
 import { useUser } from '@/hooks/useUser';
 
 import { useWording } from './useWording';
@@ -32,6 +32,8 @@ export function Question({ instrument, item, chosen, onChoose, isDisabled }: IQu
     const { firstName } = useSessionWords();
     const { code, stem, items, answers } = useWording()(instrument);
     const question = items[item] ?? '';
+    const { isShort } = useRoom();
+    const size = question.length > LONGEST_TITLE ? 'heading' : 'title';
     const place = t('assessments.place', { number: item + 1, total: items.length });
     const withoutProvider = t(bookingBlock === 'discharged' ? 'assessments.seenByNoOne' : 'assessments.seenByTeam');
     useAnnouncement(`${place}. ${question}`);
@@ -39,9 +41,11 @@ export function Question({ instrument, item, chosen, onChoose, isDisabled }: IQu
     return (
         <>
             <StepProgress step={item + 1} total={items.length} label={place} detail={code} />
-            <View ref={takeFocus} tabIndex={-1} className="my-4 gap-2.5 web:outline-none">
-                <Text tone="muted">{stem}</Text>
-                <Text variant={question.length > LONGEST_TITLE ? 'heading' : 'title'} aria-level={2}>
+            <View ref={takeFocus} tabIndex={-1} className={cn('web:outline-none', isShort ? 'gap-1' : 'my-4 gap-2.5')}>
+                <Text variant={isShort ? 'secondary' : 'body'} tone="muted">
+                    {stem}
+                </Text>
+                <Text isHeading variant={isShort ? 'subheading' : size} aria-level={2}>
                     {question}
                 </Text>
             </View>

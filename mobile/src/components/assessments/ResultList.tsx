@@ -29,7 +29,7 @@ export function ResultList({ results, onOpen }: IResultListProps): ReactElement 
                         key={id}
                         title={wordingOf(instrument).label}
                         subtitle={format.fullDate(takenAt)}
-                        trailing={<BandChip band={band} score={score} className="max-w-[50%]" />}
+                        aside={<BandChip band={band} score={score} />}
                         onPress={() => onOpen(id)}
                         className="gap-2"
                     />

@@ -21,7 +21,7 @@ export function ScoreSummary({ result, results }: IScoreSummaryProps): ReactElem
     return (
         <View className="gap-2">
             <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-                <Text variant="score" maxFontSizeMultiplier={1.4}>
+                <Text variant="score">
                     {result.score}
                     <Text tone="muted" weight="regular">
                         {` ${t('assessments.outOf', { max: maxScoreOf(result.instrument) })}`}

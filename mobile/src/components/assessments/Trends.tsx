@@ -4,7 +4,7 @@ import type { TAssessmentResult } from '@leeward/core/assessments/schemas';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Card, Text, useIsCramped } from '@/components/ui';
+import { Card, Text, useRoom } from '@/components/ui';
 
 import { BandChip } from './BandChip';
 import { ChangeLine } from './ChangeLine';
@@ -25,7 +25,7 @@ interface ITrendCardProps {
 }
 
 export function TrendCard({ title, result, results, accessory, children }: ITrendCardProps): ReactElement {
-    const count = MOST_POINTS[useIsCramped() ? 'cramped' : 'roomy'];
+    const count = MOST_POINTS[useRoom().isCramped ? 'cramped' : 'roomy'];
     const shown = historyUpTo(results, result).slice(0, count).reverse();
     return (
         <Card>

@@ -44,9 +44,9 @@ export function BookingSheet({ type, ...pick }: IPickProps & { type: TAppointmen
         >
             <RowGroup variant="panel" className="pt-1.5">
                 <ListRow
-                    leading={<DateTile when={startAt} />}
+                    stamp={<DateTile when={startAt} />}
                     title={`${capitalized(format.weekday(startAt))}, ${format.timeRange(startAt, DURATION_MINUTES[type])}`}
-                    subtitle={format.zoneName(startAt)}
+                    subtitle={capitalized(format.zoneName(startAt))}
                 />
                 {provider && (
                     <ProviderRow

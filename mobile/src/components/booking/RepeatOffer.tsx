@@ -14,6 +14,7 @@ import { useIsOffline } from '@/hooks/useIsOffline';
 import { useNow } from '@/hooks/useNow';
 import { useUser } from '@/hooks/useUser';
 import { addCalendarDays } from '@/i18n/calendarDates';
+import { capitalized } from '@/i18n/format';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import { BookingSheet } from './BookingSheet';
@@ -53,7 +54,7 @@ function NearestTimes({ starts, onPick }: IOfferProps & { starts: string[] }): R
             {starts.map((startAt) => (
                 <Pill
                     key={startAt}
-                    label={format.dayAndTime(startAt)}
+                    label={capitalized(format.dayAndTime(startAt))}
                     isDisabled={isOffline}
                     onPress={() => onPick(startAt)}
                 />

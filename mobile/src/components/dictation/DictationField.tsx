@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, useId } from 'react';
 import { View } from 'react-native';
 
-import { cn, type ITextFieldProps, TextField } from '@/components/ui';
+import { cn, type ITextFieldProps, TextField, useRoom } from '@/components/ui';
 import { type IDictationOptions, useDictation } from '@/hooks/dictation/useDictation';
 import { useInterruptions } from '@/hooks/dictation/useInterruptions';
 
@@ -33,6 +33,7 @@ export function DictationField({
     const { driver, start, input } = useDictation(field);
     useInterruptions(driver, editable);
     useCaretInView(id, input.selection?.end);
+    const height = HEIGHTS[useRoom().isShort && variant === 'tall' ? 'short' : variant];
     const isComposer = variant === 'composer';
 
     const status = (
@@ -52,7 +53,7 @@ export function DictationField({
             multiline
             editable={editable}
             className={isComposer ? 'flex-1' : undefined}
-            inputClassName={cn('web:field-sizing-content', HEIGHTS[variant], inputClassName)}
+            inputClassName={cn('web:field-sizing-content', height, inputClassName)}
             trailing={<MicrophoneButton driver={driver} onStart={start} isBare={isComposer} isDisabled={!editable} />}
         />
     );

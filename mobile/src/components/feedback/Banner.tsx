@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { cn, COLUMN, Icon, Strong, Text, type TIcon, useAnnouncement } from '@/components/ui';
+import { cn, COLUMN, Icon, Strong, Text, type TIcon, useAnnouncement, useRoom } from '@/components/ui';
 
 import { useOutage } from './useOutage';
 
@@ -26,6 +26,7 @@ export function Banner({
     isFloating,
     className,
 }: IBannerProps): ReactElement {
+    const { hasLargeText } = useRoom();
     const isSun = tone === 'sun';
     const ink = isSun ? 'sun-foreground' : 'foreground';
     useAnnouncement(isSun ? [title, message].join(' ') : undefined);
@@ -37,13 +38,14 @@ export function Banner({
         >
             <View className={cn(COLUMN, 'flex-row items-center gap-2.5 px-4')}>
                 <Icon icon={icon} size={18} color={isSun ? ink : 'accent'} />
-                <Text variant="secondary" tone={ink} className="flex-1 py-2.5">
+                <Text variant="secondary" tone={ink} maxFontSizeMultiplier={1.4} className="flex-1 py-2.5">
                     {!!title && <Strong tone={ink}>{title}</Strong>}
                     {!!title && !!message && (isFloating ? '\n' : ' ')}
                     {message}
                 </Text>
-                {action}
+                {!hasLargeText && action}
             </View>
+            {hasLargeText && !!action && <View className="-mt-2 items-end px-4">{action}</View>}
         </View>
     );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Card, cn, Icon, Text, type TIcon, useAnnouncement } from '@/components/ui';
+import { Card, cn, Icon, Text, type TIcon, useAnnouncement, useRoom } from '@/components/ui';
 
 import { Porthole } from './Porthole';
 
@@ -27,6 +27,7 @@ export function EmptyState({
     className,
 }: IEmptyStateProps): ReactElement {
     useAnnouncement(isSpoken ? title : undefined);
+    const isBeside = !useRoom().isCramped && isCompact;
     const content = (
         <>
             <Porthole size={isCompact ? 96 : 120}>
@@ -40,16 +41,16 @@ export function EmptyState({
             </Porthole>
             <View
                 role={isSpoken ? 'alert' : undefined}
-                className={cn('gap-1', isCompact ? 'flex-1' : 'w-full max-w-xs')}
+                className={cn('gap-1', isBeside ? 'flex-1' : 'w-full max-w-xs')}
             >
-                <Text variant="subheading" isHeading className={cn(!isCompact && 'text-center')}>
+                <Text variant="subheading" isHeading className={cn(!isBeside && 'text-center')}>
                     {title}
                 </Text>
                 {!!body && (
                     <Text
                         variant={isCompact ? 'secondary' : 'body'}
                         tone="muted"
-                        className={cn(!isCompact && 'text-center')}
+                        className={cn(!isBeside && 'text-center')}
                     >
                         {body}
                     </Text>
@@ -60,7 +61,7 @@ export function EmptyState({
 
     return isCompact ? (
         <Card className={cn('gap-4', className)}>
-            <View className="flex-row items-center gap-4">{content}</View>
+            <View className={cn('items-center gap-4', isBeside && 'flex-row')}>{content}</View>
             {action}
         </Card>
     ) : (

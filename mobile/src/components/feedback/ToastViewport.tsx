@@ -6,12 +6,13 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { cn, createPile, Icon, Text, useAnnouncement } from '@/components/ui';
+import { useKeyboardState } from '@/native/keyboard';
 import { type IToast, toast, useToastStore } from '@/stores/toastStore';
 
 const ICONS = { success: CircleCheck, error: CircleAlert, info: Info };
 
-// Below the header, so that a toast never hides Get help now.
-const TOP_OFFSET = 56;
+// Clear of a tab bar or a footer's buttons.
+const BOTTOM_OFFSET = 84;
 const SHORTEST_MS = 3000;
 const READING_MS_PER_CHARACTER = 60;
 
@@ -47,16 +48,17 @@ function Toast({ shown }: { shown: IToast }): ReactElement {
 }
 
 export function ToastViewport(): ReactElement {
-    const { top } = useSafeAreaInsets();
+    const { bottom } = useSafeAreaInsets();
     const shown = useToastStore((state) => state.shown);
     const isOnTop = useIsOnTop();
+    const keyboardHeight = useKeyboardState(({ height }) => height);
 
     return (
         <View
             aria-live="polite"
             pointerEvents="none"
             className="absolute inset-x-4 z-10 flex-row justify-center"
-            style={{ top: top + TOP_OFFSET }}
+            style={{ bottom: Math.max(bottom, keyboardHeight) + BOTTOM_OFFSET }}
         >
             {isOnTop && shown && <Toast shown={shown} />}
         </View>

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { FailureNote } from '@/components/feedback';
-import { Button, cn, FormField, Hint, useIsCramped } from '@/components/ui';
+import { Button, cn, FormField, Hint, useRoom } from '@/components/ui';
 import { useSaveCard } from '@/hooks/payments/useBilling';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsOffline } from '@/hooks/useIsOffline';
@@ -23,7 +23,7 @@ interface ICardFormProps {
 export function CardForm({ tokenUrl, onSaved }: ICardFormProps): ReactElement {
     const { t } = useTranslation();
     const isOffline = useIsOffline();
-    const isSideBySide = !useIsCramped();
+    const isSideBySide = !useRoom().isCramped;
     const save = useSaveCard();
     const { control, handleSubmit, setValue } = useForm({
         resolver: zodResolver(cardValidOn(useFormat().dateOf(useNow()))),

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSessionWords } from '@/components/appointments';
-import { Button, IconTile, ListRow, RowGroup, useIsCramped } from '@/components/ui';
+import { Button, IconTile, ListRow, RowGroup } from '@/components/ui';
 import { useAppointmentClock } from '@/hooks/appointments/useAppointmentClock';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
@@ -15,7 +15,6 @@ export function RatingRow({ appointment }: { appointment: TAppointment }): React
     const format = useFormat();
     const navigation = useAppNavigation();
     const name = useSessionWords().firstName(appointment.provider);
-    const isCramped = useIsCramped();
     const now = useNow();
 
     const rate = (): void => navigation.navigate('RateSession', { id: appointment.id });
@@ -25,11 +24,8 @@ export function RatingRow({ appointment }: { appointment: TAppointment }): React
             title={t('rating.question')}
             subtitle={t('rating.session', { day: format.relativeDay(appointment.startAt, now), name })}
             leading={<IconTile icon={Star} tone="warning" />}
-            trailing={!isCramped && button}
-            className="py-3"
-        >
-            {isCramped && button}
-        </ListRow>
+            aside={button}
+        />
     );
 }
 

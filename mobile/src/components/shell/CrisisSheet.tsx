@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, Hint, IconTile, ListRow, Note, Panel, Sheet, Text, useAnnouncement } from '@/components/ui';
+import { Button, Hint, IconTile, ListRow, Note, Panel, Sheet, Text, useAnnouncement, useRoom } from '@/components/ui';
 import { closeCrisisSheet, useCrisisStore } from '@/stores/crisisStore';
 
 import { useDialler } from './useDialler';
@@ -18,10 +18,11 @@ export function CrisisSheet(): ReactElement {
     const { isOpen, notice } = useCrisisStore();
     const { call, text } = useDialler();
     const { lifeline, textLine, emergency } = CRISIS_NUMBERS;
+    const { hasLargeText } = useRoom();
     useAnnouncement(isOpen ? notice : undefined);
 
-    return (
-        <Sheet isOpen={isOpen} onClose={closeCrisisSheet} title={t('crisis.title')}>
+    const reassurance = (
+        <>
             <Text tone="muted" className="-mt-1 px-1">
                 {t('crisis.body')}
             </Text>
@@ -30,6 +31,13 @@ export function CrisisSheet(): ReactElement {
                     <Note>{notice}</Note>
                 </View>
             )}
+        </>
+    );
+
+    return (
+        <Sheet isOpen={isOpen} onClose={closeCrisisSheet} title={t('crisis.title')}>
+            {/* In large text, these words would push the call button out of sight. */}
+            {!hasLargeText && reassurance}
             <Panel className="pt-1.5">
                 <ListRow
                     leading={<IconTile icon={LifeBuoy} tone="sun" />}
@@ -51,6 +59,7 @@ export function CrisisSheet(): ReactElement {
                     />
                 </View>
             </Panel>
+            {hasLargeText && reassurance}
             <Panel className="pt-1.5">
                 <ListRow
                     leading={<IconTile icon={MessageSquareText} tone="sun" />}

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { cn, Text } from '@/components/ui';
+import { cn, Text, Touchable, useRoom } from '@/components/ui';
 
 import { Sailboat } from './Sailboat';
 import { Waves } from './Waves';
@@ -9,28 +9,39 @@ import { Waves } from './Waves';
 interface IHeroProps {
     label: string;
     accessory?: ReactNode;
+    /** Has the whole width, above the boat. */
+    headline: ReactNode;
+    children: ReactNode;
+    /** Makes a button of the headline and the words under it. */
+    onPress?: () => void;
     /** Sits on the water, which deepens to hold it. */
     action?: ReactNode;
-    children: ReactNode;
-    className?: string;
 }
 
 /** The one thing that matters most on a screen. */
-export function Hero({ label, accessory, action, children, className }: IHeroProps): ReactElement {
+export function Hero({ label, accessory, headline, children, onPress, action }: IHeroProps): ReactElement {
+    const hasBoat = !useRoom().hasLargeText;
+    const words = (
+        <View className="gap-0.5">
+            {headline}
+            <View className={cn('gap-0.5', hasBoat && 'min-h-12 pr-16')}>{children}</View>
+        </View>
+    );
+
     return (
-        <View className={cn('overflow-hidden rounded-card bg-hero', className)}>
-            <View className="gap-1.5 px-5 pt-4.5 pb-8">
+        <View className="overflow-hidden rounded-card bg-hero">
+            <View className="gap-1.5 px-5 pt-4 pb-6">
                 <View className="min-h-6.5 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
                     <Text variant="label" tone="hero-muted" className="shrink">
                         {label}
                     </Text>
                     {accessory}
                 </View>
-                <Sailboat width={62} className="absolute right-5 bottom-2" />
+                {hasBoat && <Sailboat width={62} className="absolute right-5 bottom-2" />}
                 <Waves height={22} className="-bottom-px" />
-                <View className="min-h-14 gap-0.5 pr-16">{children}</View>
+                {onPress ? <Touchable onPress={() => onPress()}>{words}</Touchable> : words}
             </View>
-            <View className="gap-2 bg-hero-wave px-5 pt-3 pb-5">
+            <View className="gap-2 bg-hero-wave px-5 pt-2 pb-4">
                 <Waves height={action ? 46 : 28} color="hero-surf" crest="swell" className="opacity-20" />
                 {action}
             </View>

@@ -4,11 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { OfflineBanner, OfflineContext } from '@/components/feedback';
-import { cn, COLUMN } from '@/components/ui';
+import { cn, COLUMN, useRoom } from '@/components/ui';
 import { focusScreen } from '@/native/focusScreen';
 import { KeyboardAvoidingView } from '@/native/keyboard';
 
 import { ScreenScroll } from './ScreenScroll';
+import { SPREAD, useIsBesideRail } from './rail';
 
 const styles = StyleSheet.create({ fill: { flex: 1 } });
 
@@ -48,7 +49,9 @@ export function Screen({
     useEffect(focusScreen, []);
     const insets = useSafeAreaInsets();
     const isOffline = use(OfflineContext);
-    const tabBarHeight = use(TabBarLayoutContext)?.height;
+    const { isWide } = useRoom();
+    const isBesideRail = useIsBesideRail();
+    const tabBarHeight = isBesideRail ? undefined : use(TabBarLayoutContext)?.height;
     // A tab bar keeps clear of the home bar itself.
     const bottomInset = tabBarHeight === undefined ? insets.bottom : 0;
     const homeBarRoom = <View style={{ height: bottomInset }} />;
@@ -69,6 +72,7 @@ export function Screen({
                     'gap-3 pt-2',
                     isScrollable ? 'grow pb-4' : 'flex-1',
                     hasGutter && 'px-4',
+                    isBesideRail ? SPREAD : isWide && 'pt-6',
                     className,
                 )}
             >

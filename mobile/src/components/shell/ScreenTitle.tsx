@@ -21,9 +21,7 @@ export function ScreenTitle({ title, overline, subtitle, action, className }: IS
                             {overline}
                         </Text>
                     )}
-                    <Text variant="title" maxFontSizeMultiplier={1.6}>
-                        {title}
-                    </Text>
+                    <Text variant="title">{title}</Text>
                 </View>
                 {action}
             </View>

@@ -7,7 +7,9 @@ import { memo, type ReactElement, use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Badge, cn, COLUMN, Text, type TIcon, Touchable, useColor } from '@/components/ui';
+import { Badge, cn, COLUMN, Text, type TIcon, Touchable, useColor, useRoom } from '@/components/ui';
+
+import { Brand } from './Brand';
 
 const ICON_SIZE = 22;
 
@@ -23,9 +25,18 @@ interface ITabProps extends Pick<BottomTabBarProps, 'navigation'> {
     icon: BottomTabNavigationOptions['tabBarIcon'];
     count: number;
     isSelected: boolean;
+    isInRail: boolean;
 }
 
-const Tab = memo(function Tab({ navigation, route, label, icon, count, isSelected }: ITabProps): ReactElement {
+const Tab = memo(function Tab({
+    navigation,
+    route,
+    label,
+    icon,
+    count,
+    isSelected,
+    isInRail,
+}: ITabProps): ReactElement {
     const { t } = useTranslation();
     const tone = isSelected ? 'accent' : 'muted';
     const color = useColor(tone);
@@ -34,17 +45,33 @@ const Tab = memo(function Tab({ navigation, route, label, icon, count, isSelecte
         if (!isSelected && !event.defaultPrevented) navigation.navigate(route.name, route.params);
     };
 
+    const tab = {
+        role: 'tab',
+        'aria-selected': isSelected,
+        'aria-label': count > 0 ? t('common.tabWithBadge', { label, count }) : label,
+        onPress: open,
+    } as const;
+    const glyph = icon?.({ focused: isSelected, color, size: ICON_SIZE });
+
+    if (isInRail) {
+        return (
+            <Touchable
+                {...tab}
+                className={cn('min-h-12 flex-row items-center gap-3 rounded-full px-4', isSelected && 'bg-accent-soft')}
+            >
+                <View aria-hidden>{glyph}</View>
+                <Text tone={tone} weight={isSelected ? 'semibold' : 'medium'} className="grow">
+                    {label}
+                </Text>
+                <Badge count={count} />
+            </Touchable>
+        );
+    }
     return (
-        <Touchable
-            role="tab"
-            aria-selected={isSelected}
-            aria-label={count > 0 ? t('common.tabWithBadge', { label, count }) : label}
-            onPress={open}
-            className="flex-1 items-center pb-2 web:-outline-offset-2"
-        >
+        <Touchable {...tab} className="flex-1 items-center pb-2 web:-outline-offset-2">
             <View className={cn('h-1 w-8 rounded-full', isSelected && 'bg-accent')} />
             <View aria-hidden className="mt-1.5 mb-1">
-                {icon?.({ focused: isSelected, color, size: ICON_SIZE })}
+                {glyph}
             </View>
             <Text
                 variant="micro"
@@ -63,16 +90,20 @@ const Tab = memo(function Tab({ navigation, route, label, icon, count, isSelecte
     );
 });
 
+/** Along the bottom, or in a wide window a rail at the side. */
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactElement {
     const reportLayout = use(TabBarLayoutCallbackContext);
+    const isRail = useRoom().isWide;
+
     return (
         <View
             role="navigation"
             onLayout={({ nativeEvent }) => reportLayout?.(nativeEvent.layout)}
-            className="border-t border-separator bg-surface"
-            style={{ paddingBottom: insets.bottom }}
+            className={cn('border-separator bg-surface', isRail ? 'min-w-58 border-r' : 'border-t')}
+            style={isRail ? { paddingTop: insets.top, paddingLeft: insets.left } : { paddingBottom: insets.bottom }}
         >
-            <View role="tablist" className={cn(COLUMN, 'flex-row px-1')}>
+            {isRail && <Brand className="min-h-19 px-6" />}
+            <View role="tablist" className={isRail ? 'gap-1 px-3' : cn(COLUMN, 'flex-row px-1')}>
                 {state.routes.map((route, index) => {
                     const options = descriptors[route.key]?.options;
                     return (
@@ -84,6 +115,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
                             icon={options?.tabBarIcon}
                             count={Number(options?.tabBarBadge ?? 0)}
                             isSelected={index === state.index}
+                            isInRail={isRail}
                         />
                     );
                 })}

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { cn } from '@/components/ui';
+import { cn, useRoom } from '@/components/ui';
 
 import { Header } from './Header';
 import { Sailboat } from './Sailboat';
@@ -16,7 +16,7 @@ const SHORTEST_FOR_FULL_SCENE = 740;
 export function WelcomeScene(): ReactElement {
     const { top } = useSafeAreaInsets();
     const isFocused = useIsFocused();
-    const isShort = useWindowDimensions().height < SHORTEST_FOR_FULL_SCENE;
+    const isShort = useWindowDimensions().height / useRoom().fontScale < SHORTEST_FOR_FULL_SCENE;
 
     return (
         <View className="mb-3 overflow-hidden bg-hero" style={{ paddingTop: top }}>

@@ -3,6 +3,7 @@ export { Header } from './Header';
 export { Hero } from './Hero';
 export { Logo } from './Logo';
 export { MatchingScene } from './MatchingScene';
+export { Pane, Panes } from './Panes';
 export { Sailboat } from './Sailboat';
 export { Screen } from './Screen';
 export { ScreenTitle } from './ScreenTitle';

@@ -71,7 +71,7 @@ export const Button = memoControl(function Button({
                 if (!isBusy) onPress();
             }}
             className={cn(
-                'h-auto min-w-11 px-4 py-2 active:opacity-80',
+                'h-auto max-w-full min-w-11 px-4 py-2 active:opacity-80',
                 isSmall ? 'min-h-11' : 'min-h-12',
                 ground,
                 className,

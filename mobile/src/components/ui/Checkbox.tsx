@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { CheckMark } from './CheckMark';
 import { Field } from './Field';
+import { FirstLine } from './FirstLine';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -24,7 +25,9 @@ export function Checkbox({ label, description, isChecked, onChange, ...field }: 
                 onPress={() => onChange(!isChecked)}
                 className="flex-row gap-3 py-2.75"
             >
-                <CheckMark isChecked={isChecked} isSquare />
+                <FirstLine of="body">
+                    <CheckMark isChecked={isChecked} isSquare />
+                </FirstLine>
                 <View className="flex-1">
                     <Text>{label}</Text>
                     {!!description && (

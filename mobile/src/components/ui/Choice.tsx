@@ -6,7 +6,7 @@ import { ListRow } from './ListRow';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { cn } from './cn';
-import { useIsCramped } from './useIsCramped';
+import { useRoom } from './room';
 
 const SideBySideContext = createContext(false);
 
@@ -25,12 +25,13 @@ export function ChoiceGroup({
     isMultiple,
     className,
 }: IChoiceGroupProps): ReactElement {
-    const isSideBySide = !useIsCramped() && isRow;
+    const { isCramped, isShort } = useRoom();
+    const isSideBySide = isRow && !isCramped;
     return (
         <View
             role={isMultiple ? 'group' : 'radiogroup'}
             aria-label={label}
-            className={cn('gap-3', isSideBySide && 'flex-row', className)}
+            className={cn(isShort ? 'gap-2' : 'gap-3', isSideBySide && 'flex-row', className)}
         >
             <SideBySideContext value={isSideBySide}>{children}</SideBySideContext>
         </View>
@@ -56,6 +57,7 @@ export function ChoiceCard({
     className,
 }: IChoiceProps & { isMultiple?: boolean }): ReactElement {
     const isSideBySide = use(SideBySideContext);
+    const { isShort } = useRoom();
     return (
         <Touchable
             role={isMultiple ? 'checkbox' : 'radio'}
@@ -69,6 +71,7 @@ export function ChoiceCard({
                 isSelected
                     ? 'border-2 border-accent bg-accent-soft p-[15px]'
                     : 'border border-field-border bg-surface p-4',
+                isShort && ['min-h-12', isSelected ? 'py-[9px]' : 'py-2.5'],
                 isDisabled && 'opacity-60',
                 className,
             )}

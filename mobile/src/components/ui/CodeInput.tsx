@@ -46,7 +46,7 @@ export function CodeInput({
                         <View key={box} className="min-h-15 flex-1 items-center justify-center">
                             <FieldEdge isFocused={box === activeBox} isInvalid={!!error} />
                             {box < value.length ? (
-                                <Text variant="heading" isHeading={false} maxFontSizeMultiplier={1.6}>
+                                <Text variant="heading" isHeading={false}>
                                     {value[box]}
                                 </Text>
                             ) : (

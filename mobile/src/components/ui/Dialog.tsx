@@ -12,9 +12,10 @@ import { Overlay } from './Overlay';
 import { InSheetContext } from './Sheet';
 import { Text } from './Text';
 import type { TTone } from './colors';
+import { useRoom } from './room';
 
 const styles = StyleSheet.create({
-    stage: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: 24 },
+    stage: { flex: 1, alignItems: 'center', justifyContent: 'center' },
 });
 
 interface IDialogProps {
@@ -40,6 +41,7 @@ export function Dialog({
     actions,
 }: IDialogProps): ReactElement | null {
     const { top, bottom } = useSafeAreaInsets();
+    const { isCramped, isShort } = useRoom();
     if (!isOpen) return null;
 
     return (
@@ -48,7 +50,7 @@ export function Dialog({
             <KeyboardAvoidingView
                 behavior="padding"
                 pointerEvents="box-none"
-                style={[styles.stage, { marginTop: top, marginBottom: bottom }]}
+                style={[styles.stage, { marginTop: top, marginBottom: bottom, paddingHorizontal: isCramped ? 12 : 24 }]}
             >
                 <Card className="my-4 w-full max-w-sm shrink rounded-sheet p-0">
                     <ScrollView
@@ -56,7 +58,7 @@ export function Dialog({
                         keyboardShouldPersistTaps="handled"
                         alwaysBounceVertical={false}
                     >
-                        {icon && <IconTile icon={icon} tone={tone} size="lg" isRound />}
+                        {icon && !isShort && <IconTile icon={icon} tone={tone} size="lg" isRound />}
                         <View className="gap-2">
                             <Text variant="heading">{title}</Text>
                             {!!body && <Text tone="muted">{body}</Text>}

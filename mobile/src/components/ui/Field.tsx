@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { FirstLine } from './FirstLine';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { cn } from './cn';
@@ -40,7 +41,7 @@ export function Field({
     return (
         <View className={cn('gap-1.5', className)}>
             {!!label && (
-                <View className="flex-row flex-wrap items-center gap-x-1">
+                <View className="flex-row flex-wrap items-center gap-x-1.5">
                     <Text variant="secondary" weight="semibold" className="shrink">
                         {label}
                     </Text>
@@ -55,7 +56,11 @@ export function Field({
             {children}
             {(!!error || !!hint) && (
                 <View id={notesId} className="flex-row gap-1.5">
-                    {!!error && <Icon icon={CircleAlert} size={16} color="danger" className="mt-0.5" />}
+                    {!!error && (
+                        <FirstLine>
+                            <Icon icon={CircleAlert} size={16} color="danger" />
+                        </FirstLine>
+                    )}
                     <View className="flex-1">
                         {!!error && (
                             <Text role="alert" variant="secondary" weight="semibold" tone="danger">

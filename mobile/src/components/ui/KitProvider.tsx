@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { AboveOverlaysContext } from './Overlay';
 import { PaletteContext, usePalette } from './colors';
+import { RoomContext, useMeasuredRoom } from './room';
 
 const CONFIG = { devInfo: { stylingPrinciples: false } };
 
@@ -14,11 +15,14 @@ interface IKitProviderProps {
 
 export function KitProvider({ topmost, children }: IKitProviderProps): ReactElement {
     const palette = usePalette();
+    const room = useMeasuredRoom();
     return (
         <HeroUINativeProviderRaw config={CONFIG}>
             <PaletteContext value={palette}>
-                {topmost}
-                <AboveOverlaysContext value={topmost}>{children}</AboveOverlaysContext>
+                <RoomContext value={room}>
+                    {topmost}
+                    <AboveOverlaysContext value={topmost}>{children}</AboveOverlaysContext>
+                </RoomContext>
             </PaletteContext>
         </HeroUINativeProviderRaw>
     );

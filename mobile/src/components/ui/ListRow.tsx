@@ -7,7 +7,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { cn } from './cn';
 import type { TTextTone } from './colors';
-import { useIsCramped } from './useIsCramped';
+import { useRoom } from './room';
 
 /** A longer value goes under the title, which it would otherwise squeeze. */
 const LONGEST_VALUE_BESIDE = { roomy: 18, cramped: 10 };
@@ -17,8 +17,14 @@ export interface IListRowProps extends Pick<AccessibilityProps, 'accessibilityLa
     subtitle?: ReactNode;
     subtitleTone?: TTextTone;
     icon?: TIcon;
+    /** A picture, which gives way when the words need its room. */
     leading?: ReactNode;
+    /** A date or a time in the picture's place, which always stays. */
+    stamp?: ReactNode;
     value?: string;
+    /** A button or a chip: beside the words, or under them where it is cramped. */
+    aside?: ReactNode;
+    /** Something small, which always stays beside the words. */
     trailing?: ReactNode;
     children?: ReactNode;
     onPress?: () => void;
@@ -34,7 +40,9 @@ export function ListRow({
     subtitleTone = 'muted',
     icon,
     leading,
+    stamp,
     value,
+    aside,
     trailing,
     children,
     onPress,
@@ -47,14 +55,17 @@ export function ListRow({
     const dangerTone = isDanger ? 'danger' : undefined;
     const tone = isDisabled ? 'muted' : dangerTone;
     const classes = cn('min-h-13 flex-row items-center gap-3 py-2.5', className);
-    const isCramped = useIsCramped();
-    const isValueUnder = !!value && value.length > LONGEST_VALUE_BESIDE[isCramped ? 'cramped' : 'roomy'];
+    const { isCramped, hasLargeText } = useRoom();
+    const hasPicture = !hasLargeText && !(isCramped && trailing);
+    const isValueUnder =
+        !!value && (hasLargeText || value.length > LONGEST_VALUE_BESIDE[isCramped ? 'cramped' : 'roomy']);
     const content = (
         <>
-            {icon && <Icon icon={icon} color={tone ?? 'accent'} />}
-            {leading}
+            {icon && !hasLargeText && <Icon icon={icon} color={tone ?? 'accent'} />}
+            {hasPicture && leading}
+            {stamp}
             <View className="flex-1">
-                <Text tone={tone} weight={subtitle || leading ? 'semibold' : 'regular'}>
+                <Text tone={tone} weight={subtitle || leading || stamp ? 'semibold' : 'regular'}>
                     {title}
                 </Text>
                 {!!subtitle && (
@@ -68,12 +79,14 @@ export function ListRow({
                     </Text>
                 )}
                 {!!children && <View className="mt-1.5 gap-1.5">{children}</View>}
+                {isCramped && !!aside && <View className="mt-2 items-start">{aside}</View>}
             </View>
             {!!value && !isValueUnder && (
                 <Text tone="muted" className="max-w-[45%] text-right">
                     {value}
                 </Text>
             )}
+            {!isCramped && aside}
             {trailing}
             {hasChevron && <Icon icon={ChevronRight} color="muted" />}
         </>

@@ -132,7 +132,7 @@ export function MonthCalendar({ onMonthChange, className, ...days }: IMonthCalen
                     onPress={() => turn(1)}
                 />
             </View>
-            <View className="-mx-2 -mb-2">
+            <View className="-mx-2.5 -mb-2">
                 <Weekdays format={format} />
                 <Pages month={month} days={{ ...days, spokenDate: format.longDay, spokenToday: t('common.today') }} />
             </View>

@@ -5,6 +5,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { FirstLine } from './FirstLine';
 import { Icon, type TIcon } from './Icon';
 import { Text } from './Text';
 import { cn } from './cn';
@@ -39,7 +40,9 @@ export function Note({ tone = 'info', title, children, icon, action, className }
             role={isAlert ? 'alert' : undefined}
             className={cn('flex-row gap-2.5 rounded-note px-3.5 py-3', look.ground, className)}
         >
-            <Icon icon={icon ?? look.icon} color={look.ink} />
+            <FirstLine>
+                <Icon icon={icon ?? look.icon} color={look.ink} />
+            </FirstLine>
             <View className="flex-1">
                 {!!title && (
                     <Text variant="secondary" weight="semibold">

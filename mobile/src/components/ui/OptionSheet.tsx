@@ -1,4 +1,4 @@
-import { matchesSearch } from '@leeward/core/text/search';
+import { fold, matchesSearch } from '@leeward/core/text/search';
 import Search from 'lucide-react-native/icons/search';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -35,10 +35,13 @@ function OptionList<TValue extends string | number>({
 }: IOptionListProps<TValue>): ReactElement {
     const { t } = useTranslation();
     const [search, setSearch] = useState('');
-    const matches = options.filter((option) => {
-        const code = typeof option.value === 'string' ? option.value : '';
-        return matchesSearch([option.label, option.description, code].join(' '), search);
-    });
+    const opensWithSearch = ({ label }: IOption<TValue>): number => Number(fold(label).startsWith(fold(search.trim())));
+    const matches = options
+        .filter((option) => {
+            const code = typeof option.value === 'string' ? option.value : '';
+            return matchesSearch([option.label, option.description, code].join(' '), search);
+        })
+        .sort((a, b) => opensWithSearch(b) - opensWithSearch(a));
 
     return (
         <>

@@ -5,6 +5,7 @@ import type { IOption } from './OptionSheet';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { cn } from './cn';
+import { useRoom } from './room';
 
 interface ISegmentedProps<TValue> {
     label: string;
@@ -21,11 +22,13 @@ export function Segmented<TValue extends string | number>({
     onChange,
     className,
 }: ISegmentedProps<TValue>): ReactElement {
+    const { hasLargeText } = useRoom();
+
     return (
         <View
             role="tablist"
             aria-label={label}
-            className={cn('flex-row rounded-full bg-surface-secondary p-0.75', className)}
+            className={cn('flex-row flex-wrap rounded-card bg-surface-secondary p-0.75', className)}
         >
             {options.map((option) => {
                 const isSelected = option.value === value;
@@ -37,6 +40,7 @@ export function Segmented<TValue extends string | number>({
                         onPress={() => onChange(option.value)}
                         className={cn(
                             'flex-auto justify-center rounded-full px-1',
+                            hasLargeText && 'min-w-1/2',
                             isSelected && 'bg-surface shadow-surface',
                         )}
                     >

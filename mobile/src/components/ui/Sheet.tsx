@@ -10,9 +10,11 @@ import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
 import { cn, COLUMN } from './cn';
+import { useRoom } from './room';
 import { SLIDE, useSheetPresence } from './useSheetPresence';
 
 const MARGIN = 16;
+const FLOATING_MARGIN = 64;
 const TALL = ['90%'];
 
 export const InSheetContext = createContext(false);
@@ -30,7 +32,8 @@ interface ISheetProps {
 
 // The library's own ground and handle call themselves sliders.
 function Ground({ style }: BottomSheetBackgroundProps): ReactElement {
-    return <View style={style} className="pointer-events-none rounded-t-sheet bg-surface" />;
+    const corners = useRoom().isWide ? 'rounded-sheet' : 'rounded-t-sheet';
+    return <View style={style} className={cn('pointer-events-none bg-surface', corners)} />;
 }
 
 function Handle(): ReactElement {
@@ -50,7 +53,7 @@ const Content = memo(
             <BottomSheetScrollView stickyHeaderIndices={[0]} keyboardShouldPersistTaps="handled">
                 <View>
                     <View className="mx-4 flex-row items-center gap-3 bg-surface pb-2 pl-1">
-                        <Text variant="heading" className="flex-1">
+                        <Text variant="heading" maxFontSizeMultiplier={1.3} className="flex-1">
                             {title}
                         </Text>
                         <IconButton
@@ -81,6 +84,7 @@ export function Sheet({
     isTall,
 }: ISheetProps): ReactElement | null {
     const { top } = useSafeAreaInsets();
+    const { isWide } = useRoom();
     const requestClose = (): void => {
         if (isOpen && isDismissable) onClose();
     };
@@ -97,7 +101,9 @@ export function Sheet({
                     accessible={false}
                     accessibilityRole={null}
                     accessibilityLabel={null}
-                    topInset={top + MARGIN}
+                    detached={isWide}
+                    topInset={top + (isWide ? FLOATING_MARGIN : MARGIN)}
+                    bottomInset={isWide ? FLOATING_MARGIN : 0}
                     snapPoints={isTall ? TALL : undefined}
                     enableDynamicSizing={!isTall}
                     enablePanDownToClose={isDismissable}

@@ -18,10 +18,17 @@ const VARIANTS = {
     micro: { size: { fontSize: 12, lineHeight: 16 }, classes: 'tracking-[-0.1px]' },
 };
 
+export type TTextVariant = keyof typeof VARIANTS;
+
+/** What is large already grows less, as the phones' own titles do. */
+const MOST_SCALE: Partial<Record<TTextVariant, number>> = { score: 1.4, title: 1.4, heading: 1.6 };
+
+export const lineHeightOf = (variant: TTextVariant): number => VARIANTS[variant].size.lineHeight;
+
 const WEIGHTS = { regular: 'font-normal', medium: 'font-medium', semibold: 'font-semibold', bold: 'font-bold' };
 
 export interface ITextProps extends Omit<TextProps, 'style' | 'allowFontScaling'> {
-    variant?: keyof typeof VARIANTS;
+    variant?: TTextVariant;
     tone?: TTextTone;
     weight?: keyof typeof WEIGHTS;
     isHeading?: boolean;
@@ -32,6 +39,7 @@ export const Text = memo(function Text({
     tone = variant === 'label' ? 'muted' : 'foreground',
     weight,
     isHeading = variant === 'title' || variant === 'heading',
+    maxFontSizeMultiplier = MOST_SCALE[variant],
     className,
     ...props
 }: ITextProps): ReactElement {
@@ -41,7 +49,8 @@ export const Text = memo(function Text({
         <NativeText
             {...(isHeading && { role: 'heading', 'aria-level': variant === 'title' ? 1 : 2 })}
             className={cn('web:font-sans', classes, TEXT_TONES[tone], weight && WEIGHTS[weight], className)}
-            style={scalable(size, props.maxFontSizeMultiplier)}
+            style={scalable(size, maxFontSizeMultiplier)}
+            maxFontSizeMultiplier={maxFontSizeMultiplier}
             {...props}
         />
     );

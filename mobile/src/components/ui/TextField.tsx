@@ -9,6 +9,7 @@ import { InSheetContext } from './Sheet';
 import { SheetInput } from './SheetInput';
 import { cn } from './cn';
 import { useColor } from './colors';
+import { useRoom } from './room';
 
 export interface ITextFieldProps extends IFieldProps, TextInputProps {
     label: string;
@@ -36,6 +37,7 @@ export function TextField({
 }: ITextFieldProps): ReactElement {
     const Input = use(InSheetContext) ? SheetInput : TextInput;
     const [isFocused, setIsFocused] = useState(false);
+    const shownIcon = useRoom().hasLargeText ? undefined : icon;
     const notesId = useId();
     const placeholderColor = useColor('muted');
 
@@ -46,7 +48,13 @@ export function TextField({
         >
             <View className="flex-row">
                 <FieldEdge isFocused={isFocused} isInvalid={!!error} />
-                {icon && <Icon icon={icon} color="muted" className="pointer-events-none absolute top-3.5 left-3.5" />}
+                {shownIcon && (
+                    <Icon
+                        icon={shownIcon}
+                        color="muted"
+                        className="pointer-events-none absolute inset-y-0 left-3.5 justify-center"
+                    />
+                )}
                 <Input
                     aria-label={label}
                     aria-invalid={!!error}
@@ -65,7 +73,7 @@ export function TextField({
                     className={cn(
                         'relative min-h-12 min-w-0 flex-1 px-3.5 py-3 text-[1rem] text-foreground web:font-sans web:outline-none',
                         input.multiline && 'min-h-24 leading-[1.5rem] web:resize-none',
-                        icon && 'pl-11',
+                        shownIcon && 'pl-11',
                         !!trailing && 'pr-1',
                         inputClassName,
                     )}

@@ -25,7 +25,7 @@ export function TimeField({ value, onChange, spell, isEnd, ...field }: ITimeFiel
                     aria-describedby={isInvalid ? notesId : undefined}
                     value={value}
                     onChange={({ target }) => onChange(Number(target.value))}
-                    className="relative min-h-12 w-full cursor-pointer appearance-none rounded-tile bg-transparent pr-9 pl-3.5 font-sans text-[1rem] text-foreground"
+                    className="relative min-h-12 w-full cursor-pointer appearance-none rounded-tile bg-transparent py-2.5 pr-9 pl-3.5 font-sans text-[1rem] text-foreground"
                 >
                     {(isEnd ? ENDS : STARTS).map((minute) => (
                         <option key={minute} value={minute} className="bg-field">
@@ -33,7 +33,11 @@ export function TimeField({ value, onChange, spell, isEnd, ...field }: ITimeFiel
                         </option>
                     ))}
                 </select>
-                <Icon icon={Clock} color="muted" className="pointer-events-none absolute top-3.5 right-3" />
+                <Icon
+                    icon={Clock}
+                    color="muted"
+                    className="pointer-events-none absolute inset-y-0 right-3 justify-center"
+                />
             </View>
         </Field>
     );

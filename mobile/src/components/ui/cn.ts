@@ -2,7 +2,7 @@ import { extendTailwindMerge } from 'tailwind-merge';
 
 /** Joins class names. Of two that set the same thing, the later one wins. */
 export const cn = extendTailwindMerge({
-    extend: { theme: { radius: ['tile', 'note', 'panel', 'card', 'sheet'], container: ['column'] } },
+    extend: { theme: { radius: ['tile', 'note', 'panel', 'card', 'sheet'], container: ['column', 'spread'] } },
 });
 
 /** Fills a phone, and is a centred column on a tablet or in a wide window. */

@@ -5,7 +5,7 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { Button, CodeInput, FormField, Select } from '@/components/ui';
-import { validation } from '@/i18n/en';
+import { usStates, validation } from '@/i18n/en';
 
 import { renderScreen } from '../../../../test/app/renderScreen';
 
@@ -70,6 +70,16 @@ test('a long list is searched without regard to case or accents', async () => {
     await userEvent.press(screen.getByRole('radio'));
 
     expect(onChange.mock.calls).toEqual([['NM']]);
+});
+
+test('an option that opens with the search comes before one that only holds its words', async () => {
+    const options = Object.entries(usStates).map(([value, label]) => ({ value, label }));
+    renderScreen(<Select label="State" options={options} value={null} onChange={jest.fn()} />);
+
+    await userEvent.press(screen.getByRole('button', { name: 'State, Choose' }));
+    fireEvent.changeText(screen.getByLabelText('Search'), 'new y');
+
+    expect(screen.getAllByRole('radio')[0]).toHaveTextContent('New York');
 });
 
 test.each(['isBusy', 'isDisabled'])('a button that %s ignores presses', async (state) => {

@@ -12,6 +12,7 @@ import { useClinic } from '@/hooks/useClinic';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
 import { useUser } from '@/hooks/useUser';
+import { capitalized } from '@/i18n/format';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import { Identity } from './Identity';
@@ -21,7 +22,7 @@ function Details(): ReactElement {
     const { provider } = useUser();
     const { providerName } = useSessionWords();
     const clinicName = useClinic().data?.name;
-    const zoneName = useFormat().zoneName(useNow());
+    const zoneName = capitalized(useFormat().zoneName(useNow()));
     return (
         <RowGroup variant="panel">
             {provider && (

@@ -32,7 +32,7 @@ function PresentAddress({ kind, onRemoved }: { kind: TAddressKind; onRemoved: ()
                 <ListRow
                     title={t('addresses.present')}
                     subtitle={address}
-                    trailing={!!user.email && !!user.phone && removeButton}
+                    aside={!!user.email && !!user.phone && removeButton}
                 />
             </RowGroup>
             {isRemoving && (

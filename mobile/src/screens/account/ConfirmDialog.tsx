@@ -30,19 +30,23 @@ export function ConfirmDialog<TVariables>({
         change.reset();
         onClose();
     };
+    const confirmButton = (
+        <Button
+            label={confirmLabel}
+            variant={isDanger ? 'danger-soft' : 'primary'}
+            isBusy={change.isPending}
+            onPress={() => change.mutate(variables, { onSuccess: onClose })}
+        />
+    );
     const actions = (
         <>
-            <Button
-                label={confirmLabel}
-                variant={isDanger ? 'danger' : 'primary'}
-                isBusy={change.isPending}
-                onPress={() => change.mutate(variables, { onSuccess: onClose })}
-            />
-            <Button label={t('common.cancel')} variant="outline" onPress={cancel} />
+            {!isDanger && confirmButton}
+            <Button label={t('common.cancel')} variant={isDanger ? 'primary' : 'outline'} onPress={cancel} />
+            {isDanger && confirmButton}
         </>
     );
     return (
-        <Dialog isOpen onClose={cancel} actions={actions} {...words}>
+        <Dialog isOpen onClose={cancel} tone={isDanger ? 'danger' : 'accent'} actions={actions} {...words}>
             <FailureNote error={change.error} />
         </Dialog>
     );

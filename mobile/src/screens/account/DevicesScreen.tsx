@@ -61,7 +61,7 @@ function DeviceRow({ device: { id, name: givenName, lastUsedAt, isThisOne } }: {
             title={name}
             subtitle={isThisOne ? t('devices.thisOne') : lastUse}
             subtitleTone={isThisOne ? 'success' : 'muted'}
-            trailing={!isThisOne && <SignOutButton id={id} name={name} />}
+            aside={!isThisOne && <SignOutButton id={id} name={name} />}
         />
     );
 }

@@ -2,14 +2,14 @@ import { spellAddress } from '@leeward/core/auth/typedAddress';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Text, useIsCramped } from '@/components/ui';
+import { Text, useRoom } from '@/components/ui';
 import { useUser } from '@/hooks/useUser';
 
 import { OwnAvatar } from './OwnAvatar';
 
 export function Identity({ action }: { action?: ReactNode }): ReactElement {
     const user = useUser();
-    const hasAvatar = !useIsCramped() || !action;
+    const hasAvatar = !useRoom().isCramped || !action;
     // A new client has given no name yet.
     const [name, address] = [user.displayName, spellAddress(user)].filter(Boolean);
     return (

@@ -22,17 +22,18 @@ export function LogOutDialog({ isOpen, onClose }: ILogOutDialogProps): ReactElem
             isOpen={isOpen}
             onClose={onClose}
             icon={LogOut}
+            tone="danger"
             title={t('account.logOutTitle')}
             body={t('account.logOutBody')}
             actions={
                 <>
+                    <Button label={t('common.cancel')} onPress={onClose} />
                     <Button
                         label={t('account.logOut')}
-                        variant="danger"
+                        variant="danger-soft"
                         isBusy={logOut.isPending}
                         onPress={() => logOut.mutate(undefined)}
                     />
-                    <Button label={t('common.cancel')} variant="outline" onPress={onClose} />
                 </>
             }
         >

@@ -7,6 +7,7 @@ import { useIsOffline } from '@/hooks/useIsOffline';
 import { useNow } from '@/hooks/useNow';
 import { useUpdateProfile } from '@/hooks/useUpdateProfile';
 import { useUser } from '@/hooks/useUser';
+import { capitalized } from '@/i18n/format';
 import { knowsZone } from '@/i18n/intl';
 import { phoneTimeZone } from '@/native/phoneTimeZone';
 import { toast } from '@/stores/toastStore';
@@ -43,7 +44,7 @@ export function TimeZoneRow(): ReactElement {
     const zones = new Set([...US_ZONES, phoneTimeZone() ?? timeZone, timeZone]);
     const options = [...zones].filter(knowsZone).map((zone) => ({
         value: zone,
-        label: format.zoneName(now, zone),
+        label: capitalized(format.zoneName(now, zone)),
         description: placeOf(zone),
     }));
 

@@ -2,7 +2,7 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, IconButton, useIsCramped } from '@/components/ui';
+import { Button, IconButton, useRoom } from '@/components/ui';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 export function ChartButton({ clientId }: { clientId: string }): ReactElement {
@@ -10,6 +10,6 @@ export function ChartButton({ clientId }: { clientId: string }): ReactElement {
     const navigation = useAppNavigation();
     const open = (): void => navigation.navigate('Chart', { id: clientId });
     const label = t('clients.openChart');
-    if (useIsCramped()) return <IconButton icon={ClipboardList} tone="accent" label={label} onPress={open} />;
+    if (useRoom().isCramped) return <IconButton icon={ClipboardList} tone="accent" label={label} onPress={open} />;
     return <Button label={label} variant="soft" size="sm" onPress={open} />;
 }

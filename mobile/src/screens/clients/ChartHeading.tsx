@@ -1,12 +1,12 @@
 import type { TChart } from '@leeward/core/charts/schemas';
 import { ageOn } from '@leeward/core/intake/age';
-import { stateName } from '@leeward/core/intake/states';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { MessageButton } from '@/components/messages/MessageButton';
-import { Avatar, Text, useIsCramped } from '@/components/ui';
+import { Avatar, Text, useRoom } from '@/components/ui';
+import { useStateName } from '@/hooks/intake/useStateName';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
 import { knowsZone } from '@/i18n/intl';
@@ -17,7 +17,8 @@ export function ChartHeading({ chart: { client, intake } }: { chart: TChart }): 
     const { t } = useTranslation();
     // It shows an age and a month but no time, so the provider's own zone will do at a pinch.
     const format = useFormat(knowsZone(client.timeZone) ? client.timeZone : undefined);
-    const isCramped = useIsCramped();
+    const { isCramped } = useRoom();
+    const stateName = useStateName();
     const today = format.dateOf(useNow());
 
     const facts = [
@@ -31,9 +32,8 @@ export function ChartHeading({ chart: { client, intake } }: { chart: TChart }): 
             {!isCramped && <Avatar name={client.displayName} size="lg" />}
             <View className="flex-1">
                 <Text
-                    variant={client.displayName.length > LONGEST_LARGE_NAME ? 'heading' : 'title'}
+                    variant={isCramped || client.displayName.length > LONGEST_LARGE_NAME ? 'heading' : 'title'}
                     aria-level={2}
-                    maxFontSizeMultiplier={1.6}
                 >
                     {client.displayName}
                 </Text>

@@ -22,7 +22,7 @@ function ClientRow({ client: { id, displayName, scores } }: { client: TClientSum
     const navigation = useAppNavigation();
     const wordingOf = useWording();
     const summary = INSTRUMENTS.flatMap((each) => scores.filter(({ instrument }) => instrument === each))
-        .map(({ instrument, score }) => `${wordingOf(instrument).code}: ${score}`)
+        .map(({ instrument, score }) => `${wordingOf(instrument).code}:\u00a0${score}`)
         .join(' · ');
 
     return (

@@ -9,7 +9,7 @@ import { View } from 'react-native';
 
 import { useWording } from '@/components/assessments';
 import { useFlagTime } from '@/components/safety/useFlagTime';
-import { Button, IconTile, Text } from '@/components/ui';
+import { Button, IconTile, Text, useRoom } from '@/components/ui';
 
 const NOTABLE_DELAY = 5 * MINUTE;
 
@@ -22,6 +22,7 @@ interface IFlagDetailsProps {
 /** What raised a flag, and what has become of it. */
 export function FlagDetails({ flag, results, onOpenResult }: IFlagDetailsProps): ReactElement {
     const { t } = useTranslation();
+    const { hasLargeText } = useRoom();
     const timeOf = useFlagTime();
     const { answers } = useWording()('PHQ9');
     const { cause, raisedAt, item, escalation, acknowledgement } = flag;
@@ -43,7 +44,7 @@ export function FlagDetails({ flag, results, onOpenResult }: IFlagDetailsProps):
 
     return (
         <View className="flex-row gap-3">
-            <IconTile icon={Flag} tone={acknowledgement ? 'neutral' : 'danger-solid'} />
+            {!hasLargeText && <IconTile icon={Flag} tone={acknowledgement ? 'neutral' : 'danger-solid'} />}
             <View className="flex-1 gap-0.5">
                 <Text weight="semibold" tone={acknowledgement ? 'foreground' : 'danger'}>
                     {`${t('safety.flags', { count: 1 })} · ${timeOf(raisedAt)}`}

@@ -10,6 +10,7 @@ import { Card, Chip, IconButton, ListRow, RowGroup, SectionLabel, Text, ValueRow
 import { useStateName } from '@/hooks/intake/useStateName';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
+import { capitalized } from '@/i18n/format';
 
 interface IContactProps {
     heading: string;
@@ -48,7 +49,7 @@ export function IntakeSection({ chart: { client, intake } }: { chart: TChart }):
     const details = [
         ['dateOfBirth', intake.dateOfBirth && format.fullDate(intake.dateOfBirth)],
         ['state', stateName(intake.state)],
-        ['timeZone', format.zoneName(now, client.timeZone)],
+        ['timeZone', capitalized(format.zoneName(now, client.timeZone))],
         ['language', t(`clients.languages.${client.language}`)],
         ['payment', t(`clients.paymentModes.${intake.paymentMode}`)],
         ['consent', intake.consentAt && format.fullDate(intake.consentAt)],

@@ -7,7 +7,8 @@ import { AppointmentList } from '@/components/appointments';
 import { JournalTile } from '@/components/journal/JournalTile';
 import { MessagesTile } from '@/components/messages/MessagesTile';
 import { DeliveryNote } from '@/components/safety/DeliveryNote';
-import { SectionLabel } from '@/components/ui';
+import { Pane, Panes } from '@/components/shell';
+import { cn, SectionLabel, useRoom } from '@/components/ui';
 import { OtherCalls } from '@/components/video/OtherCalls';
 import { comingOf } from '@/hooks/appointments/coming';
 import { useAppointments } from '@/hooks/appointments/useAppointments';
@@ -21,6 +22,7 @@ import { UpNext } from './UpNext';
 
 export function HomeScreen(): ReactElement {
     const { t } = useTranslation();
+    const { isCramped } = useRoom();
     const now = useNow();
     const appointments = useAppointments();
     const [next, ...later] = comingOf(appointments.data ?? [], now);
@@ -31,14 +33,20 @@ export function HomeScreen(): ReactElement {
             <DeliveryNote isHiddenOnceSent />
             <TimeZoneOffer />
             <OtherCalls appointments={appointments.data ?? []} besides={next} />
-            <UpNext query={appointments} hero={next && <NextAppointment appointment={next} />} />
-            <ToDo appointments={appointments.data ?? []} now={now} />
-            <View className="flex-row gap-3">
-                <MessagesTile />
-                <JournalTile />
-            </View>
-            {later.length > 0 && <SectionLabel>{t('home.later')}</SectionLabel>}
-            {later.length > 0 && <AppointmentList appointments={later} hasDate />}
+            <Panes>
+                <Pane>
+                    <UpNext query={appointments} hero={next && <NextAppointment appointment={next} />} />
+                </Pane>
+                <Pane>
+                    <ToDo appointments={appointments.data ?? []} now={now} />
+                    <View className={cn('gap-3', !isCramped && 'flex-row')}>
+                        <MessagesTile />
+                        <JournalTile />
+                    </View>
+                    {later.length > 0 && <SectionLabel>{t('home.later')}</SectionLabel>}
+                    {later.length > 0 && <AppointmentList appointments={later} hasDate />}
+                </Pane>
+            </Panes>
             <ProviderIntroduction />
         </AppScreen>
     );

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 
 import { CountdownChip, useSessionWords } from '@/components/appointments';
 import { Hero } from '@/components/shell';
-import { Icon, Text, Touchable } from '@/components/ui';
+import { Icon, Text } from '@/components/ui';
 import { JoinButton } from '@/components/video/JoinButton';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
@@ -25,26 +25,25 @@ export function NextAppointment({ appointment }: { appointment: TAppointment }):
             label={t('home.next')}
             accessory={<CountdownChip appointment={appointment} />}
             action={<JoinButton appointment={appointment} isOnHero />}
-        >
-            <Touchable onPress={() => navigation.navigate('Appointment', { id })} className="-mr-16 -mb-2 gap-0.5">
-                <Text variant="title" tone="hero-foreground" isHeading={false} maxFontSizeMultiplier={1.6}>
+            headline={
+                <Text variant="title" tone="hero-foreground" isHeading={false}>
                     {format.relativeDayAndTime(startAt, now)}
                 </Text>
-                <View className="gap-0.5 pr-16">
-                    <Text weight="semibold" tone="hero-foreground">
-                        {words.providerName(provider)}
-                    </Text>
-                    <Text variant="secondary" tone="hero-muted">
-                        {`${words.typeAndLength(type)} · ${t('appointments.video')}`}
-                    </Text>
-                    <View className="mt-1.5 flex-row items-center gap-0.5">
-                        <Text variant="secondary" weight="semibold" tone="hero-foreground">
-                            {t('home.details')}
-                        </Text>
-                        <Icon icon={ChevronRight} size={16} color="hero-foreground" />
-                    </View>
-                </View>
-            </Touchable>
+            }
+            onPress={() => navigation.navigate('Appointment', { id })}
+        >
+            <Text weight="semibold" tone="hero-foreground">
+                {words.providerName(provider)}
+            </Text>
+            <Text variant="secondary" tone="hero-muted">
+                {`${words.typeAndLength(type)} · ${t('appointments.video')}`}
+            </Text>
+            <View className="mt-1.5 flex-row items-center gap-0.5">
+                <Text variant="secondary" weight="semibold" tone="hero-foreground">
+                    {t('home.details')}
+                </Text>
+                <Icon icon={ChevronRight} size={16} color="hero-foreground" />
+            </View>
         </Hero>
     );
 }

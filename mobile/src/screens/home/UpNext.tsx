@@ -34,10 +34,15 @@ function BookButton({ variant }: Pick<IButtonProps, 'variant'>): ReactElement {
 function NothingBooked({ providerName }: { providerName: string }): ReactElement {
     const { t } = useTranslation();
     return (
-        <Hero label={t('home.next')} action={<BookButton variant="on-hero" />}>
-            <Text variant="heading" tone="hero-foreground">
-                {t('home.emptyTitle')}
-            </Text>
+        <Hero
+            label={t('home.next')}
+            action={<BookButton variant="on-hero" />}
+            headline={
+                <Text variant="heading" tone="hero-foreground">
+                    {t('home.emptyTitle')}
+                </Text>
+            }
+        >
             <Text tone="hero-muted">{t('home.emptyBody', { name: providerName })}</Text>
         </Hero>
     );

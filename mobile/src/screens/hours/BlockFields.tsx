@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, cn, IconButton, useIsCramped, useValidationMessage } from '@/components/ui';
+import { Button, cn, IconButton, useRoom, useValidationMessage } from '@/components/ui';
 import { TimeField } from '@/components/ui/TimeField';
 
 import { useHoursText } from './useHoursText';
@@ -24,7 +24,8 @@ export function BlockFields({ blocks, onChange }: IBlockFieldsProps): ReactEleme
     const { t } = useTranslation();
     const { spellTime, spellBlock } = useHoursText();
     const messageOf = useValidationMessage();
-    const isCramped = useIsCramped();
+    const { isCramped } = useRoom();
+    const fieldWidth = isCramped ? 'w-full' : 'flex-1';
     const change = (index: number, changes: Partial<TBlock>): void =>
         onChange(blocks.map((block, at) => (at === index ? { ...block, ...changes } : block)));
 
@@ -33,7 +34,10 @@ export function BlockFields({ blocks, onChange }: IBlockFieldsProps): ReactEleme
             {blocks.map((block, index) => (
                 <View
                     key={index}
-                    className={cn('flex-row items-start gap-1', isCramped && 'border-b border-separator pb-4')}
+                    className={cn(
+                        'flex-row items-start gap-1',
+                        isCramped && 'items-center border-b border-separator pb-4',
+                    )}
                 >
                     <View className="flex-1 flex-row flex-wrap gap-2">
                         <TimeField
@@ -41,7 +45,7 @@ export function BlockFields({ blocks, onChange }: IBlockFieldsProps): ReactEleme
                             value={block.startMinute}
                             spell={spellTime}
                             onChange={(startMinute) => change(index, { startMinute })}
-                            className="grow basis-32"
+                            className={fieldWidth}
                         />
                         <TimeField
                             isEnd
@@ -50,7 +54,7 @@ export function BlockFields({ blocks, onChange }: IBlockFieldsProps): ReactEleme
                             spell={spellTime}
                             error={messageOf(blockSchema.safeParse(block).error?.issues[0])}
                             onChange={(endMinute) => change(index, { endMinute })}
-                            className="grow basis-32"
+                            className={fieldWidth}
                         />
                     </View>
                     <IconButton

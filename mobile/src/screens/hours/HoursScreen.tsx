@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { AppScreen } from '@/components/app';
 import { QueryView, SkeletonList } from '@/components/feedback';
-import { ScreenTitle } from '@/components/shell';
+import { Pane, Panes, ScreenTitle } from '@/components/shell';
 import { Hint } from '@/components/ui';
 import { useHours } from '@/hooks/hours/useHours';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
+import { capitalized } from '@/i18n/format';
 
 import { DateHours } from './DateHours';
 import { OutsideHoursRow } from './OutsideHoursRow';
@@ -21,13 +22,19 @@ export function HoursScreen(): ReactElement {
 
     return (
         <AppScreen onRefresh={query.refetch} offlineMessage={t('hours.offline')}>
-            <ScreenTitle title={t('hours.title')} action={<Hint>{zone}</Hint>} />
+            <ScreenTitle title={t('hours.title')} action={<Hint>{capitalized(zone)}</Hint>} />
             <QueryView query={query} skeleton={<SkeletonList rows={WEEK.length} />}>
                 {(hours) => (
                     <>
                         {hours.outside.length > 0 && <OutsideHoursRow count={hours.outside.length} />}
-                        <WeeklyHours hours={hours} />
-                        <DateHours hours={hours} />
+                        <Panes>
+                            <Pane>
+                                <WeeklyHours hours={hours} />
+                            </Pane>
+                            <Pane>
+                                <DateHours hours={hours} />
+                            </Pane>
+                        </Panes>
                     </>
                 )}
             </QueryView>

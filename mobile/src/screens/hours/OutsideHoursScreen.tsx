@@ -11,6 +11,7 @@ import { Button, Checkbox, IconButton, RowGroup, Text } from '@/components/ui';
 import { useHours } from '@/hooks/hours/useHours';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsOffline } from '@/hooks/useIsOffline';
+import { capitalized } from '@/i18n/format';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { CancelSessionsSheet } from '@/screens/provider/CancelSessionsSheet';
 
@@ -26,7 +27,7 @@ function SessionChoice({ appointment: { id, client, startAt }, ...checkbox }: IS
     const when = useFormat().dayAndTime(startAt);
     return (
         <View className="flex-row items-center">
-            <Checkbox label={client.displayName} description={when} className="flex-1" {...checkbox} />
+            <Checkbox label={client.displayName} description={capitalized(when)} className="flex-1" {...checkbox} />
             <IconButton
                 icon={ChevronRight}
                 color="muted"

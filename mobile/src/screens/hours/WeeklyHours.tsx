@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { EmptyState } from '@/components/feedback';
-import { Button, IconButton, RowGroup, SectionLabel, Text, Touchable } from '@/components/ui';
+import { Button, IconButton, RowGroup, SectionLabel, Text, Touchable, useRoom } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { capitalized } from '@/i18n/format';
@@ -17,6 +17,7 @@ import { useDraft } from './useDraft';
 import { useHoursText } from './useHoursText';
 import { WEEK } from './week';
 
+const WEEKDAY_WIDTH = 44;
 const MONDAY_TO_FRIDAY: IWeekdayDraft = { weekday: 1, blocks: withNextBlock([]), copyTo: [2, 3, 4, 5] };
 
 interface IWeekdayRowProps {
@@ -30,13 +31,14 @@ function WeekdayRow({ weekday, blocks, onEdit }: IWeekdayRowProps): ReactElement
     const format = useFormat();
     const { spellBlock } = useHoursText();
     const isOffline = useIsOffline();
+    const { fontScale } = useRoom();
     const day = format.weekdayName(weekday);
 
     return (
         <View className="min-h-13 flex-row items-center gap-1 py-1">
-            <Text weight="semibold" className="min-w-11 capitalize">
-                {capitalized(format.weekdayName(weekday, 'short'))}
-            </Text>
+            <View style={{ minWidth: WEEKDAY_WIDTH * fontScale }}>
+                <Text weight="semibold">{capitalized(format.weekdayName(weekday, 'short'))}</Text>
+            </View>
             <View className="flex-1 flex-row flex-wrap gap-x-1.5">
                 {blocks.length === 0 && (
                     <Text variant="secondary" tone="muted">
@@ -49,7 +51,7 @@ function WeekdayRow({ weekday, blocks, onEdit }: IWeekdayRowProps): ReactElement
                         aria-label={`${day}, ${spellBlock(block)}`}
                         disabled={isOffline}
                         onPress={() => onEdit(blocks)}
-                        className="max-w-full justify-center"
+                        className="max-w-full justify-center py-0.5"
                     >
                         <View className="rounded-xl bg-accent-soft px-2.5 py-1.75">
                             <Text variant="secondary" weight="semibold" tone="accent">

@@ -38,7 +38,7 @@ export function BaselineStep({ wizard }: { wizard: IWizard }): ReactElement {
                 leading={<IconTile icon={isDone ? Check : ICONS[instrument]} tone={isDone ? 'success' : 'accent'} />}
                 title={t(`assessments.names.${instrument}`)}
                 subtitle={isDone ? t('intake.baseline.done') : t('assessments.length')}
-                trailing={!isDone && <Chip label={t('intake.baseline.start')} tone="accent-solid" />}
+                aside={!isDone && <Chip label={t('intake.baseline.start')} tone="accent-solid" />}
                 hasChevron={false}
                 onPress={isDone ? undefined : () => setOpened(instrument)}
                 className="py-4"

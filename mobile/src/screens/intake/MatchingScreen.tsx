@@ -31,18 +31,11 @@ export function MatchingScreen(): ReactElement {
         if (draft && !draft.isAwaitingProvider) changeDraft(() => ({ isAwaitingProvider: true }));
     }, [draft, changeDraft]);
 
-    const footer = (
-        <>
-            <SaveNumberButton />
-            <Hint isCentered>{t('matching.whySave')}</Hint>
-        </>
-    );
-
     return (
-        <AppScreen footer={footer} className="gap-5 pt-5">
+        <AppScreen className="gap-5 pt-5">
             <View className="items-center gap-2">
                 <MatchingScene />
-                <Text variant="title" className="mt-3 text-center">
+                <Text variant="title" className="mt-3 max-w-xs text-center">
                     {t('matching.title')}
                 </Text>
                 <Text tone="muted" className="px-2 text-center">
@@ -59,7 +52,7 @@ export function MatchingScreen(): ReactElement {
                     leading={<IconTile icon={Compass} tone="accent-solid" isRound />}
                     title={t('matching.name')}
                     subtitle={state && t('matching.finding', { state: stateName(state) })}
-                    trailing={<Chip label={t('matching.now')} tone="accent" />}
+                    aside={<Chip label={t('matching.now')} tone="accent" />}
                 />
                 <ListRow
                     leading={<IconTile icon={CalendarPlus} tone="neutral" isRound />}
@@ -67,6 +60,10 @@ export function MatchingScreen(): ReactElement {
                     subtitle={t('matching.bookDetail')}
                 />
             </RowGroup>
+            <View className="mt-auto gap-2.5">
+                <SaveNumberButton />
+                <Hint isCentered>{t('matching.whySave')}</Hint>
+            </View>
         </AppScreen>
     );
 }

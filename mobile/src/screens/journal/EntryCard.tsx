@@ -5,7 +5,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card, Chip, Text } from '@/components/ui';
+import { Card, Chip, Text, useRoom } from '@/components/ui';
 import { MOOD_EMOJI } from '@/constants/moods';
 import type { IShownEntry } from '@/hooks/journal/useJournal';
 import { useFormat } from '@/hooks/useFormat';
@@ -25,6 +25,7 @@ export const EntryCard = memo(function EntryCard({ entry, now }: { entry: IShown
     const format = useFormat();
     const navigation = useAppNavigation();
     const { id, title, body, mood, tags, createdAt } = entry;
+    const { isCramped } = useRoom();
     const opening = openingOf(body);
 
     return (
@@ -47,8 +48,9 @@ export const EntryCard = memo(function EntryCard({ entry, now }: { entry: IShown
                         {format.relativeDayAndTime(createdAt, now)}
                     </Text>
                 </View>
-                <SyncChip entry={entry} />
+                {!isCramped && <SyncChip entry={entry} />}
             </View>
+            {isCramped && <SyncChip entry={entry} />}
             {!!opening && (
                 <Text variant="secondary" numberOfLines={2}>
                     {opening}

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppScreen } from '@/components/app';
 import { QueryView } from '@/components/feedback';
-import { ScreenTitle } from '@/components/shell';
+import { Pane, Panes, ScreenTitle } from '@/components/shell';
 import { Hint, Note, RowGroup, SectionLabel } from '@/components/ui';
 import { useThreads } from '@/hooks/messages/useThreads';
 import { useNow } from '@/hooks/useNow';
@@ -26,14 +26,18 @@ export function MessagesScreen(): ReactElement {
             <ScreenTitle title={t('messages.title')} />
             <QueryView query={query}>
                 {() => (
-                    <>
-                        <SectionLabel>{t('messages.yourProvider')}</SectionLabel>
-                        <RowGroup>{provider && <ThreadRow thread={provider} now={now} />}</RowGroup>
-                        <AwayHint />
-                        <SectionLabel>{t('assistant.section')}</SectionLabel>
-                        <RowGroup>{assistant && <ThreadRow thread={assistant} now={now} />}</RowGroup>
-                        <Hint icon={Lock}>{t('assistant.private')}</Hint>
-                    </>
+                    <Panes>
+                        <Pane>
+                            <SectionLabel>{t('messages.yourProvider')}</SectionLabel>
+                            <RowGroup>{provider && <ThreadRow thread={provider} now={now} />}</RowGroup>
+                            <AwayHint />
+                        </Pane>
+                        <Pane>
+                            <SectionLabel>{t('assistant.section')}</SectionLabel>
+                            <RowGroup>{assistant && <ThreadRow thread={assistant} now={now} />}</RowGroup>
+                            <Hint icon={Lock}>{t('assistant.private')}</Hint>
+                        </Pane>
+                    </Panes>
                 )}
             </QueryView>
             <Note icon={LifeBuoy} title={t('crisis.notForEmergencies')} className="mt-auto">

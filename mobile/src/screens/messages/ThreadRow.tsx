@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Badge, Text, Touchable } from '@/components/ui';
+import { Badge, Text, Touchable, useRoom } from '@/components/ui';
 import { useOutgoing } from '@/hooks/messages/useOutbox';
 import { useFormat } from '@/hooks/useFormat';
 import { useUser } from '@/hooks/useUser';
@@ -16,6 +16,7 @@ export function ThreadRow({ thread, now }: { thread: TThread; now: number }): Re
     const navigation = useAppNavigation();
     const format = useFormat();
     const user = useUser();
+    const { hasLargeText } = useRoom();
     const name = useThreadName(thread);
     const { id, kind, lastMessage: last, unreadCount } = thread;
     const hasFailed = useOutgoing().some(
@@ -29,10 +30,10 @@ export function ThreadRow({ thread, now }: { thread: TThread; now: number }): Re
 
     return (
         <Touchable onPress={() => navigation.navigate('Thread', { id })} className="flex-row items-center gap-3 py-3.5">
-            <ThreadAvatar thread={thread} />
+            {!hasLargeText && <ThreadAvatar thread={thread} />}
             <View className="flex-1 gap-0.5">
-                <View className="flex-row items-baseline gap-2">
-                    <Text weight={isUnread ? 'bold' : 'semibold'} numberOfLines={1} className="flex-1">
+                <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
+                    <Text weight={isUnread ? 'bold' : 'semibold'} className="shrink">
                         {name}
                     </Text>
                     {last && (

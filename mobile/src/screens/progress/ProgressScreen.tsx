@@ -8,7 +8,7 @@ import { AppScreen } from '@/components/app';
 import { QuestionnaireRow, ResultList, Trends } from '@/components/assessments';
 import { EmptyState, QueryView } from '@/components/feedback';
 import { DeliveryNote } from '@/components/safety/DeliveryNote';
-import { ScreenTitle } from '@/components/shell';
+import { Pane, Panes, ScreenTitle } from '@/components/shell';
 import { Hint, RowGroup, SectionLabel } from '@/components/ui';
 import { useResults } from '@/hooks/assessments/useResults';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
@@ -20,13 +20,17 @@ function Completed({ results }: { results: TAssessmentResult[] }): ReactElement 
         return <EmptyState icon={ChartLine} title={t('assessments.emptyTitle')} body={t('assessments.emptyBody')} />;
     }
     return (
-        <>
-            <SectionLabel>{t('assessments.trends')}</SectionLabel>
-            <Trends results={results} />
-            <Hint>{t('assessments.meaning')}</Hint>
-            <SectionLabel>{t('assessments.completed')}</SectionLabel>
-            <ResultList results={results} onOpen={(id) => navigation.navigate('Result', { id })} />
-        </>
+        <Panes>
+            <Pane>
+                <SectionLabel>{t('assessments.trends')}</SectionLabel>
+                <Trends results={results} />
+                <Hint>{t('assessments.meaning')}</Hint>
+            </Pane>
+            <Pane>
+                <SectionLabel>{t('assessments.completed')}</SectionLabel>
+                <ResultList results={results} onOpen={(id) => navigation.navigate('Result', { id })} />
+            </Pane>
+        </Panes>
     );
 }
 

@@ -15,6 +15,7 @@ import { useResults } from '@/hooks/assessments/useResults';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
 import { useUser } from '@/hooks/useUser';
+import { capitalized } from '@/i18n/format';
 import type { TScreenProps } from '@/navigation/types';
 import { openCrisisSheet } from '@/stores/crisisStore';
 
@@ -56,7 +57,7 @@ function Result({ result, results }: { result: TAssessmentResult; results: TAsse
                     <ListRow
                         leading={<IconTile icon={CalendarCheck} />}
                         title={t(`assessments.next.${instrument}`)}
-                        subtitle={format.longDay(dueAt)}
+                        subtitle={capitalized(format.longDay(dueAt))}
                     />
                 </RowGroup>
             )}

@@ -12,6 +12,7 @@ import { useCancelAppointments } from '@/hooks/appointments/useOutcomes';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useNow } from '@/hooks/useNow';
+import { capitalized } from '@/i18n/format';
 import { toast } from '@/stores/toastStore';
 
 interface ICancelSessionsSheetProps {
@@ -53,7 +54,7 @@ export function CancelSessionsSheet({ appointments, isOpen, onClose }: ICancelSe
         >
             <RowGroup variant="panel">
                 {appointments.map(({ id, client, startAt }) => (
-                    <ListRow key={id} title={client.displayName} subtitle={format.dayAndTime(startAt)} />
+                    <ListRow key={id} title={client.displayName} subtitle={capitalized(format.dayAndTime(startAt))} />
                 ))}
                 {refundCents > 0 && (
                     <ValueRow isStrong label={t('provider.cancel.refund')} value={format.exactMoney(refundCents)} />

@@ -9,6 +9,7 @@ import { useAppointments, useNearbyAppointments, useRefreshAppointments } from '
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
 import { monthRange } from '@/i18n/calendarDates';
+import { capitalized } from '@/i18n/format';
 
 /** A provider's calendar is long, so it is fetched a month at a time. */
 function MonthByMonth(): ReactElement {
@@ -21,7 +22,10 @@ function MonthByMonth(): ReactElement {
 
     return (
         <>
-            <ScreenTitle title={t('appointments.calendar')} action={<Hint>{format.zoneName(month)}</Hint>} />
+            <ScreenTitle
+                title={t('appointments.calendar')}
+                action={<Hint>{capitalized(format.zoneName(month))}</Hint>}
+            />
             <AppointmentCalendar query={query} nearby={nearby} onMonthChange={setMonth} />
         </>
     );

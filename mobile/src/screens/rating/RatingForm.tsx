@@ -14,10 +14,11 @@ import { Avatar, Button, Card, Hint, Text } from '@/components/ui';
 import { useRateSession } from '@/hooks/appointments/useOutcomes';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsOffline } from '@/hooks/useIsOffline';
+import { capitalized } from '@/i18n/format';
 
 export function RatingForm({ appointment }: { appointment: TAppointment }): ReactElement {
     const { t } = useTranslation();
-    const day = useFormat().longDay(appointment.startAt);
+    const day = capitalized(useFormat().longDay(appointment.startAt));
     const name = useSessionWords().firstName(appointment.provider);
     const isOffline = useIsOffline();
     const rating = useRateSession(appointment);

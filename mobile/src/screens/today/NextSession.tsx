@@ -6,7 +6,7 @@ import { View } from 'react-native';
 
 import { CountdownChip, useSessionWords } from '@/components/appointments';
 import { Hero } from '@/components/shell';
-import { Icon, Text, Touchable } from '@/components/ui';
+import { Icon, Text } from '@/components/ui';
 import { JoinButton } from '@/components/video/JoinButton';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
@@ -25,22 +25,20 @@ export function NextSession({ appointment }: { appointment: TAppointment }): Rea
             label={t('today.next')}
             accessory={<CountdownChip appointment={appointment} />}
             action={<JoinButton appointment={appointment} isOnHero />}
-        >
-            <Touchable onPress={() => navigation.navigate('Appointment', { id })} className="-mb-2 gap-0.5">
-                <View className="-mr-10 flex-row items-center gap-1">
+            headline={
+                <View className="flex-row items-center gap-1">
                     <Text variant="heading" tone="hero-foreground" isHeading={false} className="shrink">
                         {client.displayName}
                     </Text>
                     <Icon icon={ChevronRight} color="hero-muted" />
                 </View>
-                <Text
-                    weight="semibold"
-                    tone="hero-foreground"
-                >{`${day}, ${format.timeRange(startAt, durationMin)}`}</Text>
-                <Text variant="secondary" tone="hero-muted">
-                    {words.typeAndLength(type)}
-                </Text>
-            </Touchable>
+            }
+            onPress={() => navigation.navigate('Appointment', { id })}
+        >
+            <Text weight="semibold" tone="hero-foreground">{`${day}, ${format.timeRange(startAt, durationMin)}`}</Text>
+            <Text variant="secondary" tone="hero-muted">
+                {words.typeAndLength(type)}
+            </Text>
         </Hero>
     );
 }

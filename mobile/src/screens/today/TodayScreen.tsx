@@ -8,7 +8,7 @@ import { AppScreen, TimeZoneOffer } from '@/components/app';
 import { AppointmentList } from '@/components/appointments';
 import { EmptyState, QueryView } from '@/components/feedback';
 import { OpenFlags } from '@/components/safety/OpenFlags';
-import { ScreenTitle } from '@/components/shell';
+import { Pane, Panes, ScreenTitle } from '@/components/shell';
 import { Hint, SectionLabel } from '@/components/ui';
 import { OtherCalls } from '@/components/video/OtherCalls';
 import { comingOf } from '@/hooks/appointments/coming';
@@ -44,32 +44,40 @@ export function TodayScreen(): ReactElement {
             <OpenFlags />
             <TimeZoneOffer />
             <OtherCalls appointments={appointments} besides={next} />
-            {next && <NextSession appointment={next} />}
-            <NeedsYou />
-            <QueryView
-                query={agenda}
-                isEmpty={() => todays.length === 0}
-                empty={
-                    <EmptyState
-                        isCompact={!!next}
-                        icon={Sun}
-                        title={t('today.emptyTitle')}
-                        body={t('today.emptyBody')}
-                    />
-                }
-            >
-                {() =>
-                    others.length > 0 && (
-                        <>
-                            <SectionLabel>
-                                {t(others.length < todays.length ? 'today.restOfAgenda' : 'today.agenda')}
-                            </SectionLabel>
-                            <AppointmentList appointments={others} />
-                        </>
-                    )
-                }
-            </QueryView>
-            {next && <NotificationOffer />}
+            <Panes>
+                {next && (
+                    <Pane>
+                        <NextSession appointment={next} />
+                    </Pane>
+                )}
+                <Pane>
+                    <NeedsYou />
+                    <QueryView
+                        query={agenda}
+                        isEmpty={() => todays.length === 0}
+                        empty={
+                            <EmptyState
+                                isCompact={!!next}
+                                icon={Sun}
+                                title={t('today.emptyTitle')}
+                                body={t('today.emptyBody')}
+                            />
+                        }
+                    >
+                        {() =>
+                            others.length > 0 && (
+                                <>
+                                    <SectionLabel>
+                                        {t(others.length < todays.length ? 'today.restOfAgenda' : 'today.agenda')}
+                                    </SectionLabel>
+                                    <AppointmentList appointments={others} />
+                                </>
+                            )
+                        }
+                    </QueryView>
+                    {next && <NotificationOffer />}
+                </Pane>
+            </Panes>
         </AppScreen>
     );
 }

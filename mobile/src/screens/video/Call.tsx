@@ -5,7 +5,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import { cn, COLUMN } from '@/components/ui';
+import { cn, COLUMN, useRoom } from '@/components/ui';
 import { useOtherPerson } from '@/components/video/useOtherPerson';
 import { useStayUnlocked } from '@/hooks/lock/useStayUnlocked';
 import { useUser } from '@/hooks/useUser';
@@ -24,6 +24,7 @@ export function Call({ appointment, room }: ISceneProps): ReactElement {
     const { t } = useTranslation();
     const { role } = useUser();
     const { name, fullName } = useOtherPerson(appointment);
+    const { isShort, isWide } = useRoom();
     const [isLeaving, setIsLeaving] = useState(false);
     const { other, devices, obstacle } = room;
 
@@ -50,7 +51,15 @@ export function Call({ appointment, room }: ISceneProps): ReactElement {
                         className="mr-auto landscape:max-w-36"
                     />
                 )}
-                <SelfView room={room} avatarSize="lg" className="h-36 w-27 pb-6 landscape:h-25 landscape:w-36">
+                <SelfView
+                    room={room}
+                    avatarSize={isShort ? 'sm' : 'lg'}
+                    className={cn(
+                        'pb-6',
+                        isShort ? 'h-24 w-21' : 'h-36 w-27',
+                        isWide ? 'landscape:h-40 landscape:w-60' : 'landscape:h-25 landscape:w-36',
+                    )}
+                >
                     <NameTag label={t('video.you')} isMuted={devices.isMuted} className="absolute bottom-1.5" />
                 </SelfView>
             </View>

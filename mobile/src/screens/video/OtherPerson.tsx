@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CallClinicButton } from '@/components/booking/CallClinicButton';
-import { Avatar, Button, Text, useAnnouncement, useIsCramped } from '@/components/ui';
+import { Avatar, Button, Text, useAnnouncement, useRoom } from '@/components/ui';
 import { useOtherPerson } from '@/components/video/useOtherPerson';
 import { useAppointmentClock } from '@/hooks/appointments/useAppointmentClock';
 import { useUser } from '@/hooks/useUser';
@@ -64,7 +64,7 @@ function WhileAlone({ appointment }: { appointment: TAppointment }): ReactElemen
 export function OtherPerson({ appointment, room }: ISceneProps): ReactElement {
     const { t } = useTranslation();
     const { name, fullName, tone } = useOtherPerson(appointment);
-    const isCramped = useIsCramped();
+    const { isCramped, isShort } = useRoom();
     const standing = standingIn(room);
     const words = t(`video.other.${standing}`, { name });
     useAnnouncement(words);
@@ -72,13 +72,20 @@ export function OtherPerson({ appointment, room }: ISceneProps): ReactElement {
     if (standing === 'shown') return <View accessible role="img" aria-label={words} className="grow" />;
     return (
         <View className="grow items-center justify-center gap-3">
-            <View className="rounded-full bg-sun/5 p-3.5">
-                <View className="rounded-full bg-sun/10 p-3.5">
-                    <Avatar name={fullName} size={isCramped ? 'lg' : 'xl'} tone={tone} />
+            {!isShort && (
+                <View className="rounded-full bg-sun/5 p-3.5">
+                    <View className="rounded-full bg-sun/10 p-3.5">
+                        <Avatar name={fullName} size={isCramped ? 'lg' : 'xl'} tone={tone} />
+                    </View>
                 </View>
-            </View>
+            )}
             <View className="gap-0.5">
-                <Text variant="heading" tone="hero-foreground" className="text-center">
+                <Text
+                    isHeading
+                    variant={isShort ? 'subheading' : 'heading'}
+                    tone="hero-foreground"
+                    className="text-center"
+                >
                     {fullName}
                 </Text>
                 <Text role="status" tone="hero-muted" className="text-center">

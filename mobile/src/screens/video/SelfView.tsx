@@ -11,7 +11,7 @@ import { StageContext } from './Stage';
 
 interface ISelfViewProps {
     room: IRoom;
-    avatarSize: 'lg' | 'xl';
+    avatarSize: 'sm' | 'lg' | 'xl';
     children?: ReactNode;
     className: string;
 }

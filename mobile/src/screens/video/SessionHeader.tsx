@@ -10,6 +10,7 @@ import { GetHelpButton } from '@/components/shell';
 import { IconButton, Text } from '@/components/ui';
 import { useAppointmentClock } from '@/hooks/appointments/useAppointmentClock';
 import { useFormat } from '@/hooks/useFormat';
+import { useNow } from '@/hooks/useNow';
 import { useUser } from '@/hooks/useUser';
 import { focusScreen } from '@/native/focusScreen';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
@@ -39,6 +40,8 @@ export function SessionHeader({ appointment, isInCall }: ISessionHeaderProps): R
     const navigation = useAppNavigation();
     // Each scene of a session has a header of its own, and replaces the control that led to it.
     useEffect(focusScreen, []);
+    const now = useNow();
+    const { startAt } = appointment;
     const timeLeft = useTimeLeft(appointment);
 
     return (
@@ -56,7 +59,7 @@ export function SessionHeader({ appointment, isInCall }: ISessionHeaderProps): R
                     {t(`video.heading.${appointment.type}`)}
                 </Text>
                 <Text variant="secondary" tone="hero-muted" maxFontSizeMultiplier={1.4}>
-                    {isInCall ? timeLeft : format.dayAndTime(appointment.startAt)}
+                    {isInCall ? timeLeft : `${format.relativeDay(startAt, now)}, ${format.time(startAt)}`}
                 </Text>
             </View>
             {useUser().role === 'client' ? <GetHelpButton /> : <SafetyButton client={appointment.client} />}

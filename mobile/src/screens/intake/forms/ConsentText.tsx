@@ -6,7 +6,7 @@ import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, Card, Checkbox, IconTile, Sheet, Text, useIsCramped, useValidationMessage } from '@/components/ui';
+import { Button, Card, Checkbox, IconTile, Sheet, Text, useRoom, useValidationMessage } from '@/components/ui';
 
 const ICONS = { telehealth: Video, privacy: ShieldCheck };
 
@@ -20,7 +20,7 @@ interface IConsentTextProps {
 export function ConsentText({ control, name, text }: IConsentTextProps): ReactElement {
     const { t } = useTranslation();
     const messageOf = useValidationMessage();
-    const isCramped = useIsCramped();
+    const { isCramped } = useRoom();
     const [isReading, setIsReading] = useState(false);
     const { field, fieldState } = useController({ control, name });
     const title = t(`intake.consent.${name}.name`);

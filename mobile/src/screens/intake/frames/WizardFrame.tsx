@@ -9,7 +9,6 @@ import { ScreenTitle } from '@/components/shell';
 import { Button, Hint, Note, StepProgress, useAnnouncement } from '@/components/ui';
 import type { IWizard } from '@/hooks/intake/useWizard';
 import { useIsOffline } from '@/hooks/useIsOffline';
-import { useKeyboardState } from '@/native/keyboard';
 import { useBackButton } from '@/native/useBackButton';
 
 interface IWizardFrameProps {
@@ -31,7 +30,6 @@ export function WizardFrame({
 }: IWizardFrameProps): ReactElement {
     const { t } = useTranslation();
     const isOffline = useIsOffline();
-    const isTyping = useKeyboardState(({ isVisible }) => isVisible);
     const { index, step, goBack } = wizard;
     const following = INTAKE_STEPS[index + 1];
     const position = t('intake.position', { step: index + 1, total: INTAKE_STEPS.length });
@@ -42,11 +40,6 @@ export function WizardFrame({
     const footer = (
         <>
             {!!failure && <Note tone="danger">{failure}</Note>}
-            {!failure && !isTyping && (
-                <Hint icon={Check} isCentered>
-                    {t('intake.savedAsYouGo')}
-                </Hint>
-            )}
             <View className="flex-row gap-3">
                 {goBack && (
                     <Button
@@ -80,6 +73,11 @@ export function WizardFrame({
             />
             <ScreenTitle title={title} subtitle={t(`intake.${step}.purpose`)} />
             {children}
+            {!failure && (
+                <Hint icon={Check} isCentered className="mt-auto -mb-2">
+                    {t('intake.savedAsYouGo')}
+                </Hint>
+            )}
         </AppScreen>
     );
 }

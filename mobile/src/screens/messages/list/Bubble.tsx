@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { cn, Text } from '@/components/ui';
+import { cn, Text, useRoom } from '@/components/ui';
 
 export function Bubble({ text, isOwn }: { text: string; isOwn?: boolean }): ReactElement {
     const { t } = useTranslation();
@@ -14,7 +14,8 @@ export function Bubble({ text, isOwn }: { text: string; isOwn?: boolean }): Reac
         <View
             {...spoken}
             className={cn(
-                'max-w-[84%] rounded-panel px-3.5 py-2.5',
+                'rounded-panel px-3.5 py-2.5',
+                useRoom().isCramped ? 'max-w-[94%]' : 'max-w-[84%]',
                 isOwn ? 'self-end rounded-br-md bg-accent' : 'self-start rounded-bl-md bg-surface',
             )}
         >
