@@ -134,7 +134,7 @@ test('A phone in Spanish is followed, and can be signed out from another device'
     await button(page, 'Sign out: Safari · iPhone').click();
     await capture(page, 'device-sign-out');
     await button(page.getByRole('dialog'), 'Sign out').click();
-    await expect(phone.getByText('Su sesión terminó')).toBeVisible();
+    await expect(phone.getByText('Se cerró su sesión')).toBeVisible();
     await expect(page.getByText('Safari · iPhone')).toHaveCount(0);
 });
 

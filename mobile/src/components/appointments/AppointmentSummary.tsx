@@ -18,7 +18,7 @@ function dayTitle(format: IFormat, startAt: string, now: number): string {
     if (format.yearOf(startAt) < format.yearOf(now)) return format.fullDate(startAt);
 
     const isNearby = Math.abs(format.daysFrom(now, startAt)) <= 1;
-    return `${isNearby ? format.relativeDay(startAt, now) : format.weekday(startAt)}, ${format.monthDay(startAt)}`;
+    return `${isNearby ? format.relativeDay(startAt, now) : format.weekday(startAt)}, ${format.monthDay(startAt).replace(' ', '\u00a0')}`;
 }
 
 interface IAppointmentSummaryProps {

@@ -82,7 +82,7 @@ function FreeTimes({
                     selected={date}
                     minDate={today}
                     maxDate={freeDates.at(-1)}
-                    describeDay={(day) => (freeDates.includes(day) ? { dots: ['accent'] } : { isDisabled: true })}
+                    describeDay={(day) => (freeDates.includes(day) ? { dots: ['plain'] } : { isDisabled: true })}
                     onSelect={(day) => {
                         setDate(day);
                         setIsMonthOpen(false);

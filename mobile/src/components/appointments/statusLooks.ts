@@ -6,13 +6,13 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import UserX from 'lucide-react-native/icons/user-x';
 
-import type { TColor, TIcon, TTone } from '@/components/ui';
+import type { TDot, TIcon, TTone } from '@/components/ui';
 
-export const STATUS_LOOKS: Record<TAppointmentStatus, { icon: TIcon; tone: TTone; dot: TColor }> = {
-    scheduled: { icon: CalendarCheck, tone: 'accent', dot: 'accent' },
-    reschedule_proposed: { icon: CalendarClock, tone: 'warning', dot: 'warning' },
-    completed: { icon: CircleCheck, tone: 'success', dot: 'success' },
-    cancelled_client: { icon: CircleX, tone: 'neutral', dot: 'field-border' },
-    cancelled_provider: { icon: CalendarX, tone: 'neutral', dot: 'field-border' },
-    no_show: { icon: UserX, tone: 'danger', dot: 'danger' },
+export const STATUS_LOOKS: Record<TAppointmentStatus, { icon: TIcon; tone: TTone; dot: TDot }> = {
+    scheduled: { icon: CalendarCheck, tone: 'accent', dot: 'plain' },
+    reschedule_proposed: { icon: CalendarClock, tone: 'warning', dot: 'waiting' },
+    completed: { icon: CircleCheck, tone: 'success', dot: 'done' },
+    cancelled_client: { icon: CircleX, tone: 'neutral', dot: 'cancelled' },
+    cancelled_provider: { icon: CalendarX, tone: 'neutral', dot: 'cancelled' },
+    no_show: { icon: UserX, tone: 'danger', dot: 'missed' },
 };

@@ -53,6 +53,11 @@ export function ToastViewport(): ReactElement {
     const isOnTop = useIsOnTop();
     const keyboardHeight = useKeyboardState(({ height }) => height);
 
+    // Old good news should not cover a sheet that opens after it.
+    useEffect(() => {
+        if (useToastStore.getState().shown?.kind === 'success') toast.dismiss();
+    }, []);
+
     return (
         <View
             aria-live="polite"

@@ -30,7 +30,7 @@ export function Hero({ label, accessory, headline, children, onPress, action }: 
 
     return (
         <View className="overflow-hidden rounded-card bg-hero">
-            <View className="gap-1.5 px-5 pt-4 pb-6">
+            <View className="gap-1.5 px-5 pt-4 pb-7">
                 <View className="min-h-6.5 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
                     <Text variant="label" tone="hero-muted" className="shrink">
                         {label}

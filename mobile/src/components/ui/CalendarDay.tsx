@@ -6,13 +6,24 @@ import { shallow } from 'zustand/shallow';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { cn } from './cn';
-import { type TColor, type TTextTone, useColor } from './colors';
+import { type TTextTone } from './colors';
 import { selectedState } from './selectedState';
 
 const MOST_DOTS = 3;
 
+/** They differ in shape too, for those who cannot tell the colours apart. */
+const DOTS = {
+    plain: 'bg-accent',
+    waiting: 'rotate-45 rounded-none bg-warning',
+    done: 'rounded-none bg-success',
+    cancelled: 'border border-muted',
+    missed: 'h-0.5 bg-danger',
+};
+
+export type TDot = keyof typeof DOTS;
+
 export interface IDayDescription {
-    dots?: readonly TColor[];
+    dots?: readonly TDot[];
     /** Spoken after the date, to say what the dots show. */
     note?: string;
     isDisabled?: boolean;
@@ -35,13 +46,9 @@ export interface IDrawnDays extends ICalendarDays {
 
 export const CalendarContext = createContext<IDrawnDays | null>(null);
 
-function Dot({ color }: { color: TColor }): ReactElement {
-    return <View className="size-1.5 rounded-full" style={{ backgroundColor: useColor(color) }} />;
-}
-
 interface ICellProps extends Pick<IDrawnDays, 'today' | 'onSelect' | 'spokenDate' | 'spokenToday'> {
     day: string;
-    dots: readonly TColor[];
+    dots: readonly TDot[];
     note: string | undefined;
     isOff: boolean;
     isSelected: boolean;
@@ -95,9 +102,9 @@ const Cell = memo(function Cell({
                     {Number(day.slice(-2))}
                 </Text>
             </View>
-            <View className="flex-row gap-0.75">
-                {dots.slice(0, MOST_DOTS).map((color, index) => (
-                    <Dot key={index} color={color} />
+            <View className="h-1.5 flex-row items-center gap-0.75">
+                {dots.slice(0, MOST_DOTS).map((dot, index) => (
+                    <View key={index} className={cn('size-1.5 rounded-full', DOTS[dot])} />
                 ))}
             </View>
         </Touchable>

@@ -59,34 +59,42 @@ export function ListRow({
     const hasPicture = !hasLargeText && !(isCramped && trailing);
     const isValueUnder =
         !!value && (hasLargeText || value.length > LONGEST_VALUE_BESIDE[isCramped ? 'cramped' : 'roomy']);
+    const words = (
+        <View className={isCramped && aside ? 'w-full' : 'flex-1'}>
+            <Text tone={tone} weight={subtitle || leading || stamp ? 'semibold' : 'regular'}>
+                {title}
+            </Text>
+            {!!subtitle && (
+                <Text variant="secondary" tone={subtitleTone}>
+                    {subtitle}
+                </Text>
+            )}
+            {isValueUnder && (
+                <Text variant="secondary" tone="muted">
+                    {value}
+                </Text>
+            )}
+            {!!children && <View className="mt-1.5 gap-1.5">{children}</View>}
+        </View>
+    );
     const content = (
         <>
             {icon && !hasLargeText && <Icon icon={icon} color={tone ?? 'accent'} />}
             {hasPicture && leading}
             {stamp}
-            <View className="flex-1">
-                <Text tone={tone} weight={subtitle || leading || stamp ? 'semibold' : 'regular'}>
-                    {title}
-                </Text>
-                {!!subtitle && (
-                    <Text variant="secondary" tone={subtitleTone}>
-                        {subtitle}
-                    </Text>
-                )}
-                {isValueUnder && (
-                    <Text variant="secondary" tone="muted">
-                        {value}
-                    </Text>
-                )}
-                {!!children && <View className="mt-1.5 gap-1.5">{children}</View>}
-                {isCramped && !!aside && <View className="mt-2 items-start">{aside}</View>}
-            </View>
+            {aside ? (
+                <View className={cn('flex-1', isCramped ? 'items-start gap-2' : 'flex-row items-center gap-3')}>
+                    {words}
+                    {aside}
+                </View>
+            ) : (
+                words
+            )}
             {!!value && !isValueUnder && (
                 <Text tone="muted" className="max-w-[45%] text-right">
                     {value}
                 </Text>
             )}
-            {!isCramped && aside}
             {trailing}
             {hasChevron && <Icon icon={ChevronRight} color="muted" />}
         </>

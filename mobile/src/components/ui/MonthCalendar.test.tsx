@@ -8,7 +8,7 @@ const button = (name) => screen.getByRole('button', { name });
 
 test('each day is a button that says its date, its state and what is on it', async () => {
     const onSelect = jest.fn();
-    const days = { '2027-01-19': { dots: ['accent'], note: '1 session' }, '2027-01-20': { isDisabled: true } };
+    const days = { '2027-01-19': { dots: ['plain'], note: '1 session' }, '2027-01-20': { isDisabled: true } };
     renderScreen(
         <MonthCalendar today="2027-01-07" selected="2027-01-14" onSelect={onSelect} describeDay={(day) => days[day]} />,
     );

@@ -15,6 +15,8 @@ export interface IOption<TValue = string> {
     value: TValue;
     label: string;
     description?: string;
+    /** Another name that a search finds it by. */
+    alias?: string;
 }
 
 export interface IOptionsProps<TValue> {
@@ -39,7 +41,7 @@ function OptionList<TValue extends string | number>({
     const matches = options
         .filter((option) => {
             const code = typeof option.value === 'string' ? option.value : '';
-            return matchesSearch([option.label, option.description, code].join(' '), search);
+            return matchesSearch([option.label, option.description, option.alias, code].join(' '), search);
         })
         .sort((a, b) => opensWithSearch(b) - opensWithSearch(a));
 

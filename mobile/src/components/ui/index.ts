@@ -2,7 +2,7 @@
 export { Avatar, initialsOf } from './Avatar';
 export { Badge } from './Badge';
 export { Button, type IButtonProps } from './Button';
-export type { IDayDescription } from './CalendarDay';
+export type { IDayDescription, TDot } from './CalendarDay';
 export { Card, Divider, Panel } from './Card';
 export { Checkbox } from './Checkbox';
 export { Chip } from './Chip';

@@ -77,7 +77,7 @@ it('clears both ticks when the texts have changed under them', async () => {
     await press('Next');
 
     expect(await screen.findByText('Consent 2')).toBeOnTheScreen();
-    expect(screen.getByText(/has just updated these texts/)).toBeOnTheScreen();
+    expect(screen.getByText(/has updated these texts/)).toBeOnTheScreen();
     expect(screen.getAllByRole('checkbox', { checked: false })).toHaveLength(2);
 });
 

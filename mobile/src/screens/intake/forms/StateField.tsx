@@ -1,5 +1,5 @@
 import type { IStepValues, TOwnIntake } from '@leeward/core/intake/schemas';
-import { STATE_CODES } from '@leeward/core/intake/states';
+import { STATE_CODES, US_STATES } from '@leeward/core/intake/states';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import type { ReactElement } from 'react';
 import { type Control, useController } from 'react-hook-form';
@@ -20,8 +20,8 @@ export function StateField({ control, intake, isUnserved }: IStateFieldProps): R
     const nameOf = useStateName();
     const { field, fieldState } = useController({ control, name: 'state' });
     const state = nameOf(field.value);
-    const options = STATE_CODES.map((value) => ({ value, label: nameOf(value) })).sort((one, other) =>
-        one.label.localeCompare(other.label, i18n.language),
+    const options = STATE_CODES.map((value) => ({ value, label: nameOf(value), alias: US_STATES[value] })).sort(
+        (one, other) => one.label.localeCompare(other.label, i18n.language),
     );
 
     return (

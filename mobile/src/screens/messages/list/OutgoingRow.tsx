@@ -1,14 +1,16 @@
+import { useIsFocused } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import type { ReactElement } from 'react';
+import { type ReactElement, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '@/components/ui';
+import { Button, useAnnouncement } from '@/components/ui';
 import type { IOutbox, IOutgoing } from '@/hooks/messages/useOutbox';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useUser } from '@/hooks/useUser';
+import { toast } from '@/stores/toastStore';
 
 import { Bubble } from './Bubble';
 import { Footnote } from './Footnote';
@@ -22,6 +24,13 @@ function Failure({ message, outbox }: IOutgoingRowProps): ReactElement {
     const { t } = useTranslation();
     const isOffline = useIsOffline();
     const { role } = useUser();
+    const isFocused = useIsFocused();
+
+    // The toast is for someone who has left the thread. Here it would cover Retry.
+    useAnnouncement(t('messages.failed'));
+    useLayoutEffect(() => {
+        if (isFocused) toast.dismiss();
+    }, [isFocused]);
 
     return (
         <>
