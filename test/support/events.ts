@@ -24,7 +24,10 @@ export async function openEventStream({ http }: TApi, onEvent?: (event: TLiveEve
     let onQuiet: (duration: number) => void;
     const parser = createParser({
         onEvent({ event: name, data }) {
-            if (name === QUIET_EVENT) { onQuiet(Number(data)); return; }
+            if (name === QUIET_EVENT) {
+                onQuiet(Number(data));
+                return;
+            }
             const event = eventAndNothingElse.parse(JSON.parse(data));
             events.push(event);
             onEvent?.(event);
