@@ -5,9 +5,6 @@ import { sql, type SQL } from 'drizzle-orm';
 import { type TDb } from '@/platform/database/database';
 import { selectRows } from '@/platform/database/queries';
 
-/** Where Drizzle notes the migrations that it has applied. */
-export const MIGRATION_LOG = sql`drizzle.__drizzle_migrations`;
-
 export interface ITable {
     name: string;
     /** With its schema, quoted by the database. It names the table's row type too. */
@@ -55,12 +52,4 @@ export function listForeignKeys(db: TDb): Promise<{ drop: string; add: string }[
             join pg_namespace on pg_namespace.oid = connamespace
             where nspname = current_schema() and contype = 'f'`,
     );
-}
-
-export async function listAppliedMigrations(db: TDb): Promise<number[]> {
-    const log = await selectRows<{ at: string }>(
-        db,
-        sql`select created_at::text as at from ${MIGRATION_LOG} order by id`,
-    );
-    return log.map(({ at }) => Number(at));
 }

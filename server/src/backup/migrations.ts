@@ -4,10 +4,10 @@ import { sql } from 'drizzle-orm';
 import { type MigrationMeta, readMigrationFiles } from 'drizzle-orm/migrator';
 
 import { type TDb } from '@/platform/database/database';
+import { MIGRATION_LOG } from '@/platform/database/migrate';
 import { SetupError } from '@/platform/setupError';
 
 import { type IManifest } from './archive';
-import { MIGRATION_LOG } from './catalog';
 
 /** The migrations that make the tables as they were when the backup was made, and those released since. */
 export function splitMigrations(

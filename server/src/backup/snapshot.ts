@@ -8,10 +8,11 @@ import { randomUUID } from 'node:crypto';
 import { sql, type SQLWrapper } from 'drizzle-orm';
 
 import { type TDb } from '@/platform/database/database';
+import { listAppliedMigrations } from '@/platform/database/migrate';
 import { only, selectRows } from '@/platform/database/queries';
 
 import { type IManifest, type TArchiveEntry } from './archive';
-import { type ITable, listAppliedMigrations, listSequences, listTables } from './catalog';
+import { type ITable, listSequences, listTables } from './catalog';
 
 const BATCH_BYTES = 512 * 1024;
 

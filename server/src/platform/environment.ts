@@ -14,7 +14,10 @@ const httpsUrl = z
     .transform((url) => url.replace(/\/+$/, ''));
 const existingFile = z
     .string()
-    .refine((path) => existsSync(path) && statSync(path).isFile(), expecting('a file that exists'));
+    .refine(
+        (path) => existsSync(path) && statSync(path).isFile(),
+        expecting('a file that exists, in a folder that this user may enter'),
+    );
 const limit = z
     .string()
     .toLowerCase()

@@ -2,9 +2,13 @@ import { randomUUID } from 'node:crypto';
 
 import { outcomeOf } from '@leeward/test/support/api';
 import { openClinic } from '@leeward/test/support/clinic';
+import { openEmptyDatabase } from '@leeward/test/support/emptyDatabase';
+import { sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 
 import { readCare } from '@/accounts/care';
+
+import { MIGRATION_LOG } from './migrate';
 
 const clinic = await openClinic();
 
@@ -44,4 +48,17 @@ test('callers who arrive together are each known by their own token', async () =
 
     expect(profiles.map(({ id }) => id)).toEqual(callers.map(({ id }) => id));
     expect(new Set(refusals)).toEqual(new Set(['401 unauthenticated']));
+});
+
+test('a database that a later release has upgraded is refused', async () => {
+    const database = await openEmptyDatabase();
+    const { migrations } = clinic.context.assets;
+    await database.migrate(migrations);
+    await database.db.execute(
+        sql`insert into ${MIGRATION_LOG} (hash, created_at) values ('later', ${Date.UTC(2099, 0)})`,
+    );
+
+    await expect(database.migrate(migrations)).rejects.toThrow(
+        'A later release of Leeward has upgraded this database.',
+    );
 });

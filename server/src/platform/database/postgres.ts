@@ -1,6 +1,5 @@
 import { SECOND } from '@leeward/core/time/units';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
-import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { Client, escapeIdentifier, Pool, type PoolConfig } from 'pg';
 import { type Logger } from 'pino';
 
@@ -9,6 +8,7 @@ import { explainFailure } from '@/platform/tls/explainFailure';
 
 import { connectionTo } from './connection';
 import { DRIZZLE_OPTIONS, type IDatabase, type INotificationListener, SERVING_LOCK } from './database';
+import { bringUpToDate } from './migrate';
 import { openPool } from './pool';
 
 /** Listens on a connection of its own, and opens another whenever that one ends. Returns what stops it. */
@@ -77,7 +77,7 @@ export function openPostgres(config: PoolConfig, log: Logger): IDatabase {
         migrate: (migrationsFolder) =>
             withConnection(async (connection) => {
                 await connection.execute("select pg_advisory_lock(hashtext('leeward migrations'))");
-                await migrate(connection, { migrationsFolder });
+                await bringUpToDate(connection, migrationsFolder);
             }),
         async close() {
             await Promise.all([pool.end(), ...listeners.map((stop) => stop())]);
