@@ -80,7 +80,7 @@ export const initCommand = withFlagsFor(ALL_FIELDS, new Command('init'))
         report(command, saved, [
             ...showFields(ALL_FIELDS, saved),
             '',
-            `Saved. New clients agree to version ${saved.consentVersion} of the texts.`,
+            `Saved. Clients agree to version ${saved.consentVersion} of the texts.`,
             ...(present ? [] : ['Sign-up is open. Next: leeward providers add']),
         ]);
     });
