@@ -64,7 +64,8 @@ export function readStates(typed: string): TStateCode[] {
 /** A name like EST is a zone too, but one that never changes its clocks, so summer sessions would be an hour out. */
 export function readTimeZone(typed: string): string {
     const zone = typed.trim().replaceAll(' ', '_');
-    if (/^(?!etc\/gmt).+\/|^utc$/i.test(zone) && timeZone.safeParse(zone).success) return zone;
+    if (/^(?!etc\/gmt).+\/|^utc$/i.test(zone) && timeZone.safeParse(zone).success)
+        return new Intl.DateTimeFormat('en', { timeZone: zone }).resolvedOptions().timeZone;
     throw new InvalidArgumentError(
         'Name the zone by its city, like America/New_York, America/Chicago, America/Denver or America/Los_Angeles.',
     );
