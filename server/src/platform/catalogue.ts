@@ -2,7 +2,7 @@ import { LANGUAGES, localeOf, type TLanguage } from '@leeward/core/text/language
 import { createInstance } from 'i18next';
 
 export type TTextValues = Record<string, string | number>;
-export type TCatalogue<TKey extends string> = (language: TLanguage, key: TKey, values?: TTextValues) => string;
+type TCatalogue<TKey extends string> = (language: TLanguage, key: TKey, values?: TTextValues) => string;
 
 /** A feature's sentences. English names the keys, and the compiler holds the other languages to them. */
 export function createCatalogue<TKey extends string>(

@@ -12,7 +12,7 @@ interface IErrorOutline {
 }
 
 /** An error without its message, which can quote bound values, addresses or a request's body. */
-export function outlineOf(error: unknown): IErrorOutline {
+function outlineOf(error: unknown): IErrorOutline {
     if (!(error instanceof Error)) return { type: typeof error };
     return {
         type: error.constructor.name,

@@ -5,7 +5,7 @@ import { type IContext } from '@/platform/context';
 import { type IJob } from './job';
 import { finishJob, LEASE_BATCH, leaseDueJobs, retryJobLater, type TLeasedJob } from './queue';
 
-export interface IJobRunner {
+interface IJobRunner {
     wake: () => void;
     /** Resolves once all that is due has been tried, with whatever that queued in turn. */
     sweep: () => Promise<void>;

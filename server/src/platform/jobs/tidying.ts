@@ -2,7 +2,7 @@ import { HOUR } from '@leeward/core/time/units';
 
 import { type IContext } from '@/platform/context';
 
-export interface ITidying {
+interface ITidying {
     run: () => Promise<void>;
     stop: () => Promise<void>;
 }

@@ -17,7 +17,7 @@ export interface ICertificateFiles {
     keyFile: string;
 }
 
-export interface ILocalCertificate extends ICertificateFiles {
+interface ILocalCertificate extends ICertificateFiles {
     caFile: string;
 }
 

@@ -6,7 +6,7 @@ import { type TSettings } from '@/platform/settings';
 import { certificateFor, expiryOf, readIdentity } from './certificate';
 import { type IListener } from './listener';
 
-export interface ICertificateWatch {
+interface ICertificateWatch {
     check: () => Promise<void>;
     stop: () => void;
 }

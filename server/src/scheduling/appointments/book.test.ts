@@ -2,7 +2,7 @@ import { AROUND_THE_CLOCK } from '@leeward/core/scheduling/hours';
 import { DAY, MINUTE, toIso } from '@leeward/core/time/units';
 import { outcomeOf } from '@leeward/test/support/api';
 import { openClinic, START } from '@leeward/test/support/clinic';
-import { book, feb, practice, slotsOn } from '@leeward/test/support/scheduling';
+import { book, bookedPractice, feb, practice, slotsOn } from '@leeward/test/support/scheduling';
 import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 
@@ -130,4 +130,14 @@ test('the database refuses an overlap that skips the rules, and allows sessions 
 
     await expect(clinic.appointment(other, feb(8, '09:49'))).rejects.toMatchObject({ code: 'slot_taken' });
     expect((await clinic.appointment(other, feb(8, '09:50'))).status).toBe('scheduled');
+});
+
+test('a proposal that has expired takes no place among the four, even while its job is late', async () => {
+    const { provider, client, params } = await bookedPractice(clinic);
+    for (const day of [10, 11, 12]) await book(client, feb(day));
+    await provider.proposeTime({ params, body: { proposedStartAt: feb(16) } });
+
+    clinic.standIn.clock.hold(Date.parse(feb(8)));
+
+    expect(await outcomeOf(book(client, feb(15)))).toBe('ok');
 });

@@ -32,7 +32,7 @@ interface IParticipant {
     role: TRole;
 }
 
-export interface IAppointmentRange {
+interface IAppointmentRange {
     /** The list starts after this start and id, and ends before `until`. */
     after: [startAt: number, id: string];
     until: number;

@@ -8,6 +8,7 @@ import { type ITransaction } from '@/platform/transaction';
 import { type TAppointmentRow, type TClaimRow, timeClaims } from '@/scheduling/tables';
 
 import { announceFreeTimes } from './announceFreeTimes';
+import { isUnexpired } from './isUnexpired';
 
 export type TSession = Pick<TAppointmentRow, 'id' | 'providerId' | 'clientId' | 'type' | 'startAt'>;
 
@@ -46,7 +47,7 @@ const futureCount = prepared('future_appointment_count', (db) =>
     db
         .select({ total: countDistinct(timeClaims.appointmentId) })
         .from(timeClaims)
-        .where(and(ofClient, gt(timeClaims.startAt, instantPlaceholder('now')))),
+        .where(and(ofClient, isUnexpired, gt(timeClaims.startAt, instantPlaceholder('now')))),
 );
 
 /** Holds a time for both people. Whatever the rules said before, the database has the last word on an overlap. */

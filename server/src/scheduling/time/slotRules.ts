@@ -3,13 +3,15 @@ import { BOOKING_HORIZON, BOOKING_LEAD, type TAppointmentType } from '@leeward/c
 import { type ISlotRules, slotObstacle } from '@leeward/core/scheduling/slots';
 import { type IInterval } from '@leeward/core/time/intervals';
 import { DAY, HOUR } from '@leeward/core/time/units';
-import { and, type Column, eq, gt, isNull, or, sql, type SQL } from 'drizzle-orm';
+import { and, type Column, eq, or, sql, type SQL } from 'drizzle-orm';
 
 import { users } from '@/accounts/tables';
 import { type IContext } from '@/platform/context';
-import { instantPlaceholder, only, prepared } from '@/platform/database/queries';
+import { only, prepared } from '@/platform/database/queries';
 import { Refusal } from '@/platform/refusal';
 import { availability, timeClaims } from '@/scheduling/tables';
+
+import { isUnexpired } from './isUnexpired';
 
 /** An appointment that needs a time. It has an `id` if it exists already, and then its own time counts as free. */
 interface ITimeSeeker {
@@ -34,7 +36,7 @@ const scheduleOf = prepared('schedule', (db) => {
                     eq(timeClaims.clientId, sql.placeholder('clientId')),
                 ),
                 sql`${timeClaims.appointmentId} is distinct from ${sql.placeholder('id')}`,
-                or(isNull(timeClaims.expiresAt), gt(timeClaims.expiresAt, instantPlaceholder('now'))),
+                isUnexpired,
             ),
         );
     return db
