@@ -1,5 +1,5 @@
 import { capture, expect, storedText, test } from './support';
-import { button } from './support/locators';
+import { button, text } from './support/locators';
 
 const offlineBanner = (page) => page.getByText('You’re offline').first();
 const answered = (page, path) => page.waitForResponse((reply) => reply.url().endsWith(path) && reply.ok());
@@ -34,6 +34,21 @@ test('A reload keeps the session, and asks for nothing twice', async ({ page, cl
     await page.clock.resume();
     await openAccount(page);
     expect(requests.filter((path, index) => !path.startsWith('/app/') && requests.indexOf(path) !== index)).toEqual([]);
+});
+
+test('A change between the first reads and the opening of the stream still shows', async ({ page, clinic, signIn }) => {
+    const client = await clinic.addClient();
+    await signIn(client);
+    await page.goto('about:blank');
+    await clinic.addAppointment(client, '2027-01-19T19:00:00Z');
+
+    const heldStream = new Promise((hold) => void page.route('/events', hold, { times: 1 }));
+    await page.goto('/app/');
+    await expect(text(page, 'Tue, Jan 19, 2:00 PM')).toBeVisible();
+    await clinic.addAppointment(client, '2027-01-12T19:00:00Z');
+    await (await heldStream).continue();
+
+    await expect(text(page, 'Tue, Jan 12, 2:00 PM')).toBeVisible();
 });
 
 test('An expired access token is refreshed once, even by two tabs', async ({ page, context, clinic, signIn }) => {
