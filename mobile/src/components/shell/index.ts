@@ -4,7 +4,6 @@ export { Hero } from './Hero';
 export { Logo } from './Logo';
 export { MatchingScene } from './MatchingScene';
 export { Pane, Panes } from './Panes';
-export { Sailboat } from './Sailboat';
 export { Screen } from './Screen';
 export { ScreenTitle } from './ScreenTitle';
 export { ShellProvider } from './ShellProvider';

@@ -27,7 +27,7 @@ export const lineHeightOf = (variant: TTextVariant): number => VARIANTS[variant]
 
 const WEIGHTS = { regular: 'font-normal', medium: 'font-medium', semibold: 'font-semibold', bold: 'font-bold' };
 
-export interface ITextProps extends Omit<TextProps, 'style' | 'allowFontScaling'> {
+interface ITextProps extends Omit<TextProps, 'style' | 'allowFontScaling'> {
     variant?: TTextVariant;
     tone?: TTextTone;
     weight?: keyof typeof WEIGHTS;
