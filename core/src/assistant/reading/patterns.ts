@@ -3,7 +3,7 @@
  * four other words of the same sentence. Nothing may repeat without limit, so matching takes time in step with the text.
  */
 
-const GAP = '(?:[ ,][a-z0-9]{1,24}){0,4}[ ,]';
+const GAP = '(?:[ ,]\\w{1,24}){0,4}[ ,]';
 
 /** Follows a phrase that counts only as the last words of its clause. */
 export const END = '(?=[.,]|$)';
@@ -30,18 +30,10 @@ export function finder(phrases: string): (text: string) => boolean {
     return (text) => text.search(pattern) >= 0;
 }
 
-export interface ISpan {
-    start: number;
-    end: number;
-}
-
-export type TLocator = (text: string) => ISpan[];
-
-/** Every place where one of the phrases stands. */
-export function locator(phrases: string): TLocator {
-    const pattern = compile(phrases, '[ ,]');
-    return (text) =>
-        [...text.matchAll(pattern)].map(({ 0: found, index }) => ({ start: index, end: index + found.length }));
+/** Every match of the phrases within a clause. */
+export function collector(phrases: string): (text: string) => string[] {
+    const pattern = compile(phrases, ' ');
+    return (text) => text.match(pattern) ?? [];
 }
 
 /** Blanks the phrases out, where they are unbroken: "no quiero morir" is not "no, quiero morir". */

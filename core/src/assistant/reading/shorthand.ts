@@ -1,3 +1,5 @@
+import { respeller } from './speller';
+
 /** Each spelling that the rules use, with the others that people type for it. */
 const SPELLINGS: Record<string, string> = {
     im: 'i am, iam',
@@ -9,7 +11,7 @@ const SPELLINGS: Record<string, string> = {
     its: 'it is',
     theres: 'there is',
     whats: 'what is, wats',
-    dont: 'do not, dnt, don t, dun',
+    dont: 'do not, dnot, dotn, dnt, don t, dun',
     doesnt: 'does not, dosent, doesent',
     didnt: 'did not',
     cant: 'cannot, can not, cnt, can t, cannae',
@@ -35,7 +37,7 @@ const SPELLINGS: Record<string, string> = {
     'and die': 'n die, nd die, an die',
     'six feet under': '6 feet under, 6ft under, 6 ft under',
     about: 'abt, bout',
-    myself: 'my self, my selfe, my slef, me self, meself, myslef, mysef, mself, maself, mysel',
+    myself: 'my self, my selfe, my slef, me self, meself, myslef, mysef, mself, maself, masel, mysel',
     anymore: 'any more, anymor, nomore, any longer',
     everyone: 'everybody, every one, evry1, every1',
     anyone: 'anybody, any1',
@@ -51,8 +53,17 @@ const SPELLINGS: Record<string, string> = {
     wish: 'wsh, whish',
     better: 'beter, betta, bettr',
     life: 'lyfe, lfe, lief',
-    die: 'dei, diee, dye, d ie',
-    'to die': 'todie, 2 die, 2die',
+    die: 'dei, diee, dye, d ie, di e',
+    'to die': 'todie, 2 die, 2die, to dir, to diw, to dke',
+    'i want': 'iwant',
+    'me quiero morir': 'mequieromorir, mequiero morir, me quieromorir',
+    matar: 'mtar',
+    cut: 'ct',
+    hice: 'hise, ise',
+    vez: 'ves',
+    aqui: 'aki',
+    'be here': 'b here',
+    'better off without': 'better of without',
     'want to die': 'wannadie, wanttodie, iwanttodie, iwannadie',
     dead: 'ded',
     thinking: 'thinkin, thnking, thinkn',
@@ -60,8 +71,8 @@ const SPELLINGS: Record<string, string> = {
     tonight: 'tonite, 2nite, 2night',
     tomorrow: 'tmrw, tmr, tmrow',
     hurt: 'hert, hrut, hurtt',
-    want: 'wnat, wnt, watn, wantt',
-    kill: 'kil, kll, kiil, klil, keel',
+    want: 'whant, wnat, wnt, watn, wantt',
+    kill: 'kikl, kilk, kull, kil, kll, kiil, klil, keel',
     killing: 'kiling, killin, klling',
     'kill myself': 'killmyself, kermit sewerslide, self delete, self deleting, toaster bath',
     suicide: 'sewerslide, sewer slide, sewercide, suiside, sucide, scide, sewer side, seppuku',
@@ -69,7 +80,7 @@ const SPELLINGS: Record<string, string> = {
     'self harm': 'selfharm, slf harm, self hrm, s h',
     'self harmed': 'selfharmed',
     'self injury': 'selfinjury, selfinjure',
-    'self harming': 'selfharming',
+    'self harming': 'selfharming, selfharmin, self harmin',
     overdose: 'over dose',
     overdosed: 'odd on, oded, od ed, o ded',
     'i overdosed': 'i odd',
@@ -88,12 +99,21 @@ const SPELLINGS: Record<string, string> = {
     quisiera: 'kisiera, kisiese, quisiese, quiciera',
     estoy: 'toy, stoy',
     'voy a': 'boy a, voi a, via a',
+    'me voy a': 'me wa',
+    'to kill': 'tokill',
+    'to end': 'toend',
+    'to hurt': 'tohurt',
+    'i dont': 'idont',
     vivir: 'bibir, vivr, bivir, vibir',
     vida: 'bida',
     hacerme: 'acerme, aserme, haserme',
     suicidar: 'suisidar, suizidar',
     dano: 'danio',
     cita: 'sita, citas',
+    cuanto: 'kuanto, qanto',
+    cuesta: 'kuesta',
+    self: 'slef',
+    do: 'dae',
     cuando: 'kuando, cdo, qndo',
     gracias: 'grax, grasias, grcs',
 };
@@ -103,8 +123,5 @@ const STANDARD = new Map(
         others.split(', ').map((other) => [other, standard] as const),
     ),
 );
-const SHORTHAND = new RegExp(`\\b(?:${[...STANDARD.keys()].join('|')})\\b`, 'g');
 
-export function withoutShorthand(text: string): string {
-    return text.replace(SHORTHAND, (typed) => STANDARD.get(typed) ?? typed);
-}
+export const withoutShorthand = respeller(STANDARD);

@@ -26,7 +26,7 @@ export const serveCommand = new Command('serve')
 
         if (server.caFile) console.log(trustAdvice(server.caFile));
         console.log(`Leeward is serving ${server.context.publicUrl}`);
-        const { warmUpCrisisRules } = await import('@leeward/core/assistant/crisis');
+        const { warmUpCrisisRules } = await import('@leeward/core/assistant/crisis/statements');
         void warmUpCrisisRules(() => setTimeout(WARM_UP_PAUSE_MS, undefined, { ref: false }));
         await stopped;
         await server.stop();
