@@ -67,8 +67,18 @@ test('a client and their provider write to each other, live', async ({ page, cli
         await capture(page, 'messages-thread');
     });
 
-    await test.step('crisis wording shows the resources, and flags the message', async () => {
+    await test.step('crisis wording shows the resources even when it cannot be sent', async () => {
+        await clinic.setFaults({ api: { mode: 'refuse', path: '/messages' } });
         await write(page, 'Some nights I want to die');
+        await expect(text(page, 'assume that no one has been alerted.')).toBeVisible();
+        await expect(button(page, 'Call 988')).toBeVisible();
+        await capture(page, 'messages-crisis-not-sent');
+        await clinic.setFaults({});
+        await page.keyboard.press('Escape');
+    });
+
+    await test.step('once sent, it flags the message', async () => {
+        await button(page, 'Retry').click();
         await expect(text(page, 'Your message was sent, with an alert to your care team.')).toBeVisible();
         await expect(button(page, 'Call 988')).toBeVisible();
         await expect(said(mayas, 'Raised a safety flag')).toBeVisible();

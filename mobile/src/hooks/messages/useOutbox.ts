@@ -5,9 +5,11 @@ import { useEffect } from 'react';
 import { Keyboard } from 'react-native';
 
 import { type IPhotoUpload, usePhotoUpload } from '@/hooks/photos/usePhotoUpload';
+import { useUser } from '@/hooks/useUser';
 import { i18n } from '@/i18n';
 import { withLock } from '@/native/locks';
 import { asApiError } from '@/services/apiError';
+import { statesCrisis } from '@/services/messages/crisisWording';
 import { sendMessage } from '@/services/messages/messageService';
 import { forgetUnsent, type IUnsentMessage, keepUnsent, readUnsent } from '@/services/messages/unsent';
 import { serverNow } from '@/stores/clockStore';
@@ -57,21 +59,33 @@ function remove(client: QueryClient, id: string): boolean {
     return rest.length < all.length;
 }
 
-/** A message is confirmed by the reply or, if that was lost, by turning up in the thread. */
-function confirm(client: QueryClient, { kind }: TThread, { id, isFlagged }: TMessage): void {
-    if (!remove(client, id) || !isFlagged) return;
+function offerCrisisLines(whoKnows: string): void {
     Keyboard.dismiss();
-    openCrisisSheet(`${i18n.t(`messages.alerted.${kind}`)} ${i18n.t('safety.notWatched')}`);
+    openCrisisSheet(`${whoKnows} ${i18n.t('safety.notWatched')}`);
 }
 
-async function deliver(client: QueryClient, thread: TThread, { body, writtenAt }: IUnsentMessage): Promise<void> {
+/** A message is confirmed by the reply or, if that was lost, by turning up in the thread. */
+function confirm(client: QueryClient, { kind }: TThread, { id, isFlagged }: TMessage): void {
+    if (remove(client, id) && isFlagged) offerCrisisLines(i18n.t(`messages.alerted.${kind}`));
+}
+
+async function deliver(
+    client: QueryClient,
+    thread: TThread,
+    { body, writtenAt }: IUnsentMessage,
+    isFromClient: boolean,
+): Promise<void> {
     await client.query(OUTBOX);
     put(client, { body, writtenAt, isSending: true });
+    // The server reads the message too, but it may be slow or out of reach.
+    const isCrisis = isFromClient && (await statesCrisis(body.text));
+    if (isCrisis) offerCrisisLines(i18n.t('messages.notAlerted.sending'));
     try {
         // One at a time, so that they arrive in the order written.
         const message = await withLock(`thread.${thread.id}`, () => sendMessage(body));
         showSent(client, message);
         confirm(client, thread, message);
+        if (isCrisis && !message.isFlagged) offerCrisisLines(i18n.t('messages.notAlerted.sent'));
     } catch (cause) {
         const isStillUnsent = client
             .getQueryData<IOutgoing[]>(OUTBOX.queryKey)
@@ -79,7 +93,8 @@ async function deliver(client: QueryClient, thread: TThread, { body, writtenAt }
         if (!isStillUnsent) return;
         const { isDefinite, message } = asApiError(cause);
         put(client, { body, writtenAt, refusal: isDefinite ? message : undefined });
-        toast.error(i18n.t('messages.failed'));
+        if (isCrisis) offerCrisisLines(i18n.t(`messages.notAlerted.${isDefinite ? 'refused' : 'unconfirmed'}`));
+        else toast.error(i18n.t('messages.failed'));
     }
 }
 
@@ -91,6 +106,7 @@ export function useOutgoing(): IOutgoing[] {
 /** A message is on the disk from the tap until the server has it. It is never sent again without being asked. */
 export function useOutbox(thread: TThread, messages: TMessage[] = []): IOutbox {
     const client = useQueryClient();
+    const isFromClient = useUser().role === 'client';
     const threadId = thread.id;
     const kept = useOutgoing().filter(({ body }) => body.threadId === threadId);
     const arrived = messages.find(({ id }) => kept.some(({ body }) => body.id === id));
@@ -108,9 +124,9 @@ export function useOutbox(thread: TThread, messages: TMessage[] = []): IOutbox {
         send(saying) {
             const message = { body: { ...saying, threadId, id: randomUUID() }, writtenAt: serverNow() };
             keepUnsent(message).catch(() => toast.error(i18n.t('messages.notKept')));
-            void deliver(client, thread, message);
+            void deliver(client, thread, message, isFromClient);
         },
-        retry: (message) => void deliver(client, thread, message),
+        retry: (message) => void deliver(client, thread, message, isFromClient),
         discard: ({ body }) => void remove(client, body.id),
     };
 }

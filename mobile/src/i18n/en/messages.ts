@@ -50,6 +50,12 @@ export const messages = {
         provider: 'Your message was sent, with an alert to your care team.',
         assistant: 'Your care team was sent an alert. They can’t see what you wrote.',
     },
+    notAlerted: {
+        sending: 'Your message is still being sent, so no one has been alerted yet.',
+        refused: 'Your message wasn’t sent, so no one has been alerted.',
+        unconfirmed: 'Your message doesn’t seem to have been sent, so assume that no one has been alerted.',
+        sent: 'Your message was sent, but no one has been alerted.',
+    },
     flagged: { client: 'Your care team was sent an alert', provider: 'Raised a safety flag' },
     closedTitle: 'This conversation is closed',
     closedBody: 'You have no provider at the moment. The clinic can help with what comes next.',

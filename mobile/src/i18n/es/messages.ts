@@ -53,6 +53,12 @@ export const messages: TTranslation<typeof english> = {
         provider: 'Su mensaje se envió, con una alerta para su equipo de atención.',
         assistant: 'Se envió una alerta a su equipo de atención. No pueden ver lo que escribió.',
     },
+    notAlerted: {
+        sending: 'Su mensaje se está enviando, así que aún no se ha alertado a nadie.',
+        refused: 'Su mensaje no se envió, así que no se ha alertado a nadie.',
+        unconfirmed: 'Parece que su mensaje no se envió, así que dé por hecho que no se ha alertado a nadie.',
+        sent: 'Su mensaje se envió, pero no se ha alertado a nadie.',
+    },
     flagged: { client: 'Se envió una alerta a su equipo de atención', provider: 'Generó una alerta de seguridad' },
     closedTitle: 'Esta conversación está cerrada',
     closedBody: 'Por ahora no tiene profesional. La clínica puede ayudarle con el siguiente paso.',

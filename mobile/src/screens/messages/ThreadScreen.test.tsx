@@ -3,7 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useLockStore } from '@/stores/lockStore';
 
 import { ThreadScreen } from './ThreadScreen';
-import { aClient, aProvider, fakeApi, refusal, renderSignedIn } from '../../../../test/app/renderSignedIn';
+import { aClient, aProvider, fakeApi, noReply, refusal, renderSignedIn } from '../../../../test/app/renderSignedIn';
 
 const id = '00000000-0000-4000-8000-0000000000c1';
 const fromMaya = {
@@ -20,7 +20,7 @@ const fromMaya = {
 };
 
 async function openThread({ user = aClient(), ...handlers } = {}) {
-    const thread = { id, clientId: user.id, kind: 'provider', client: user, isOpen: user.provider !== null };
+    const thread = { id, clientId: user.id, kind: 'provider', client: user, isOpen: !user.bookingBlock };
     const api = fakeApi({
         listThreads: () => ({ items: [thread], nextCursor: null }),
         listMessages: () => ({ items: [fromMaya], nextCursor: null }),
@@ -58,6 +58,40 @@ test('a refused message stays with its reason and the crisis line, and is retrie
     expect(first.body).toMatchObject({ text: 'Hard.', id: expect.any(String) });
     expect(second.body).toEqual(first.body);
     await screen.findByText('Not sent. Please wait a minute.');
+});
+
+function send(text) {
+    fireEvent.changeText(screen.getByLabelText('Write a message'), text);
+    fireEvent.press(screen.getByRole('button', { name: 'Send' }));
+}
+
+test.each([
+    ['gets no reply', noReply, /assume that no one has been alerted/],
+    ['is refused', () => refusal('too_many_requests'), /wasn’t sent, so no one has been alerted/],
+    ['is flagged', (body) => ({ ...fromMaya, ...body, sequence: 2, isFlagged: true }), /sent, with an alert/],
+    ['is not flagged', (body) => ({ ...fromMaya, ...body, sequence: 2 }), /sent, but no one has been alerted/],
+])('crisis wording shows the lines before any reply, then who knows when it %s', async (_, reply, notice) => {
+    let answer;
+    const answered = new Promise((resolve) => (answer = resolve));
+    await openThread({ sendMessage: ({ body }) => answered.then(() => reply(body)) });
+
+    send('i wanna kill myslef');
+    await screen.findByText(/no one has been alerted yet/);
+    expect(screen.getByRole('button', { name: 'Call 988' })).toBeOnTheScreen();
+
+    answer();
+    expect(await screen.findByText(notice)).toBeOnTheScreen();
+});
+
+test.each([
+    ['a client’s figure of speech', aClient(), 'This commute is killing me'],
+    ['a provider’s question', aProvider(), 'Any thoughts of suicide this week?'],
+])('%s that fails to send opens no crisis lines', async (_, user, text) => {
+    await openThread({ user, sendMessage: noReply });
+
+    send(text);
+    await screen.findByText('Not sent.');
+    expect(screen.queryByRole('button', { name: 'Call 988' })).toBeNull();
 });
 
 test('after discharge it names who wrote, and offers the clinic in place of the composer', async () => {

@@ -37,7 +37,7 @@ function Failure({ message, outbox }: IOutgoingRowProps): ReactElement {
             <Footnote icon={CircleAlert} tone="danger">
                 {[t('messages.notSent'), message.refusal].filter(Boolean).join(' ')}
             </Footnote>
-            {/* The server looks for crisis wording, so it cannot answer a message that never reached it. */}
+            {/* Only the server notices indirect crisis wording, and this message never reached it. */}
             {role === 'client' && <Footnote>{t('safety.helpNow')}</Footnote>}
             <View className="flex-row flex-wrap justify-end gap-2">
                 <Button size="sm" variant="ghost" label={t('common.delete')} onPress={() => outbox.discard(message)} />
