@@ -44,16 +44,13 @@ const BUNDLES = {
 };
 
 beforeAll(async () => {
-    const env = {
-        ...process.env,
-        NODE_ENV: 'production',
-        EXPO_OFFLINE: '1',
-        EXPO_NO_TELEMETRY: '1',
-        EXPO_PUBLIC_SENTRY_DSN: 'https://key@sentry.invalid/1',
-    };
-    const run = (command, folder) => promisify(exec)(command, { cwd: join(ROOT, folder), env });
+    const env = { ...process.env, NODE_ENV: 'production', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+    const run = (command, folder, settings) =>
+        promisify(exec)(command, { cwd: join(ROOT, folder), env: { ...env, ...settings } });
     await run('npm run build', '.');
-    await run(`npx expo export --platform all --no-bytecode --source-maps --output-dir ../${EXPORT}`, 'mobile');
+    await run(`npx expo export --platform all --no-bytecode --source-maps --output-dir ../${EXPORT}`, 'mobile', {
+        EXPO_PUBLIC_SENTRY_DSN: 'https://key@sentry.invalid/1',
+    });
 });
 
 describe.for(Object.entries(BUNDLES))('%s', ([, { entry, code, sources }]) => {
