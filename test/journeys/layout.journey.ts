@@ -2,7 +2,7 @@ import { capture, expect, test } from './support';
 import { scaleFonts, switchLanguage } from './support/conditions';
 import { signUp } from './support/intake';
 import { findLayoutFaults } from './support/layoutFaults';
-import { button, field, tab, text } from './support/locators';
+import { button, field, heading, tab, text } from './support/locators';
 import { jan } from './support/practice';
 
 test('A browser’s larger font enlarges the text, breaks no word and keeps 988 in sight', async ({
@@ -51,6 +51,23 @@ test('A wide window has the tabs at its side, and the day beside the month', asy
     await capture(desk, 'crisis-wide');
     await button(desk, 'Close').click();
     await expect(desk.getByRole('dialog')).toBeHidden();
+});
+
+test('An open sheet follows the window as its size changes', async ({ page }) => {
+    await page.goto('/app/');
+    await button(page, 'Get help now').click();
+    const topOfTitle = async () => (await heading(page, 'You’re not alone').boundingBox()).y;
+
+    for (const tooShort of [
+        { width: 844, height: 390 },
+        { width: 320, height: 480 },
+        { width: 1280, height: 600 },
+    ]) {
+        await page.setViewportSize({ width: 390, height: 1400 });
+        await expect.poll(topOfTitle).toBeGreaterThan(700);
+        await page.setViewportSize(tooShort);
+        await expect.poll(topOfTitle).toBeLessThan(120);
+    }
 });
 
 test('The account sheet stays open when the screen beneath it has loaded', async ({ page, clinic }) => {

@@ -11,6 +11,7 @@ import { Overlay } from './Overlay';
 import { Text } from './Text';
 import { cn, COLUMN } from './cn';
 import { useRoom } from './room';
+import { useSheetLimit } from './useSheetLimit';
 import { SLIDE, useSheetPresence } from './useSheetPresence';
 
 const MARGIN = 16;
@@ -85,6 +86,9 @@ export function Sheet({
 }: ISheetProps): ReactElement | null {
     const { top } = useSafeAreaInsets();
     const { isWide } = useRoom();
+    const topInset = top + (isWide ? FLOATING_MARGIN : MARGIN);
+    const bottomInset = isWide ? FLOATING_MARGIN : 0;
+    const { tallest, onFrameLayout } = useSheetLimit(topInset + bottomInset);
     const requestClose = (): void => {
         if (isOpen && isDismissable) onClose();
     };
@@ -95,15 +99,20 @@ export function Sheet({
         <Overlay label={title} onClose={requestClose} isLeaving={!isOpen}>
             <Backdrop isShown={isOpen} onPress={requestClose} />
             {/* Without the clip, a browser scrolls the frame to reach a control that is still sliding in. */}
-            <View className={cn(COLUMN, 'flex-1 web:*:overflow-clip!')} pointerEvents={isOpen ? 'box-none' : 'none'}>
+            <View
+                className={cn(COLUMN, 'flex-1 web:*:overflow-clip!')}
+                pointerEvents={isOpen ? 'box-none' : 'none'}
+                onLayout={onFrameLayout}
+            >
                 <BottomSheet
                     ref={sheetRef}
                     accessible={false}
                     accessibilityRole={null}
                     accessibilityLabel={null}
                     detached={isWide}
-                    topInset={top + (isWide ? FLOATING_MARGIN : MARGIN)}
-                    bottomInset={isWide ? FLOATING_MARGIN : 0}
+                    topInset={topInset}
+                    bottomInset={bottomInset}
+                    maxDynamicContentSize={tallest}
                     snapPoints={isTall ? TALL : undefined}
                     enableDynamicSizing={!isTall}
                     enablePanDownToClose={isDismissable}
