@@ -150,15 +150,17 @@ test('A newcomer goes from sign-up through photos to matching, and meets their p
     await capture(page, 'intake-photo-check');
     await button(page.getByRole('dialog'), 'Close').last().click();
     await goOnTo(page, 'Your consent');
+    await expect(button(page, 'Read: Telehealth consent')).toBeVisible();
+    await capture(page, 'intake-consent-unread');
 
     await button(page, 'Read: Telehealth consent').click();
     await expect(page.getByRole('dialog')).toBeVisible();
-    await capture(page, 'intake-consent-text');
+    await capture(page, 'intake-consent-text', { mustKeepLanguage: true });
     await button(page, 'Done').click();
     await page.getByRole('checkbox', { name: /telehealth/ }).click();
     await button(page, 'Next').click();
     await expect(page.getByRole('alert')).toHaveText([/We need your agreement/, /marked answers/]);
-    await capture(page, 'intake-consent');
+    await capture(page, 'intake-consent', { mustKeepLanguage: true });
     await page.getByRole('checkbox', { name: /privacy/ }).click();
     await goOnTo(page, 'How you’ve been lately');
 

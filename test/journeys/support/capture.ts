@@ -89,13 +89,14 @@ async function pictureIn(page: Page, file: string, condition: ICondition): Promi
     return faults;
 }
 
-async function pictureInHardConditions(page: Page, name: string): Promise<void> {
+async function pictureInHardConditions(page: Page, name: string, mustKeepLanguage: boolean): Promise<void> {
     test.setTimeout(test.info().timeout + HARD_CONDITIONS_MS);
     const usualViewport = page.viewportSize();
     const restoreScrolling = await noteScrolling(page);
     const report = [];
     for (const [label, condition] of Object.entries(HARD_CONDITIONS)) {
-        const faults = await pictureIn(page, `${label}/${name}`, condition);
+        const language = mustKeepLanguage ? undefined : condition.language;
+        const faults = await pictureIn(page, `${label}/${name}`, { ...condition, language });
         report.push(...faults.map((fault) => `${label}: ${fault}\n`));
         await restoreScrolling();
     }
@@ -110,8 +111,9 @@ async function pictureInHardConditions(page: Page, name: string): Promise<void> 
 /**
  * Checks the screen for accessibility in dark and light. Under `npm run screenshots`, saves both pictures too.
  * Under `npm run screenshots:hard`, pictures it in the hard conditions instead.
+ * `mustKeepLanguage` is for a screen that starts afresh in another language.
  */
-export async function capture(page: Page, name: string): Promise<void> {
+export async function capture(page: Page, name: string, { mustKeepLanguage = false } = {}): Promise<void> {
     const examine = process.env.LEEWARD_SCREENSHOTS === 'hard' ? pictureInHardConditions : checkAccessibility;
-    await test.step(`capture ${name}`, () => examine(page, name));
+    await test.step(`capture ${name}`, () => examine(page, name, mustKeepLanguage));
 }

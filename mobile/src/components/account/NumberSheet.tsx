@@ -20,7 +20,13 @@ function NumberToCopy({ number }: { number: string }): ReactElement {
     return (
         <>
             <Panel className="py-6">
-                <Text variant="title" isHeading={false} selectable className="text-center tabular-nums">
+                <Text
+                    variant="title"
+                    isHeading={false}
+                    selectable
+                    maxFontSizeMultiplier={1.15}
+                    className="text-center tabular-nums"
+                >
                     {number}
                 </Text>
             </Panel>

@@ -6,13 +6,14 @@ import { View } from 'react-native';
 import Svg, { Circle, G, Polyline, Rect, Text as SvgText, type TextProps } from 'react-native-svg';
 import { useUniwind } from 'uniwind';
 
-import { useColor } from '@/components/ui';
+import { useColor, useRoom } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 
 import { layOutTrend, MARGIN } from './trendLayout';
 import { useWording } from './useWording';
 
 const FONT_SIZE = 12;
+const MOST_ZOOM = 1.35;
 const BAND_GAP = 2;
 
 const TINTS: Record<TBand, { color: 'accent' | 'sun'; light: number; dark: number }> = {
@@ -56,7 +57,10 @@ export function TrendChart({ instrument, results, height }: ITrendChartProps): R
     const { label } = useWording()(instrument);
     const scheme = useUniwind().theme === 'dark' ? 'dark' : 'light';
     const colors = { accent: useColor('accent'), sun: useColor('sun'), surface: useColor('surface') };
-    const [width, setWidth] = useState(MARGIN.left);
+    // A drawing ignores the user's text size, so the whole of it is enlarged.
+    const zoom = Math.min(useRoom().fontScale, MOST_ZOOM);
+    const [frameWidth, setFrameWidth] = useState(0);
+    const width = Math.max(frameWidth / zoom, MARGIN.left);
     const { bands, ticks, points } = layOutTrend(instrument, results, { width, height });
     const scores = results
         .map(({ takenAt, score, band }) => `${format.monthDay(takenAt)}: ${score}, ${t(`assessments.bands.${band}`)}`)
@@ -67,10 +71,16 @@ export function TrendChart({ instrument, results, height }: ITrendChartProps): R
             accessible
             role="img"
             aria-label={t('assessments.chart', { label, scores })}
-            onLayout={({ nativeEvent }) => setWidth(Math.max(nativeEvent.layout.width, MARGIN.left))}
+            onLayout={({ nativeEvent }) => setFrameWidth(nativeEvent.layout.width)}
             className="web:font-sans"
         >
-            <Svg width="100%" height={height} aria-hidden opacity={width > MARGIN.left ? 1 : 0}>
+            <Svg
+                width="100%"
+                height={height * zoom}
+                viewBox={`0 0 ${width} ${height}`}
+                aria-hidden
+                opacity={width > MARGIN.left ? 1 : 0}
+            >
                 {bands.map(({ band, top, height: bandHeight }) => (
                     <G key={band}>
                         <Rect

@@ -11,7 +11,7 @@ import { ChangeLine } from './ChangeLine';
 import { TrendChart } from './TrendChart';
 import { useWording } from './useWording';
 
-const MOST_POINTS = { roomy: 9, cramped: 6 };
+const MOST_POINTS = { roomy: 9, cramped: 6, largeText: 4 };
 const HEIGHTS = { PHQ9: 216, GAD7: 184 };
 
 interface ITrendCardProps {
@@ -25,7 +25,8 @@ interface ITrendCardProps {
 }
 
 export function TrendCard({ title, result, results, accessory, children }: ITrendCardProps): ReactElement {
-    const count = MOST_POINTS[useRoom().isCramped ? 'cramped' : 'roomy'];
+    const { isCramped, hasLargeText } = useRoom();
+    const count = hasLargeText ? MOST_POINTS.largeText : MOST_POINTS[isCramped ? 'cramped' : 'roomy'];
     const shown = historyUpTo(results, result).slice(0, count).reverse();
     return (
         <Card>

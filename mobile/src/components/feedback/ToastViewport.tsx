@@ -5,7 +5,7 @@ import { type ReactElement, useEffect } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { cn, createPile, Icon, Text, useAnnouncement } from '@/components/ui';
+import { cn, createPile, Icon, Text, useAnnouncement, useRoom } from '@/components/ui';
 import { useKeyboardState } from '@/native/keyboard';
 import { type IToast, toast, useToastStore } from '@/stores/toastStore';
 
@@ -50,6 +50,7 @@ function Toast({ shown }: { shown: IToast }): ReactElement {
 export function ToastViewport(): ReactElement {
     const { bottom } = useSafeAreaInsets();
     const shown = useToastStore((state) => state.shown);
+    const { isWide } = useRoom();
     const isOnTop = useIsOnTop();
     const keyboardHeight = useKeyboardState(({ height }) => height);
 
@@ -62,7 +63,7 @@ export function ToastViewport(): ReactElement {
         <View
             aria-live="polite"
             pointerEvents="none"
-            className="absolute inset-x-4 z-10 flex-row justify-center"
+            className={cn('absolute inset-x-4 z-10 flex-row', !isWide && 'justify-center')}
             style={{ bottom: Math.max(bottom, keyboardHeight) + BOTTOM_OFFSET }}
         >
             {isOnTop && shown && <Toast shown={shown} />}

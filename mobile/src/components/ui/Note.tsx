@@ -10,6 +10,7 @@ import { Icon, type TIcon } from './Icon';
 import { Text } from './Text';
 import { cn } from './cn';
 import { TONES } from './colors';
+import { useRoom } from './room';
 import { useAnnouncement } from './useAnnouncement';
 
 const NOTES = {
@@ -31,6 +32,7 @@ interface INoteProps {
 
 /** A danger note reports a failure, so it is spoken as it appears. */
 export function Note({ tone = 'info', title, children, icon, action, className }: INoteProps): ReactElement {
+    const { isCramped } = useRoom();
     const look = NOTES[tone];
     const isAlert = tone === 'danger';
     useAnnouncement(isAlert ? [title, children].filter((part) => typeof part === 'string').join(' ') : undefined);
@@ -54,7 +56,9 @@ export function Note({ tone = 'info', title, children, icon, action, className }
                         {children}
                     </Text>
                 )}
-                {!!action && <View className="mt-2 flex-row flex-wrap gap-2">{action}</View>}
+                {!!action && (
+                    <View className={cn('mt-2 flex-row flex-wrap gap-2', isCramped && '-ml-7.5')}>{action}</View>
+                )}
             </View>
         </View>
     );
