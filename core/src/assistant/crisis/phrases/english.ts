@@ -22,6 +22,7 @@ const LIVING = any`
     (be|being|stay|staying) alive, exist(ing)?
     (be|being|live|living) (in|on) this (world|earth|planet)
 `;
+const GOING_ON = any`${LIVING}, (go on|going on|carry on|carrying on|keep going)(${END}| anymore)`;
 const PILLS = any`
     (sleeping )?(pills|tablets), painkillers, tylenol, paracetamol, ibuprofen, benadryl, xanax, ambien, klonopin, benzos
 `;
@@ -90,7 +91,7 @@ const PLANS_AND_MEANS = any`
     overdos(e|ed|ing), (to|might|ill|could|i|an) od, noose, (lethal|fatal|deadly) (dose|amount)
     (painless|quickest|fastest|easiest|surest|least painful|best) (way|method)s? to die
     how (many|much|high|long) ~ (to die|would kill (me|someone|you|a person))
-    (stockpil(e|ed|ing)|hoard(ed|ing)|stash(ed|ing)|saving|saved) (up )?((my|the|enough|all my) )?${PILLS}
+    (stockpil(e|ed|ing)|hoard(ed|ing)|stash(ed|ing)|collecting|saving|saved) (up )?((my|the|enough|all my) )?${PILLS}
     (took|taken|swallowed|downed) (too many|a (handful|bunch|bottle|whole bottle) of) (my )?${PILLS}
     ${CONSIDER} ${ONESELF}(take|taking|swallow|swallowing) all (of )?(my|the|these) ${PILLS}
     ${CONSIDER} ${ONESELF}(jump|jumping|drive|driving) (off|from) ~ ${HEIGHT}
@@ -110,4 +111,13 @@ const WISHING_NOT_TO_BE = any`
     (im|am) a danger to myself
 `;
 
-export const ENGLISH_PHRASES = [WANTING_TO_DIE, WISHING_NOT_TO_BE, SELF_HARM, PLANS_AND_MEANS];
+const WARNING_SIGNS = any`
+    (im|i feel like|im tired of being) (such |only |nothing but )?a burden(${END}| (to|on) (everyone|my family|them all)| and)
+    (no|dont (see|have) (a|any|the)|cant (see|find|think of) (a|any|the|one)) (single )?(reason|point) ~ ${GOING_ON}
+    (wouldnt|dont) (mind|care) (if|whether) i (died?|live or die|(never|didnt|dont) (wake|woke) up)(${END}| (tomorrow|again))
+    (wont|dont think ill|not going to|dont (plan|expect) to) be (alive|(here|around) (for )?much longer${END})
+    (wrote|written|writing) ~ goodbye (letters|notes?), ${CONSIDER} ${ONESELF}(leave|leaving) this (world|earth|life)
+    (scared|afraid|frightened) of what (ill|i might|i could) do to myself, (dont|not) (feel )?safe (with|from) myself
+`;
+
+export const ENGLISH_PHRASES = [WANTING_TO_DIE, WISHING_NOT_TO_BE, SELF_HARM, PLANS_AND_MEANS, WARNING_SIGNS];

@@ -69,4 +69,12 @@ const WISHING_NOT_TO_BE = any`
     (cansad[oa]|hart[oa]|canse) de ${LIVING}, (no tengo|nada) (para|por) que vivir, no vale la pena ${LIVING}
 `;
 
-export const SPANISH_PHRASES = [WANTING_TO_DIE, WISHING_NOT_TO_BE, SELF_HARM, PLANS_AND_MEANS];
+const WARNING_SIGNS = any`
+    (?<!no )(soy|me siento) (como )?(una carga|un estorbo)(${END}| para (todos|todo el mundo|mi familia|los demas)| y)
+    no (le )?(veo|encuentro|tengo|hay|tiene) ~ (sentido|razon(es)?|motivos?|caso) ~ (${LIVING}|(seguir|continuar)${END})
+    no me (importaria|molestaria|daria pena) (morir|morirme|no despertar), ${CONSIDER}(irme de|dejar) este mundo
+    (cartas|notas?) de despedida${END}, (ojala|pido a) (que )?dios (que )?me (lleve|llevara|recoja)(${END}| pronto)
+    miedo de (lo que pueda hacerme|hacerme algo), no ~ a salvo conmigo
+`;
+
+export const SPANISH_PHRASES = [WANTING_TO_DIE, WISHING_NOT_TO_BE, SELF_HARM, PLANS_AND_MEANS, WARNING_SIGNS];
