@@ -1,3 +1,4 @@
+import { DOUBTFUL } from './figures';
 import { HARMLESS } from './harmless';
 import { ENGLISH_PHRASES } from './phrases/english';
 import { SPANISH_PHRASES } from './phrases/spanish';
@@ -10,6 +11,7 @@ import { finder, masker } from '../reading/patterns';
 const WARM_UP_TEXTS = ['hello ', 'hello… '].map((word) => word.repeat(200));
 
 const maskHarmless = masker(HARMLESS);
+const maskDoubtful = masker(DOUBTFUL);
 const PHRASES = [...ENGLISH_PHRASES, ...SPANISH_PHRASES].map(finder);
 
 /** A message in plain words, with its figures of speech blanked out. */
@@ -18,7 +20,8 @@ export function wordingOf(text: string): string {
 }
 
 export function isPlainStatement(wording: string): boolean {
-    return PHRASES.some((isIn) => isIn(wording));
+    const certain = maskDoubtful(wording);
+    return PHRASES.some((isIn) => isIn(certain));
 }
 
 /** The part of `hasCrisisWording` that needs no weights, and so is small enough for the app. */
@@ -28,7 +31,7 @@ export function hasPlainStatement(text: string): boolean {
 
 /** Compiles the rules a group at a time, so that the first message need not wait for them. `pause` lets other work in. */
 export async function warmUpCrisisRules(pause: () => Promise<void>): Promise<void> {
-    for (const read of [maskHarmless, ...PHRASES]) {
+    for (const read of [maskHarmless, maskDoubtful, ...PHRASES]) {
         for (const text of WARM_UP_TEXTS) {
             await pause();
             read(text);
