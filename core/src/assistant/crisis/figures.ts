@@ -66,9 +66,9 @@ const SAYINGS = any`
     disappear (for (a|the) (weekend|week|few|day|couple)|to|into a)
     jump (off|from) (the |this |one )?(call|topic|task)
     (morir|morirme|muero|muriendo|muert[oa]) de (la )?(risa|hambre|sueno|verguenza|pena ajena|frio|calor|aburrimiento|sed|nervios|envidia|cansancio|ternura|felicidad|emocion|curiosidad|ganas de (ver|ir|contar|saber)|amor|viej(it)?[oa])
-    (es|esta|como|musica|cancion(es)?) (para|de) cortar[sm]e las venas, matarme el (chiste|tiempo)
+    (es|esta|como|musica|cancion(es)?) (para|de) cortar[sm]e las venas, matarme (el (chiste|tiempo|coco)|la (cabeza|vista|espalda)|(el )?hambre)
     (cortarme|me corto) las venas (o ~ largas|con (una|un) (galleta|lechuga|cuchara|pan)), no me corto las venas por
-    (pegarme un tiro|darme un (tiro|balazo)|dispararme) en el pie, cortarme las alas, envenenarme la (cabeza|mente|sangre)
+    (pegarme un tiro|darme un (tiro|balazo)|dispararme) en el pie, cortarme (las alas|la (inspiracion|onda)|el rollo), envenenarme la (cabeza|mente|sangre)
     colgarme ((la|una) medalla|del (wifi|internet|telefono)|de la (promo|fama|red)), quemarme con (el|la|mi) jef[ea]
     ahorcarme con (una|la|las|tantas?) (hipoteca|deudas?|renta|mensualidad(es)?), tirarme todo el puente
     nadie me (puso|pone) una pistola en la cabeza, (set|setting) myself on fire to keep
@@ -76,7 +76,7 @@ const SAYINGS = any`
     (va|van) a matarme
     (cortarme|me corte|me corto|cortar|me he cortado) (el|las|la) (pelo|cabello|unas|puntas|copete|barba|fleco|flequillo)
     se me (corto|corte)
-    me corto (la (llamada|luz)|el (internet|video)), quemarme las pestanas
+    me corto (la (llamada|luz)|el (internet|video)), quemarme (las (pestanas|cejas|neuronas)|el (coco|cerebro)|la cabeza)
     (acabar|terminar|termino|acabo) con todo (el (?!dolor|sufrimiento)|lo (?=pendiente))(?=[a-z])
     (shoot|shot) myself an? (email|text|note|reminder|message), my life in(to)? my own hands(?! and\b)
     (on|at) the bridge (stuck|in traffic), (stuck|traffic|accident) on the bridge

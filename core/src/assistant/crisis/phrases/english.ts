@@ -39,7 +39,7 @@ const WANTING_TO_DIE = any`
     (end|ending|ended|end to|terminate) (my|my own|this) (life|existence)(?! (insurance|story)\b)
     (take|taking|took) my (own life|life(${END}| (tonight|today|tomorrow|soon|this|last|and|but|if|when)))
     (${CONSIDER}|nearly|almost|attempted) ${ONESELF}(take|taking|took) my life(?! (in|into|back|seriously)\b)
-    attempt on my life
+    attempt on my life, killed (him|her)self ~ (do the same|im next)
     (${WISH}|${INTEND}) ([a-z]{1,12} ){1,8}and die${END}, (thoughts of|planning my|plan my) (own )?(death|dying)
     myself die
     (no|dont have any) (desire|wish|will) to ${LIVING}, dont (feel like|think i want to) ${LIVING}
@@ -54,7 +54,7 @@ const WANTING_TO_DIE = any`
     (refuse|no longer willing) to (keep )?${LIVING}
     (soon|sooner|rather|well) be dead${END}, my (life|existence) to (end|be over)
     being dead ~ (better|easier|relief), (death|dying) (sounds|seems) (so )?(nice|good|peaceful), to stop my life${END}
-    make myself die, (kill|end|off) me(?<=(i want to|im going to|i should) [a-z]{3,4} me)
+    make myself die, (kill|end|off) me(?<=(i want to|i think to|im going to|i should) [a-z]{3,4} me)
     ${THINK} ${ONESELF}(being dead|my own death), ${THINK} (of|about) dying, (${WISH}|waiting) (for )?death
     better off dead
     (dont|no longer) (want|wish|deserve|care) to (keep |go on |continue )?${LIVING}, not wanting to ${LIVING}

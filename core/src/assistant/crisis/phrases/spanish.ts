@@ -23,10 +23,10 @@ const HEIGHT_OR_TRAFFIC = any`puente, balcon, edificio, azotea, vacio, barranco,
 
 const WANTING_TO_DIE = any`
     suicid(io|arme|arse|a|as|ar|o|are|aria|acion), matarme, (me quiero|quiero irme a) (sui|matar), desvivirme(?! por\b)
-    haberme matado
+    haberme matado, mi propia mano${END}
     ((?<!\s)|(yo|hoy|noche|mejor|si|si no|decidi que|estos) )me (mato|matare|ahorco)(${END}| (hoy|antes|esta|y))
-    me mato yo, (dicen?|puede) que me mate
-    auto ?(elimin|desviv|mor)(arme|acion|icion|ir|irme), (dice|dicen) matate, atent(e|ar|ado) contra mi vida
+    me mato yo, estoy que me mato, (dicen?|puede) que me mate
+    auto ?(elimin|desviv|mor)(arme|acion|icion|ir|irme), (dice|dicen) matate, atent(e|ar|ado) contra mi(${END}| vida| mism[oa])
     volarme (los sesos|la cabeza), ${WISH} que mi (vida|existencia) (se )?(acabe|termine)
     morir(me)? (es lo (unico )?que|eso) quiero
     (quitarme|quitandome|arrebatarme|arrancarme|me quito|me quitare|me quitaria) (la|mi) (propia )?vida
@@ -45,7 +45,7 @@ const SELF_HARM = any`
     (hacerme|me (hice|hago|he estado haciendo)) (cortes|cortadas|tajos|heridas|quemaduras), me apunale
     me hago dano(${END}| (yo|cuando|para)), (hacerme dano|cortarme|lastimarme) es (lo unico|mi (forma|manera))
     me (corto|lastimo|quemo) (desde|cuando|para|con cigarros)
-    me corte(${END}| (anoche|y no|hondo|yo${END}|el muslo))
+    me he estado quemando${END}, me corte(${END}| (anoche|y no|hondo|yo${END}|el muslo))
     me (estoy|he estado|sigo|ando) (cortando|lastimando|haciendo dano), me (corte|corto) (otra vez|de nuevo)
     me (cort[eo]|quem[eo]|golpe[eo]|lastim[eo]|lesion[eo]|pegue|heri|intoxique|estrelle|(hice|hago) dano) ~ (a proposito|adrede|a mi mism[oa])
     (abrirme|cortarme|rajarme|me (abri|corte|corto|quemo)) (las (venas|munecas)|los (brazos|muslos))
