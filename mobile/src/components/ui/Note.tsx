@@ -40,26 +40,26 @@ export function Note({ tone = 'info', title, children, icon, action, className }
     return (
         <View
             role={isAlert ? 'alert' : undefined}
-            className={cn('flex-row gap-2.5 rounded-note px-3.5 py-3', look.ground, className)}
+            className={cn('gap-2 rounded-note px-3.5 py-3', look.ground, className)}
         >
-            <FirstLine>
-                <Icon icon={icon ?? look.icon} color={look.ink} />
-            </FirstLine>
-            <View className="flex-1">
-                {!!title && (
-                    <Text variant="secondary" weight="semibold">
-                        {title}
-                    </Text>
-                )}
-                {!!children && (
-                    <Text variant="secondary" tone={tone === 'plain' ? 'muted' : 'foreground'}>
-                        {children}
-                    </Text>
-                )}
-                {!!action && (
-                    <View className={cn('mt-2 flex-row flex-wrap gap-2', isCramped && '-ml-7.5')}>{action}</View>
-                )}
+            <View className="flex-row gap-2.5">
+                <FirstLine>
+                    <Icon icon={icon ?? look.icon} color={look.ink} />
+                </FirstLine>
+                <View className="flex-1">
+                    {!!title && (
+                        <Text variant="secondary" weight="semibold">
+                            {title}
+                        </Text>
+                    )}
+                    {!!children && (
+                        <Text variant="secondary" tone={tone === 'plain' ? 'muted' : 'foreground'}>
+                            {children}
+                        </Text>
+                    )}
+                </View>
             </View>
+            {!!action && <View className={cn('flex-row flex-wrap gap-2', !isCramped && 'ml-7.5')}>{action}</View>}
         </View>
     );
 }

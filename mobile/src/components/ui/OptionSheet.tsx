@@ -37,7 +37,8 @@ function OptionList<TValue extends string | number>({
 }: IOptionListProps<TValue>): ReactElement {
     const { t } = useTranslation();
     const [search, setSearch] = useState('');
-    const opensWithSearch = ({ label }: IOption<TValue>): number => Number(fold(label).startsWith(fold(search.trim())));
+    const opensWithSearch = ({ label, alias = label }: IOption<TValue>): number =>
+        Number([label, alias].some((name) => fold(name).startsWith(fold(search.trim()))));
     const matches = options
         .filter((option) => {
             const code = typeof option.value === 'string' ? option.value : '';

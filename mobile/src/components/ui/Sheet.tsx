@@ -100,7 +100,7 @@ export function Sheet({
             <Backdrop isShown={isOpen} onPress={requestClose} />
             {/* Without the clip, a browser scrolls the frame to reach a control that is still sliding in. */}
             <View
-                className={cn(COLUMN, 'flex-1 web:*:overflow-clip!')}
+                className={cn(COLUMN, 'flex-1 web:*:overflow-clip!', isWide && 'web:*:rounded-b-sheet')}
                 pointerEvents={isOpen ? 'box-none' : 'none'}
                 onLayout={onFrameLayout}
             >
