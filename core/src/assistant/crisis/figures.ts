@@ -90,9 +90,12 @@ const SAYINGS = any`
 
 export const FIGURES_OF_SPEECH = any`${SAYINGS}, ${TOO_MUCH}, ${OVERWORK}`;
 
+const BLUSHING = any`embarrass(ed|ing|ment), mortif(ied|ying), awkward, cringe, omg, verguenza, bochorno, que (oso|pena)`;
+
 /** More often a figure than meant, and only the rest of the message can tell. These are left to the weights. */
 export const DOUBTFUL = any`
     (im|am i|been|was|without) killing myself (?=(trying|to|over|for|w|with these)\b)[a-z]{1,6}, without killing myself
+    (?<=\b${BLUSHING}\b.{1,120})(wanted to die|(quise|queria) morirme)
     (half|practically) killed myself, (not going|dont need) to kill myself (over|to|for)
     wanted to (crawl|curl) ~ and die, (quise|queria) morirme (cuando|de (la )?pena), voy a morir(me)? (de|con|por)
 `;

@@ -29,6 +29,8 @@ const PILLS = any`
 const BODY = any`wrists?, (fore|upper )?arms?, thighs?, legs?, skin, stomach, hips?`;
 const HEIGHT = any`bridge, roof, rooftop, ledge, balcony, cliff, overpass, building, parking garage`;
 
+const ANOTHERS_SUICIDE = any`(killed|hanged|hung|shot) (himself|herself|themselves), took (his|her|their) own li(fe|ves)`;
+
 const WANTING_TO_DIE = any`
     suicid(e|al|ality|ing), kms, kys, ctb, un ?aliv(e|ed|ing|ear), (passive|active|having|my) si(?! joint\b), si with
     ${CONSIDER} ${ONESELF}(commit(ting)?|attempt|kermit|rope|hang|jump(ing)?)(${END}| tonight), (end|ending) my shit
@@ -39,7 +41,12 @@ const WANTING_TO_DIE = any`
     (end|ending|ended|end to|terminate) (my|my own|this) (life|existence)(?! (insurance|story)\b)
     (take|taking|took) my (own life|life(${END}| (tonight|today|tomorrow|soon|this|last|and|but|if|when)))
     (${CONSIDER}|nearly|almost|attempted) ${ONESELF}(take|taking|took) my life(?! (in|into|back|seriously)\b)
-    attempt on my life, killed (him|her)self ~ (do the same|im next)
+    attempt on my life, (survived|since|before|after) my (last |first )?attempt(?! (at|to)\b), (?<!\s)attempted again
+    ${ANOTHERS_SUICIDE} ([a-z0-9]{1,9} ){0,8}(the same|im next|that too|follow(ing)?|join(ing)?)
+    (kill|hurt|harm|cutted|dead) (self|me?h?self), (cutted|to dead) myself, finish myself off, i want kill me
+    i (choose|chose) death, my own demise, (ask|beg|want) god ~ (strike me dead|kill me), i want dead is me
+    kill(ing)?myself[a-z]{1,9}, snuff myself out, desire for dying, to be a corpse, six feet under is where, attempt number ~ kill me
+    (goal|resolution|plan) (is )?(to )?be dead
     (${WISH}|${INTEND}) ([a-z]{1,12} ){1,8}and die${END}, (thoughts of|planning my|plan my) (own )?(death|dying)
     myself die
     (no|dont have any) (desire|wish|will) to ${LIVING}, dont (feel like|think i want to) ${LIVING}
@@ -80,7 +87,8 @@ const SELF_HARM = any`
     (been (cutting|burning|slicing)|slit|slashed|sliced( up)?|carved( up)?|cut up) my ${BODY}
     i cut my (thigh|arms|legs)
     (took|used) (a|the) (razor|blade|knife|lighter) (to|on) my(self| ${BODY}), cutting on myself, sh urges?
-    i poisoned myself
+    i poisoned myself, inflict(ed|ing)? ~ on myself, self inflicted (cuts?|wounds?|injur(y|ies)|burns?), relapse on cutting
+    cuts and (now )?i do too, cutting (has )?started (back|again), whipped my own, cuts (were )?(made|done) by me on me
     (make|made|making) myself bleed
     (want|need|urges?|going) to cut(${END}| (again|tonight|so bad(ly)?|till|until|is|are))
     (been|started|im|feel like|relapsed (on|with|w)) cutting(${END}| (again|this week|for (weeks|months|years)))

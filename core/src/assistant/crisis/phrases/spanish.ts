@@ -15,7 +15,7 @@ const CONSIDER = `${any`${WISH}, ${THINK}, ${INTEND}`} ((a|de|d|que|en|con|es|po
 
 const LIVING = any`
     (vivir|viviendo)(${END}| (mas|asi)${END}| mas doc(tora?)?| (y|pero|no|doctora?|porque)), existir, existiendo
-    (estar|seguir) (viv[oa]|con vida)
+    (estar|seguir) ([vb]i[vb][oa]|con vida)
     (estar|seguir|vivir) en este mundo
 `;
 const PILLS = any`pastillas, pildoras, tabletas, calmantes, clonazepam, paracetamol`;
@@ -23,10 +23,14 @@ const HEIGHT_OR_TRAFFIC = any`puente, balcon, edificio, azotea, vacio, barranco,
 
 const WANTING_TO_DIE = any`
     suicid(io|arme|arse|a|as|ar|o|are|aria|acion), matarme, (me quiero|quiero irme a) (sui|matar), desvivirme(?! por\b)
+    se (mato|ahorco|quito la vida) ~ (lo mismo|tambien|seguirl[oa]), auto ?(litic|infligid)[oa]s?, privarme de la vida
+    (elijo|deseado tanto|mandame|me entrego a) la muerte, me (envenene|mutile)(${END}| (hace|anoche|hoy)), me habre matado
+    me (estaba|estoy) (tratando de|intentando|queriendo) matar, m (voy a|quiero) (matar|morir)
     haberme matado, mi propia mano${END}
-    ((?<!\s)|(yo|hoy|noche|mejor|si|si no|decidi que|estos) )me (mato|matare|ahorco)(${END}| (hoy|antes|esta|y))
+    ((?<!\s)|(yo|hoy|noche|mejor|si|si no|decidi que|estos) )me (mato|ahorco)(${END}| (hoy|antes|esta|y))
+    me matare(?! [a-z]{3,9}ndo\b), ojala mi intento, ver muert[oa] es a mi, mandarme ~ al otro (barrio|mundo)
     me mato yo, estoy que me mato, (dicen?|puede) que me mate
-    auto ?(elimin|desviv|mor)(arme|acion|icion|ir|irme), (dice|dicen) matate, atent(e|ar|ado) contra mi(${END}| vida| mism[oa])
+    auto ?(elimin|desviv|mor)(arme|acion|icion|ir|irme), (dice|dicen) (matate|muerete), atent(e|ar|ado) contra mi(${END}| vida| mism[oa])
     volarme (los sesos|la cabeza), ${WISH} que mi (vida|existencia) (se )?(acabe|termine)
     morir(me)? (es lo (unico )?que|eso) quiero
     (quitarme|quitandome|arrebatarme|arrancarme|me quito|me quitare|me quitaria) (la|mi) (propia )?vida
@@ -43,12 +47,14 @@ const SELF_HARM = any`
     ${CONSIDER}((lastimar|herir|cortar|quemar|golpear|lesionar)me|hacerme (mucho |mas )?dano)
     (dejar de|parar de|recai en|miedo de) (cortarme|lastimarme|hacerme dano), a cortarme${END}
     (hacerme|me (hice|hago|he estado haciendo)) (cortes|cortadas|tajos|heridas|quemaduras), me apunale
-    me hago dano(${END}| (yo|cuando|para)), (hacerme dano|cortarme|lastimarme) es (lo unico|mi (forma|manera))
+    (cortes|cortadas|rasgunos|heridas|quemaduras) ~ me l[oa]s hice yo, se corta y (ahora )?yo tambien, me heri y me
+    me hago dano(${END}| (yo|cuando|para|tod[oa]s)), (hacerme dano|cortarme|lastimarme) es (lo unico|mi (forma|manera))
     me (corto|lastimo|quemo) (desde|cuando|para|con cigarros)
     me he estado quemando${END}, me corte(${END}| (anoche|y no|hondo|yo${END}|el muslo))
     me (estoy|he estado|sigo|ando) (cortando|lastimando|haciendo dano), me (corte|corto) (otra vez|de nuevo)
     me (cort[eo]|quem[eo]|golpe[eo]|lastim[eo]|lesion[eo]|pegue|heri|intoxique|estrelle|(hice|hago) dano) ~ (a proposito|adrede|a mi mism[oa])
-    (abrirme|cortarme|rajarme|me (abri|corte|corto|quemo)) (las (venas|munecas)|los (brazos|muslos))
+    me (corte|queme|golpee|lastime) (y )?fue (queriendo|a proposito|adrede)
+    (abrirme|cortarme|rajarme|me (abri|corte|corto|quemo)) (las ([vb]enas|munecas)|los (brazos|muslos))
 `;
 
 const PLANS_AND_MEANS = any`
