@@ -1,4 +1,5 @@
 import { INTAKE_STEPS, type TIntakeAnswers } from '@leeward/core/intake/schemas';
+import { findConsentVersion } from '@leeward/server/clinic/consent';
 import { storeRecord, type TIntakeRecord } from '@leeward/server/intake/record';
 import { type IContext } from '@leeward/server/platform/context';
 
@@ -47,16 +48,17 @@ const STORIES: Partial<Record<string, TStory>> = {
 };
 
 /** Anyone without a story of their own gets Sam's. */
-export function finishedIntake(name: string, now: number): TIntakeRecord {
+export function finishedIntake(name: string, now: number, consentVersion = 1): TIntakeRecord {
     return {
         step: INTAKE_STEPS.length - 1,
         answers: { legalName: name, preferredName: '', state: 'NY', ...(STORIES[name] ?? SAMS_STORY) },
-        consentVersion: 1,
+        consentVersion,
         consentAt: now,
         submittedAt: now,
     };
 }
 
-export function addFinishedIntake(context: IContext, clientId: string, name: string): Promise<void> {
-    return storeRecord(context, clientId, finishedIntake(name, context.clock.now()));
+export async function addFinishedIntake(context: IContext, clientId: string, name: string): Promise<void> {
+    const consent = await findConsentVersion(context);
+    await storeRecord(context, clientId, finishedIntake(name, context.clock.now(), consent?.version));
 }

@@ -208,3 +208,20 @@ test('A phone too old to know the profile’s zone shows no time until one is ch
     await page.getByRole('radio', { name: /Denver/ }).click();
     await expect(page.getByText('Tue, Jan 19, 12:00 PM')).toBeVisible();
 });
+
+test('After a crash, crisis help is still there and the app opens again', async ({ page, clinic, signIn }) => {
+    const client = await clinic.addClient();
+    const appointment = await clinic.addAppointment(client, '2027-01-19T19:00:00Z');
+    await page.route(
+        ({ pathname }) => pathname === '/appointments',
+        (route) => route.fulfill({ json: { items: [{ ...appointment, provider: null }], nextCursor: null } }),
+    );
+    await signIn(client);
+    await expect(button(page, 'Open Leeward again')).toBeVisible();
+    await expect(button(page, 'Get help now')).toBeVisible();
+    await capture(page, 'crashed');
+
+    await page.unrouteAll();
+    await button(page, 'Open Leeward again').click();
+    await expect(page.getByText('Tue, Jan 19, 2:00 PM')).toBeVisible();
+});
