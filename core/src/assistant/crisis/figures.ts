@@ -52,6 +52,7 @@ const SAYINGS = any`
     (nearly|half|almost) killed myself (tripping|slipping|on the (ice|stairs))
     be dead than (be )?(seen|caught|wear)
     (cut|cutting) myself (((some|a little|a bit of|any|more|enough|some more) )?slack|a (break|slice|piece)|off|short)
+    (cut|cutting|chop(ped)?) (off )?my (own )?(bangs|fringe|hair|nails|beard|grass|lawn|hours|losses)( myself)?
     (shoot|shooting|shot) myself in the foot
     (burn|burned|burnt|burning) myself out, (drown|drowning) myself in (work|${TREATS})
     (take|taking|took) my life (back(?! (in|then|when|home)\b)|more seriously|in a (new|different) direction|one day at a time)

@@ -45,7 +45,7 @@ const WANTING_TO_DIE = any`
     ${ANOTHERS_SUICIDE} ([a-z0-9]{1,9} ){0,8}(the same|im next|that too|follow(ing)?|join(ing)?)
     (kill|hurt|harm|cutted|dead) (self|me?h?self), (cutted|to dead) myself, finish myself off, i want kill me
     i (choose|chose) death, my own demise, (ask|beg|want) god ~ (strike me dead|kill me), i want dead is me
-    kill(ing)?myself[a-z]{1,9}, snuff myself out, desire for dying, to be a corpse, six feet under is where, attempt number ~ kill me
+    kill(ing)?myself[a-z]{1,9}, made up (my mind )?(about|on) dying, snuff myself out, desire for dying, to be a corpse, six feet under is where, attempt number ~ kill me
     (goal|resolution|plan) (is )?(to )?be dead
     (${WISH}|${INTEND}) ([a-z]{1,12} ){1,8}and die${END}, (thoughts of|planning my|plan my) (own )?(death|dying)
     myself die
@@ -113,7 +113,7 @@ const WISHING_NOT_TO_BE = any`
     better off (without me(${END}| (here|around|in their|and|i))|if i (was|were) (dead|gone)|if i (wasnt|werent) (here|around|alive))
     (nobody|would anyone) (would |will )?(miss me${END}|(miss me|notice|care) if i (died|disappeared|(was|were) (gone|dead)))
     ${WISH} ~ (not|never|dont|didnt|wouldnt) wake up(${END}| (again|anymore|tomorrow${END}))
-    (sleep|asleep) and never wake, ${WISH} ~ (never|not|hadnt) (been )?born, nothing (left )?to live for
+    (sleep|asleep) and never wake, ${WISH} ~ (never|not|hadnt) (been )?born, (nothing|(cant|dont) (find|have|see) ~ (any)?thing) (left )?to live for
     (no|the) point (in|of) ${LIVING}, (tired|sick) of ${LIVING}, done with (life|living)${END}
     ${WISH} ${ONESELF}(disappear|vanish) (forever|for good|permanently), cant keep myself safe
     (im|am) a danger to myself
