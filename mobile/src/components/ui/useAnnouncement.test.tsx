@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { act } from '@testing-library/react-native';
+import { memo } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
 
@@ -7,7 +8,10 @@ import { Note } from './Note';
 import { OverlaysWaitContext } from './Overlay';
 import { renderScreen } from '../../../../test/app/renderScreen';
 
-test('only the screen on top speaks, and none beneath the lock', () => {
+test.each([
+    ['a plain', Note],
+    ['a memoised', memo(Note)],
+])('%s part speaks only on the top screen, and never beneath the lock', (_, Part) => {
     const useScene = create(() => ({ failure: 'First', isLocked: false }));
     let navigation;
     function Subject() {
@@ -15,7 +19,7 @@ test('only the screen on top speaks, and none beneath the lock', () => {
         navigation = useNavigation();
         return (
             <OverlaysWaitContext value={isLocked}>
-                <Note tone="danger">{failure}</Note>
+                <Part tone="danger">{failure}</Part>
             </OverlaysWaitContext>
         );
     }

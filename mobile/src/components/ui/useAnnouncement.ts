@@ -1,6 +1,7 @@
 import { NavigationContext } from '@react-navigation/native';
-import { use, useEffect, useEffectEvent } from 'react';
+import { use, useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { OverlaysWaitContext } from './Overlay';
 
@@ -8,12 +9,13 @@ import { OverlaysWaitContext } from './Overlay';
 export function useAnnouncement(text: string | undefined): void {
     const screen = use(NavigationContext);
     const isUnderLock = use(OverlaysWaitContext);
-    // A screen stays mounted beneath another, and beneath the app lock.
-    const announce = useEffectEvent((words: string) => {
+    // Not `useEffectEvent`, which React 19.2 never updates inside a memoised component.
+    const announce = useLatestCallback((words: string) => {
+        // A screen stays mounted beneath another, and beneath the app lock.
         if (!isUnderLock && screen?.isFocused() !== false) AccessibilityInfo.announceForAccessibility(words);
     });
 
     useEffect(() => {
         if (text) announce(text);
-    }, [text]);
+    }, [text, announce]);
 }
