@@ -20,7 +20,7 @@ export interface IRoom extends IRoomState {
 export function useRoom(): [IRoom, (port: IVideoRoom | null) => void] {
     const [state, dispatch] = useReducer(advance, FIRST_STATE);
     const [drawn, setDrawn] = useState<IVideoRoom | null>(null);
-    const { attempt, page, obstacle, pass, closure } = state;
+    const { attempt, page, obstacle, isCapturing, pass, closure } = state;
     const port = page === 'ready' ? drawn : null;
 
     const open = (room: IVideoRoom): void => room.open(choicesOf(state));
@@ -44,7 +44,12 @@ export function useRoom(): [IRoom, (port: IVideoRoom | null) => void] {
         );
     }, [attempt]);
 
-    useEffect(() => onVisibilityChange(() => dispatch({ type: isAppVisible() ? 'shown' : 'hidden' })), []);
+    useEffect(() => {
+        const report = (): void => dispatch({ type: isAppVisible() ? 'shown' : 'hidden' });
+        // The app may have been left while the room was still loading.
+        if (isCapturing) report();
+        return onVisibilityChange(report);
+    }, [isCapturing]);
 
     useEffect(() => {
         if (obstacle !== 'denied') return undefined;

@@ -19,6 +19,11 @@ const PASS = { channel: appointment.videoChannel, token: 'seat-token' };
 const button = (name) => screen.getByRole('button', { name });
 const press = (name) => fireEvent.press(button(name));
 const emit = (event) => act(async () => video.emit(event));
+const become = (state) =>
+    act(async () => {
+        AppState.currentState = state;
+        AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state));
+    });
 
 function permit({ camera = true, microphone = true } = {}) {
     Camera.requestCameraPermissionsAsync = Camera.getCameraPermissionsAsync = async () => ({ granted: camera });
@@ -66,11 +71,6 @@ test('Acceptance check 7: Join opens video, and the provider’s tile appears on
 });
 
 test('in another app the check before joining lets go of the microphone, and a call keeps it', async () => {
-    const become = (state) =>
-        act(async () => {
-            AppState.currentState = state;
-            AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state));
-        });
     await openLobby();
     await screen.findByText('Only you can see this');
     press('Mute');
@@ -84,6 +84,20 @@ test('in another app the check before joining lets go of the microphone, and a c
     await become('background');
     expect([video.isDrawn(), video.pass, video.choices.isMuted]).toEqual([true, PASS, true]);
     await become('active');
+});
+
+test('a microphone that opens only after the app was left is let go too', async () => {
+    let grant;
+    Camera.requestMicrophonePermissionsAsync = () => new Promise((resolve) => (grant = resolve));
+    await openLobby();
+    await become('background');
+    await act(async () => grant({ granted: true }));
+    const wasDrawnUnseen = video.isDrawn();
+
+    permit();
+    await become('active');
+    await screen.findByText('Only you can see this');
+    expect(wasDrawnUnseen).toBe(false);
 });
 
 test('leaving asks first, and can be undone', async () => {
