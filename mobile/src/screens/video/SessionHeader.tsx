@@ -41,7 +41,6 @@ export function SessionHeader({ appointment, isInCall }: ISessionHeaderProps): R
     // Each scene of a session has a header of its own, and replaces the control that led to it.
     useEffect(focusScreen, []);
     const now = useNow();
-    const { startAt } = appointment;
     const timeLeft = useTimeLeft(appointment);
 
     return (
@@ -59,7 +58,7 @@ export function SessionHeader({ appointment, isInCall }: ISessionHeaderProps): R
                     {t(`video.heading.${appointment.type}`)}
                 </Text>
                 <Text variant="secondary" tone="hero-muted" maxFontSizeMultiplier={1.4}>
-                    {isInCall ? timeLeft : `${format.relativeDay(startAt, now)}, ${format.time(startAt)}`}
+                    {isInCall ? timeLeft : format.relativeDayAndTime(appointment.startAt, now)}
                 </Text>
             </View>
             {useUser().role === 'client' ? <GetHelpButton /> : <SafetyButton client={appointment.client} />}
