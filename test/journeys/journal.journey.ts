@@ -38,6 +38,8 @@ test('Acceptance check 10: an entry written in airplane mode is pending, and syn
         await clinic.setFaults({ api: { mode: 'drop' } });
         await write(page, 'Awake at three.');
         await expect(card(page, 'Awake at three')).toContainText('Pending');
+        // The browser goes back a moment after the app, and would reload the editor.
+        await expect(page).toHaveURL('/app/journal');
         await page.reload();
         await expect(card(page, 'Awake at three')).toContainText('Pending');
         await expect(card(page, 'Kept replaying')).toBeVisible();

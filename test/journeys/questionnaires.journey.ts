@@ -67,6 +67,7 @@ test('Acceptance check 9: a PHQ-9 of 12 reads moderate, and the chart gains a po
 
     await button(page, 'Done').click();
     await expect(text(page, 'Next due Thu, Feb 4')).toBeVisible();
+    await expect(page).toHaveURL('/app/progress');
     await clinic.setFaults({ api: { mode: 'drop' } });
     await page.reload();
     await button(page, /^Mood January 7, 2027 12 · Moderate/).scrollIntoViewIfNeeded();
