@@ -9,6 +9,7 @@ import { useUser } from '@/hooks/useUser';
 import { i18n } from '@/i18n';
 import { withLock } from '@/native/locks';
 import { asApiError } from '@/services/apiError';
+import { reportCrash } from '@/services/crashReports/crashReports';
 import { statesCrisis } from '@/services/messages/crisisWording';
 import { sendMessage } from '@/services/messages/messageService';
 import { forgetUnsent, type IUnsentMessage, keepUnsent, readUnsent } from '@/services/messages/unsent';
@@ -69,6 +70,16 @@ function confirm(client: QueryClient, { kind }: TThread, { id, isFlagged }: TMes
     if (remove(client, id) && isFlagged) offerCrisisLines(i18n.t(`messages.alerted.${kind}`));
 }
 
+/** A fault in the phone's own check must not keep a message from the server, which alone can raise an alert. */
+async function seemsCrisis(text: string): Promise<boolean> {
+    try {
+        return await statesCrisis(text);
+    } catch (error) {
+        void reportCrash(error);
+        return false;
+    }
+}
+
 async function deliver(
     client: QueryClient,
     thread: TThread,
@@ -78,7 +89,7 @@ async function deliver(
     await client.query(OUTBOX);
     put(client, { body, writtenAt, isSending: true });
     // The server reads the message too, but it may be slow or out of reach.
-    const isCrisis = isFromClient && (await statesCrisis(body.text));
+    const isCrisis = isFromClient && (await seemsCrisis(body.text));
     if (isCrisis) offerCrisisLines(i18n.t('messages.notAlerted.sending'));
     try {
         // One at a time, so that they arrive in the order written.

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import * as crisisWording from '@/services/messages/crisisWording';
 import { useLockStore } from '@/stores/lockStore';
 
 import { ThreadScreen } from './ThreadScreen';
@@ -92,6 +93,14 @@ test.each([
     send(text);
     await screen.findByText('Not sent.');
     expect(screen.queryByRole('button', { name: 'Call 988' })).toBeNull();
+});
+
+test('a message reaches the server even if the phone cannot check its wording', async () => {
+    jest.spyOn(crisisWording, 'statesCrisis').mockRejectedValueOnce(new RangeError('Regex too deep'));
+    await openThread({ sendMessage: ({ body }) => ({ ...fromMaya, ...body, sequence: 2, isFlagged: true }) });
+
+    send('I want to die');
+    expect(await screen.findByText(/sent, with an alert/)).toBeOnTheScreen();
 });
 
 test('after discharge it names who wrote, and offers the clinic in place of the composer', async () => {
