@@ -1,6 +1,7 @@
 import { INSTRUMENTS } from '@leeward/core/assessments/instruments';
 import type { TClientSummary } from '@leeward/core/charts/schemas';
 import { matchesSearch } from '@leeward/core/text/search';
+import { useIsFocused } from '@react-navigation/native';
 import Users from 'lucide-react-native/icons/users';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -52,7 +53,9 @@ function SearchableClients({ clients }: { clients: TClientSummary[] }): ReactEle
 
 export function ClientsScreen(): ReactElement {
     const { t } = useTranslation();
-    const query = useClients();
+    const [wasOpened, setWasOpened] = useState(false);
+    if (useIsFocused() && !wasOpened) setWasOpened(true);
+    const query = useClients(wasOpened);
     const flags = useOpenFlags();
     const count = query.data?.length;
 
@@ -63,13 +66,15 @@ export function ClientsScreen(): ReactElement {
         >
             <ScreenTitle title={t('clients.title')} action={!!count && <Hint>{t('clients.count', { count })}</Hint>} />
             <OpenFlags />
-            <QueryView
-                query={query}
-                isEmpty={(clients) => clients.length === 0}
-                empty={<EmptyState icon={Users} title={t('clients.emptyTitle')} body={t('clients.emptyBody')} />}
-            >
-                {(clients) => <SearchableClients clients={clients} />}
-            </QueryView>
+            {wasOpened && (
+                <QueryView
+                    query={query}
+                    isEmpty={(clients) => clients.length === 0}
+                    empty={<EmptyState icon={Users} title={t('clients.emptyTitle')} body={t('clients.emptyBody')} />}
+                >
+                    {(clients) => <SearchableClients clients={clients} />}
+                </QueryView>
+            )}
         </AppScreen>
     );
 }
