@@ -9,7 +9,7 @@ import { CallClinicButton } from '@/components/booking/CallClinicButton';
 import { Banner } from '@/components/feedback';
 import { Button, Note } from '@/components/ui';
 import { useClinic } from '@/hooks/useClinic';
-import type { IRoom } from '@/hooks/video/useRoom';
+import type { IRoom } from '@/hooks/video/useVideoRoom';
 
 const ICONS = { reconnecting: RefreshCw, participantAway: WifiOff, weak: TriangleAlert, audioOnly: Headphones };
 

@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { cn, Icon, Text, type TIcon, Touchable } from '@/components/ui';
-import type { IRoom } from '@/hooks/video/useRoom';
+import type { IRoom } from '@/hooks/video/useVideoRoom';
 
 const LOOKS = {
     plain: { ground: 'bg-surface-secondary', ink: 'hero-foreground' },

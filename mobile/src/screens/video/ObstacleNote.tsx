@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { CallClinicButton } from '@/components/booking/CallClinicButton';
 import { Button, Note } from '@/components/ui';
 import type { TObstacle } from '@/hooks/video/roomState';
-import type { IRoom } from '@/hooks/video/useRoom';
+import type { IRoom } from '@/hooks/video/useVideoRoom';
 import type { TTextKey } from '@/i18n/types';
 import { openAppSettings } from '@/native/appSettings';
 

@@ -10,7 +10,7 @@ import { Avatar, Button, Text, useAnnouncement, useRoom } from '@/components/ui'
 import { useOtherPerson } from '@/components/video/useOtherPerson';
 import { useAppointmentClock } from '@/hooks/appointments/useAppointmentClock';
 import { useUser } from '@/hooks/useUser';
-import type { IRoom } from '@/hooks/video/useRoom';
+import type { IRoom } from '@/hooks/video/useVideoRoom';
 import { NoShowDialog } from '@/screens/provider/NoShowDialog';
 
 import type { ISceneProps } from './scene';

@@ -4,7 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { shallow } from 'zustand/shallow';
 
 import { cn } from '@/components/ui';
-import type { IRoom } from '@/hooks/video/useRoom';
+import type { IRoom } from '@/hooks/video/useVideoRoom';
 import { OwnAvatar } from '@/screens/account/OwnAvatar';
 
 import { StageContext } from './Stage';

@@ -6,7 +6,7 @@ import { AppScreen } from '@/components/app';
 import { QueryView } from '@/components/feedback';
 import { reserveMicrophone } from '@/dictation/microphone';
 import { useAppointment } from '@/hooks/appointments/useAppointments';
-import { useRoom } from '@/hooks/video/useRoom';
+import { useVideoRoom } from '@/hooks/video/useVideoRoom';
 import type { TScreenProps } from '@/navigation/types';
 import { VideoRoom } from '@ports/video';
 
@@ -16,7 +16,7 @@ import { Lobby } from './Lobby';
 import { Stage } from './Stage';
 
 function Session({ appointment }: { appointment: TAppointment }): ReactElement {
-    const [room, attach] = useRoom();
+    const [room, attach] = useVideoRoom();
     const { page, attempt, pass, closure, dispatch, retry } = room;
     useEffect(reserveMicrophone, []);
 

@@ -1,6 +1,6 @@
 import type { TAppointment } from '@leeward/core/scheduling/schemas';
 
-import type { IRoom } from '@/hooks/video/useRoom';
+import type { IRoom } from '@/hooks/video/useVideoRoom';
 
 export interface ISceneProps {
     appointment: TAppointment;

@@ -17,7 +17,7 @@ export interface IRoom extends IRoomState {
 }
 
 /** Takes a room from the permissions to the call. The second item is the `ref` of the `VideoRoom` to draw. */
-export function useRoom(): [IRoom, (port: IVideoRoom | null) => void] {
+export function useVideoRoom(): [IRoom, (port: IVideoRoom | null) => void] {
     const [state, dispatch] = useReducer(advance, FIRST_STATE);
     const [drawn, setDrawn] = useState<IVideoRoom | null>(null);
     const { attempt, page, obstacle, isCapturing, pass, closure } = state;
