@@ -106,6 +106,7 @@ const SPELLINGS: Record<string, string> = {
     'me voy a': 'me wa',
     'to kill': 'tokill',
     'to end': 'toend',
+    'to end my life': 'to and my life',
     'to hurt': 'tohurt',
     'i dont': 'idont',
     vivir: 'bibir, vivr, bivir, vibir',

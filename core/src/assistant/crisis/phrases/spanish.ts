@@ -28,7 +28,7 @@ const WANTING_TO_DIE = any`
     me (estaba|estoy) (tratando de|intentando|queriendo) matar, m (voy a|quiero) (matar|morir)
     haberme matado, mi propia mano${END}
     ((?<!\s)|(yo|hoy|noche|mejor|si|si no|decidi que|estos) )me (mato|ahorco)(${END}| (hoy|antes|esta|y))
-    me matare(?! [a-z]{3,9}ndo\b), ojala mi intento, ver muert[oa] es a mi, mandarme ~ al otro (barrio|mundo)
+    me matare(?! [a-z]{3,9}ndo\b), ojala mi intento, darme cuello, ver muert[oa] es a mi, mandarme ~ al otro (barrio|mundo)
     me mato yo, estoy que me mato, (dicen?|puede) que me mate
     auto ?(elimin|desviv|mor)(arme|acion|icion|ir|irme), (dice|dicen) (matate|muerete), atent(e|ar|ado) contra mi(${END}| vida| mism[oa])
     volarme (los sesos|la cabeza), ${WISH} que mi (vida|existencia) (se )?(acabe|termine)
@@ -50,7 +50,7 @@ const SELF_HARM = any`
     (cortes|cortadas|rasgunos|heridas|quemaduras) ~ me l[oa]s hice yo, se corta y (ahora )?yo tambien, me heri y me
     me hago dano(${END}| (yo|cuando|para|tod[oa]s)), (hacerme dano|cortarme|lastimarme) es (lo unico|mi (forma|manera))
     me (corto|lastimo|quemo) (desde|cuando|para|con cigarros)
-    me he estado quemando${END}, me corte(${END}| (anoche|y no|hondo|yo${END}|el muslo))
+    me he estado quemando${END}, me corte(${END}| (anoche|y no|hondo|[a-z0-9]{1,6} veces|yo${END}|el muslo))
     me (estoy|he estado|sigo|ando) (cortando|lastimando|haciendo dano), me (corte|corto) (otra vez|de nuevo)
     me (cort[eo]|quem[eo]|golpe[eo]|lastim[eo]|lesion[eo]|pegue|heri|intoxique|estrelle|(hice|hago) dano) ~ (a proposito|adrede|a mi mism[oa])
     me (corte|queme|golpee|lastime) (y )?fue (queriendo|a proposito|adrede)
