@@ -6,9 +6,11 @@ import { i18n } from '@/i18n';
 import { withLock } from '@/native/locks';
 import { ApiError } from '@/services/apiError';
 import {
+    hasExpired,
     heldCredentials,
     holdCredentials,
     type ICredentials,
+    newCredentials,
     storeCredentials,
     storedCredentials,
 } from '@/services/session/credentials';
@@ -38,7 +40,7 @@ async function exchange(stale: ICredentials): Promise<IRenewal> {
 
     const tokens = await send('refreshTokens', { body: { refreshToken: stale.refreshToken } });
     if (!isSignedIn(stale)) throw signedOutError();
-    const credentials = { ...stale, ...tokens };
+    const credentials = newCredentials(stale.userId, tokens);
     await storeCredentials(credentials);
     return { credentials, isFresh: true };
 }
@@ -62,12 +64,15 @@ async function attempt<TResult>(
     }
 }
 
-/** Makes a call with the access token, renewing it if the server asks. */
+/** Makes a call with the access token, renewing it if it has expired or the server asks. */
 export async function authorized<TResult>(call: (accessToken: string) => Promise<TResult>): Promise<TResult> {
     const credentials = heldCredentials();
     if (!credentials) throw signedOutError();
     try {
-        return await attempt(call, { credentials, isFresh: false });
+        return await attempt(
+            call,
+            hasExpired(credentials) ? await renew(credentials) : { credentials, isFresh: false },
+        );
     } catch (error) {
         if (isUnauthorized(error) && isSignedIn(credentials)) {
             await endSession(error.code === 'account_deleted' ? 'deleted' : 'expired');

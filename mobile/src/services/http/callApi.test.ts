@@ -1,3 +1,4 @@
+import { ACCESS_TOKEN_LIFETIME } from '@leeward/core/auth/policy';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { keychain } from 'expo-secure-store';
 
@@ -28,6 +29,17 @@ describe('an expired access token', () => {
         expect(await Promise.all([1, 2, 3].map(() => callApi('getMe', {})))).toEqual([sam, sam, sam]);
         expect(api.calls('refreshTokens').map(({ body }) => body)).toEqual([{ refreshToken: 'refresh-1' }]);
         expect(await storedCredentials()).toMatchObject(tokens(2));
+    });
+
+    it('is not tried at all once its time is up', async () => {
+        const api = fakeApi({ getMe: onlyWith('access-2'), refreshTokens: () => tokens(2) });
+        const clock = jest.spyOn(Date, 'now').mockReturnValue(new Date().getTime() + ACCESS_TOKEN_LIFETIME);
+        await callApi('getMe', {});
+        await callApi('getMe', {});
+        clock.mockRestore();
+
+        expect(api.calls('getMe')).toHaveLength(2);
+        expect(api.calls('refreshTokens')).toHaveLength(1);
     });
 
     it.each([

@@ -1,3 +1,4 @@
+import { ACCESS_TOKEN_LIFETIME } from '@leeward/core/auth/policy';
 import type { TTokens } from '@leeward/core/auth/schemas';
 
 import { deleteSecret, readSecret, writeSecret } from '@/native/secrets';
@@ -6,6 +7,16 @@ const SECRET_NAME = 'credentials';
 
 export interface ICredentials extends TTokens {
     userId: string;
+    /** By the phone's own clock, so only a hint: the server's 401 has the last word. */
+    expiresAt?: number;
+}
+
+export function newCredentials(userId: string, tokens: TTokens): ICredentials {
+    return { ...tokens, userId, expiresAt: Date.now() + ACCESS_TOKEN_LIFETIME };
+}
+
+export function hasExpired({ expiresAt = Infinity }: ICredentials): boolean {
+    return Date.now() >= expiresAt;
 }
 
 let held: ICredentials | null = null;

@@ -8,7 +8,14 @@ import { restartOtherTabs } from '@/native/otherTabs';
 import { closeVaults, userVault, wipeVault } from '@/services/storage/vaults';
 import { type TEndReason, useSessionStore } from '@/stores/sessionStore';
 
-import { eraseCredentials, heldCredentials, holdCredentials, storeCredentials, storedCredentials } from './credentials';
+import {
+    eraseCredentials,
+    heldCredentials,
+    holdCredentials,
+    newCredentials,
+    storeCredentials,
+    storedCredentials,
+} from './credentials';
 
 const PROFILE_KEY = 'profile';
 
@@ -19,7 +26,7 @@ function show(user: TUser): void {
 }
 
 export async function beginSession(user: TUser, tokens: TTokens): Promise<void> {
-    await Promise.all([storeCredentials({ ...tokens, userId: user.id }), userVault(user.id).set(PROFILE_KEY, user)]);
+    await Promise.all([storeCredentials(newCredentials(user.id, tokens)), userVault(user.id).set(PROFILE_KEY, user)]);
     markActive();
     show(user);
 }
