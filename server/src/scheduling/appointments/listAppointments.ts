@@ -8,7 +8,7 @@ import { cursorNumber, readCursor, toPage } from '@/platform/database/pages';
 import { type TCall } from '@/platform/http/call';
 
 import { upToDate } from './access';
-import { presentAppointment } from './present';
+import { presentAppointments } from './present';
 import { END_OF_TIME, findInRange, LOWEST_ID } from './records';
 
 const cursorKey = z.tuple([cursorNumber, z.uuid()]);
@@ -26,7 +26,7 @@ export async function listAppointments(call: TCall<'listAppointments'>): Promise
     });
     const { items, nextCursor } = toPage(rows, limit, ({ startAt, id }) => [startAt, id]);
     return {
-        items: (await upToDate(call, items)).map((appointment) => presentAppointment(call, appointment)),
+        items: presentAppointments(call, await upToDate(call, items)),
         nextCursor,
     };
 }

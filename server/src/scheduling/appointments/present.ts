@@ -26,14 +26,18 @@ export function presentProposal({
     };
 }
 
-export function presentAppointment(context: IContext, appointment: IAppointmentRecord): TAppointment {
+export function presentAppointment(
+    context: IContext,
+    appointment: IAppointmentRecord,
+    client = personOf(context, appointment.client),
+): TAppointment {
     const { clientId, providerId, proposal, earlierAlert } = appointment;
     const offered = earlierAlert?.offeredStartAt;
     return {
         id: appointment.id,
         clientId,
         providerId,
-        client: personOf(context, appointment.client),
+        client,
         provider: { id: providerId, displayName: appointment.providerName, credentials: appointment.credentials },
         type: appointment.type,
         startAt: toIso(appointment.startAt),
@@ -53,4 +57,14 @@ export function presentAppointment(context: IContext, appointment: IAppointmentR
             startAt: offered && offered >= context.clock.now() + BOOKING_LEAD ? toIso(offered) : null,
         },
     };
+}
+
+/** Opens each client's name once, however many of the appointments are theirs. */
+export function presentAppointments(context: IContext, appointments: IAppointmentRecord[]): TAppointment[] {
+    const clients = new Map<string, TAppointment['client']>();
+    return appointments.map((appointment) => {
+        const shown = presentAppointment(context, appointment, clients.get(appointment.clientId));
+        clients.set(shown.clientId, shown.client);
+        return shown;
+    });
 }

@@ -7,7 +7,7 @@ import { isWithinHours } from '@leeward/core/scheduling/slots';
 import { type ICall, type TCall } from '@/platform/http/call';
 import { Refusal } from '@/platform/refusal';
 import { upToDate } from '@/scheduling/appointments/access';
-import { presentAppointment } from '@/scheduling/appointments/present';
+import { presentAppointments } from '@/scheduling/appointments/present';
 import { findComing } from '@/scheduling/appointments/records';
 import { availability } from '@/scheduling/tables';
 
@@ -28,7 +28,7 @@ export async function getAvailability(call: ICall): Promise<TAvailability> {
         ...hours,
         version,
         timeZone,
-        outside: outside.map((appointment) => presentAppointment(call, appointment)),
+        outside: presentAppointments(call, outside),
     };
 }
 
